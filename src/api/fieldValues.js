@@ -1,0 +1,19 @@
+/** Null for a blank, and NaN for anything else that is not a number. */
+export const toNumber = (value) => {
+  if (typeof value === 'string') return value.trim() === '' ? null : Number(value);
+  if (typeof value === 'number') return value;
+  return value === undefined || value === null ? null : NaN;
+};
+
+/** A count that cannot be read is unknown; the station is still there. */
+export const toCount = (value) => {
+  const count = toNumber(value);
+  return Number.isInteger(count) && count >= 0 ? count : null;
+};
+
+export const toText = (value) => {
+  if (typeof value === 'number') return String(value);
+  return typeof value === 'string' ? value.trim() || null : null;
+};
+
+export const toName = (value) => toText(toText(value)?.replace(/[\s_]{2,}|[_\t\n\r]/g, ' '));

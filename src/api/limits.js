@@ -1,0 +1,12 @@
+export const PAGE_ROWS = 1000;
+
+// Each is over ten times what the largest feed needs today.
+export const MAX_REPLY_BYTES = 4 * 1024 * 1024;
+export const MAX_PAGES = 50;
+export const MAX_ROWS = MAX_PAGES * PAGE_ROWS;
+export const MAX_CONFIG_BYTES = 256 * 1024;
+
+export const REPLY_DEADLINE_MS = 15000;
+
+// The gateway allows 30 calls a second, and a search can read three of its feeds at once.
+export const PARALLEL_PAGES = 8;

@@ -1,0 +1,77 @@
+import * as z from 'zod/mini';
+import { KINDS } from '../domain/kinds';
+import { isInKorea } from '../domain/korea';
+import { isAppLink, isAppStoreUrl, isPlayStoreUrl } from '../domain/operatorLinks';
+
+// Each rule is a schema and what to tell the person who edits the file.
+
+const text = z.string().check(z.trim(), z.minLength(1), z.maxLength(500));
+const id = text.check(z.regex(/^[\w.-]{1,60}$/));
+const code = z.union([text, z.pipe(z.int(), z.transform(String))]);
+
+// A scheme is often written without its "://".
+const appLink = z.pipe(
+  text,
+  z.transform((link) => (link.includes(':') ? link : `${link}://`)),
+);
+
+const ID = [id, 'up to 60 letters, digits, "-", "_" or "."'];
+const NAME = [text, 'a name'];
+const KIND = [z.enum(KINDS), `one of ${KINDS.join(', ')}`];
+const CODE = [code, "the data service's code for it"];
+
+export const REGION_FIELDS = {
+  required: {
+    id: ID,
+    name: NAME,
+    kind: KIND,
+    centre: [
+      z.object({ lat: z.number(), lng: z.number() }).check(z.refine(isInKorea)),
+      '{ "lat", "lng" } as numbers, in Korea',
+    ],
+    boundsRadiusKm: [z.number().check(z.gt(0), z.lte(500)), 'a number above 0, up to 500'],
+    sourceKey: [text, 'the key of a data source'],
+    enabled: [z.boolean(), 'true or false'],
+  },
+  optional: { nameEn: NAME, sourceCode: CODE },
+};
+
+export const PROVIDER_FIELDS = {
+  required: {
+    id: ID,
+    kind: KIND,
+    displayName: NAME,
+    regions: [z.array(text), 'a list of region ids, or ["nationwide"]'],
+  },
+  optional: {
+    displayNameEn: NAME,
+    iconKey: [text, 'text'],
+    colour: [text.check(z.regex(/^#[0-9a-f]{6}$/i)), 'a colour such as "#00843F"'],
+    sourceName: CODE,
+    deepLinkScheme: [appLink.check(z.refine(isAppLink)), "a link in the app's own scheme, or null"],
+    iosStoreUrl: [text.check(z.refine(isAppStoreUrl)), 'a URL on https://apps.apple.com/'],
+    androidStoreUrl: [
+      text.check(z.refine(isPlayStoreUrl)),
+      'a URL on https://play.google.com/store/',
+    ],
+    frozenFeed: [
+      z.object({
+        since: z.iso.datetime({ offset: true }),
+        rows: z.int(),
+        sourceId: code,
+        lat: z.number(),
+        lng: z.number(),
+      }),
+      '{ "since" (an ISO time with its offset), "rows", "sourceId", "lat", "lng" }',
+    ],
+  },
+};
+
+export const CONFIG_FIELDS = {
+  required: {
+    version: [z.number().check(z.gte(0)), 'a number'],
+    regions: [z.array(z.unknown()), 'a list'],
+    providers: [z.array(z.unknown()), 'a list'],
+  },
+  optional: {},
+};

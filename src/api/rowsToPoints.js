@@ -1,0 +1,76 @@
+import { isValidPoint } from '../domain/mobilityPoint';
+import { SourceFault } from './sourceFault';
+
+// So many bad rows with no good one means that the format has changed, not that no rides exist.
+const BROKEN_REPLY_ROWS = 10;
+
+const hasEveryField = (row, fields) => {
+  for (let index = 0; index < fields.length; index += 1) {
+    if (row?.[fields[index]] === undefined) return false;
+  }
+  return true;
+};
+
+/** The services' guides and their replies disagree on letter case, so any case is taken. */
+export const respell = (row, fields, missingFields) => {
+  const values = new Map(
+    Object.entries(row ?? {}).map(([name, value]) => [name.toLowerCase(), value]),
+  );
+  const respelt = {};
+  for (const field of fields) {
+    respelt[field] = values.get(field.toLowerCase());
+    if (respelt[field] === undefined) missingFields?.add(field);
+  }
+  return respelt;
+};
+
+export const emptyTally = () => ({ rows: 0, invalid: 0, leftOut: 0, missingFields: new Set() });
+
+/** Turns one page's rows into valid MobilityPoints, and counts the rest in `tally`. */
+export const rowsToPoints = (rows, { source, feed, updatedAt, tally }) => {
+  const { fields, kind, readRow, isClosed } = source;
+  const points = [];
+  let valid = 0;
+  let invalid = 0;
+
+  for (let index = 0; index < rows.length; index += 1) {
+    const row = rows[index];
+    const read = readRow(
+      hasEveryField(row, fields) ? row : respell(row, fields, tally.missingFields),
+    );
+    // Only a source that mixes operators in one reply names them in its rows.
+    const provider = read.sourceName
+      ? feed.providers.find(({ sourceName }) => sourceName === read.sourceName)
+      : feed.providers[0];
+    if (!provider) continue;
+
+    const point = {
+      id: read.sourceId && `${provider.id}:${read.sourceId}`,
+      providerId: provider.id,
+      kind,
+      lat: read.lat,
+      lng: read.lng,
+      name: read.name ?? null,
+      availableCount: read.availableCount ?? null,
+      dockCount: read.dockCount ?? null,
+      batteryPct: read.batteryPct ?? null,
+      address: read.address ?? null,
+      updatedAt,
+    };
+    if (read.sourceName === null || !isValidPoint(point)) {
+      invalid += 1;
+    } else {
+      valid += 1;
+      if (!isClosed?.(point)) points.push(point);
+    }
+  }
+
+  tally.rows += rows.length;
+  tally.invalid += invalid;
+  tally.leftOut += rows.length - invalid - points.length;
+  if (valid === 0 && invalid >= BROKEN_REPLY_ROWS) {
+    const missing = Array.from(tally.missingFields).join(', ');
+    throw new SourceFault('invalidRows', `${invalid} rows${missing && `, missing ${missing}`}`);
+  }
+  return points;
+};

@@ -1,0 +1,37 @@
+const EARTH_RADIUS_M = 6371008.8;
+const WALKING_M_PER_MINUTE = 67;
+
+export const RADIANS = Math.PI / 180;
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
+
+const { asin, cos, round, sin, sqrt } = Math;
+
+export const metresBetween = (from, to) => {
+  const north = sin(((to.lat - from.lat) * RADIANS) / 2);
+  const east = sin(((to.lng - from.lng) * RADIANS) / 2);
+  const haversine = north * north + cos(from.lat * RADIANS) * cos(to.lat * RADIANS) * east * east;
+  return 2 * EARTH_RADIUS_M * asin(sqrt(haversine));
+};
+
+/** The distance that riders see, and that the radius and the sort use. */
+export const roundedMetresBetween = (from, to) => round(metresBetween(from, to) / 10) * 10;
+
+export const formatDistance = (metres) =>
+  metres < 1000 ? `${metres} m` : `${(round(metres / 100) / 10).toFixed(1)} km`;
+
+export const formatRadius = (metres) => formatDistance(metres).replace('.0', '');
+
+export const walkingMinutes = (metres) => Math.max(1, round(metres / WALKING_M_PER_MINUTE));
+
+export const nearestTo = (centre, places) => {
+  let nearest = null;
+  let least = Infinity;
+  for (const place of places) {
+    const metres = metresBetween(centre, place);
+    if (metres < least) {
+      nearest = place;
+      least = metres;
+    }
+  }
+  return nearest;
+};

@@ -1,0 +1,49 @@
+import { garageProviders, providersOf, regionsInReach } from './coverage';
+import { cellsCovering } from './garageCells';
+import { isInKorea } from './korea';
+
+export const GARAGE_SOURCE_KEY = 'portal-car';
+
+/**
+ * A feed is what is fetched and cached as one: one operator in one region, or the garages of one
+ * cell. Its key holds all that shapes the request, so a changed config never meets an old reply.
+ */
+const feedOf = (sourceKey, kind, area, providers) => ({
+  key: [
+    sourceKey,
+    area.id,
+    area.sourceCode ?? '',
+    ...providers.map(({ id, sourceName }) => `${id}=${sourceName ?? ''}`),
+  ].join('/'),
+  sourceKey,
+  kind,
+  area,
+  providers,
+});
+
+export const regionFeeds = (config, region) =>
+  providersOf(config, region).map((provider) =>
+    feedOf(region.sourceKey, region.kind, region, [provider]),
+  );
+
+const garageFeeds = (config, query, holding) => {
+  const providers = garageProviders(config);
+  if (providers.length === 0 || !isInKorea(query.centre)) return [];
+
+  const choices = cellsCovering(query).map((cell) =>
+    feedOf(GARAGE_SOURCE_KEY, 'car', cell, providers),
+  );
+  const held = (state) => choices.find((feed) => holding(feed) === state);
+  return [held('fresh') ?? held('stale') ?? choices[0]];
+};
+
+/**
+ * The feeds that a search needs. A kind with none has no coverage there.
+ * `holding(feed)` says 'fresh', 'stale' or null, so that a kept garage reply is used again.
+ */
+export const planFeeds = (config, query, holding = () => null) =>
+  query.kinds.flatMap((kind) =>
+    kind === 'car'
+      ? garageFeeds(config, query, holding)
+      : regionsInReach(config, kind, query).flatMap((region) => regionFeeds(config, region)),
+  );

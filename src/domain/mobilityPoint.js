@@ -1,0 +1,37 @@
+import * as z from 'zod/mini';
+import { KINDS } from './kinds';
+import { isInKorea } from './korea';
+
+const LOWEST_USABLE_BATTERY = 10;
+
+const text = z.string().check(z.minLength(1), z.maxLength(300));
+const count = z.int().check(z.gte(0));
+
+// Compiled, because without a JIT the plain schema costs fifteen times the JSON parse.
+const pointSchema = z.compile(
+  z
+    .object({
+      id: text,
+      providerId: text,
+      kind: z.enum(KINDS),
+      lat: z.number(),
+      lng: z.number(),
+      name: z.nullable(text),
+      availableCount: z.nullable(count),
+      dockCount: z.nullable(count),
+      batteryPct: z.nullable(z.number().check(z.gte(0), z.lte(100))),
+      address: z.nullable(text),
+      updatedAt: z.iso.datetime({ offset: true }),
+      frozen: z.optional(z.literal(true)),
+    })
+    .check(z.refine(isInKorea)),
+);
+
+export const isValidPoint = (candidate) => z.validate(pointSchema, candidate);
+
+export const isUsable = (point) => {
+  if (point.frozen) return false;
+  if (point.kind === 'bike') return point.availableCount > 0;
+  if (point.kind === 'scooter') return point.batteryPct >= LOWEST_USABLE_BATTERY;
+  return true;
+};
