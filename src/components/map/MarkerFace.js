@@ -1,0 +1,91 @@
+import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { BOLD } from '../../theme/fonts';
+import { PALETTES } from '../../theme/palette';
+import Glyph from '../common/Glyph';
+import { MARKER_SIZE } from './markers';
+
+const figureText = (text, style, color) => (
+  <Text allowFontScaling={false} style={[style, { color }]}>
+    {text}
+  </Text>
+);
+
+// Round and ink, where a point is square and coloured, so that its count is never read as bikes.
+const clusterFace = ({ kinds, figure, grey }, palette) => {
+  const [fill, ink] = grey ? [palette.staleFill, palette.markerEdge] : [palette.text, palette.page];
+  return (
+    <View style={[styles.cluster, { backgroundColor: fill, borderColor: palette.page }]}>
+      {figureText(figure, styles.count, ink)}
+      <View style={styles.row}>
+        {kinds.split(',').map((kind) => (
+          <Glyph key={kind} name={kind} size={11} color={ink} />
+        ))}
+      </View>
+    </View>
+  );
+};
+
+const pointColours = ({ colour, ink, usable, grey, selected }, palette) => {
+  const edge = selected ? palette.text : usable ? palette.markerEdge : palette.secondary;
+  const plate = selected ? palette.accent : palette.card;
+  const plateInk = selected ? palette.onAccent : usable && !grey ? palette.text : palette.secondary;
+  const rest = { edge, plate, plateInk };
+  if (grey) return { ...rest, fill: palette.staleFill, ink: palette.markerEdge };
+  return usable
+    ? { ...rest, fill: colour, ink }
+    : { ...rest, fill: palette.card, ink: palette.secondary };
+};
+
+// One that cannot be used is also hollow, dashed and smaller, so colour alone does not say it.
+const pointFace = (face, palette) => {
+  const { kind, mark, figure, usable, selected, others } = face;
+  const { fill, ink, edge, plate, plateInk } = pointColours(face, palette);
+  const shape = selected ? styles.selected : usable ? styles.usable : styles.unusable;
+  return (
+    <View style={[styles.sign, shape, { backgroundColor: fill, borderColor: edge }]}>
+      <View style={[styles.row, usable || selected ? styles.service : null]}>
+        <Glyph name={kind} size={usable || selected ? 16 : 14} color={ink} />
+        {figureText(mark, styles.mark, ink)}
+      </View>
+      {figure || selected
+        ? figureText(figure || '✓', [styles.figure, { backgroundColor: plate }], plateInk)
+        : null}
+      {others > 0 ? figureText(`+${others}`, styles.others, ink) : null}
+    </View>
+  );
+};
+
+/** Drawn on every map. It uses no context, since a DOM component has none of the app's. */
+const MarkerFace = ({ scheme, ...face }) => (
+  <View collapsable={false} style={styles.box}>
+    {(face.kinds ? clusterFace : pointFace)(face, PALETTES[scheme])}
+  </View>
+);
+
+const SHADOW = '0 1px 2px rgba(0, 0, 0, 0.35)';
+
+const styles = StyleSheet.create({
+  box: { width: MARKER_SIZE, height: MARKER_SIZE, alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 1 },
+  cluster: {
+    width: 44,
+    height: 44,
+    borderRadius: 22,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    boxShadow: SHADOW,
+  },
+  count: { fontFamily: BOLD, fontSize: 12, lineHeight: 15 },
+  sign: { borderRadius: 12, overflow: 'hidden', maxHeight: MARKER_SIZE },
+  usable: { width: 42, borderWidth: 1.5, boxShadow: SHADOW },
+  unusable: { width: 36, borderWidth: 1, borderStyle: 'dashed', paddingTop: 2 },
+  selected: { width: MARKER_SIZE, borderWidth: 2.5 },
+  service: { paddingVertical: 1, minHeight: 20 },
+  mark: { fontFamily: BOLD, fontSize: 10, lineHeight: 12 },
+  figure: { fontFamily: BOLD, fontSize: 12, lineHeight: 15, textAlign: 'center' },
+  others: { fontFamily: BOLD, fontSize: 8, lineHeight: 8, textAlign: 'center' },
+});
+
+export default memo(MarkerFace);

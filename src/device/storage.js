@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+export const POINTS_PREFIX = 'points/';
+
+/** Null for a missing or damaged value. Rejects only if storage itself fails. */
+export const readStored = async (key) => {
+  const text = await AsyncStorage.getItem(key);
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+};
+
+export const savedPointKeys = async () =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(POINTS_PREFIX));
+
+/** For the preferences and the config. If storage is full, the saved points give way. */
+export const writeStored = async (key, value) => {
+  const text = JSON.stringify(value);
+  try {
+    await AsyncStorage.setItem(key, text);
+  } catch {
+    await AsyncStorage.multiRemove(await savedPointKeys());
+    await AsyncStorage.setItem(key, text);
+  }
+};

@@ -1,0 +1,33 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { t } from '../i18n';
+import LaunchScreen from '../screens/launch/LaunchScreen';
+import { useLaunched } from '../screens/launch/useLaunched';
+import NearbyListScreen from '../screens/list/NearbyListScreen';
+import RiderSettingsScreen from '../screens/settings/RiderSettingsScreen';
+import { usePalette } from '../theme/palette';
+import MapDrawer from './MapDrawer';
+
+const Stack = createNativeStackNavigator();
+
+const OPTIONS = { headerShown: false, animation: 'slide_from_right' };
+
+const RootStack = () => {
+  const { scheme, page, card, text } = usePalette();
+  if (!useLaunched()) return <LaunchScreen />;
+  const colors = { ...DefaultTheme.colors, background: page, card, text };
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, dark: scheme === 'dark', colors }}
+      documentTitle={{ formatter: () => t('app_name') }}
+    >
+      <Stack.Navigator screenOptions={OPTIONS}>
+        <Stack.Screen name="Home" component={MapDrawer} />
+        <Stack.Screen name="List" component={NearbyListScreen} />
+        <Stack.Screen name="Settings" component={RiderSettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default RootStack;
