@@ -10,7 +10,7 @@ require('@babel/register')({
   babelrc: false,
   configFile: false,
   cache: false,
-  plugins: [require('@babel/plugin-transform-modules-commonjs')],
+  plugins: [require.resolve('@babel/plugin-transform-modules-commonjs')],
 });
 
 const appModule = (name) => require(path.join(SOURCE, name));
