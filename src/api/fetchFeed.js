@@ -21,6 +21,7 @@ export const readFeed = async (feed, services, { signal, onReply, onPage } = {})
   const source = sourceFor(feed.sourceKey);
   const { service, openingPages } = source;
   const siblings = new AbortController();
+  if (signal?.aborted) siblings.abort();
   signal?.addEventListener('abort', () => siblings.abort());
   const call = { service, access: services[service.name], endpoint: source.endpoint(feed) };
   const savedAt = Date.now();

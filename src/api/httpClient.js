@@ -16,6 +16,7 @@ export const fetchText = async (url, { params, signal, maxBytes = MAX_REPLY_BYTE
   };
   const cancel = () => request.abort();
   const deadline = setTimeout(() => stop(new SourceFault('timeout')), REPLY_DEADLINE_MS);
+  if (signal?.aborted) cancel();
   signal?.addEventListener('abort', cancel);
 
   try {
