@@ -37,4 +37,5 @@ runCommand(async () => {
   built(sirv(folder, { etag: true, maxAge: 0 }));
 
   console.log(`Shared Vehicle Map, on ${sample?.description ?? 'your keys'}: ${url}`);
+  if (sample) console.log(`The stand-in is under ${sample.prefix}/.`);
 });

@@ -7,16 +7,48 @@ export const LIST_ROW_LIMIT = 200;
 const BOX_SLACK_M = 20;
 
 // Hangul's code points are in dictionary order, and a collator is slow on phones.
-const compareText = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
+const byName = (a, b) => (a.name === b.name ? (a.id < b.id ? -1 : 1) : a.name < b.name ? -1 : 1);
 
-const compareRank = (a, b) =>
-  b.usable - a.usable ||
-  a.distanceM - b.distanceM ||
-  compareText(a.name ?? '', b.name ?? '') ||
-  compareText(a.id, b.id);
+/** Points of one rank. Those with no name, as scooters are, come first and need no sorting. */
+const appendTied = (ranked, tied) => {
+  const named = [];
+  for (let index = 0; index < tied.length; index += 1) {
+    (tied[index].name === null ? ranked : named).push(tied[index]);
+  }
+  ranked.push(...named.sort(byName));
+};
+
+// Written out, because without a JIT a spread costs more than all the rest of the search.
+const measured = (point, distanceM, stale) => ({
+  id: point.id,
+  providerId: point.providerId,
+  kind: point.kind,
+  lat: point.lat,
+  lng: point.lng,
+  name: point.name,
+  availableCount: point.availableCount,
+  dockCount: point.dockCount,
+  batteryPct: point.batteryPct,
+  address: point.address,
+  updatedAt: point.updatedAt,
+  frozen: point.frozen,
+  distanceM,
+  usable: isUsable(point),
+  stale,
+});
+
+/** One operator can report a vehicle in two neighbouring regions. Its best rank stays. */
+const withoutRepeats = (ranked, batches) => {
+  const operators = batches
+    .flatMap(({ points }) => points.slice(0, 1))
+    .map(({ providerId }) => providerId);
+  if (new Set(operators).size === operators.length) return ranked;
+  const seen = new Set();
+  return ranked.filter(({ id }) => !seen.has(id) && seen.add(id));
+};
 
 /**
- * The points within the radius, usable first and then nearest first.
+ * The points within the radius: usable first, then nearest first, then by name.
  * `batches` are `{ points, stale }`, one for each feed.
  */
 export const rankPoints = (batches, { centre, radiusM }) => {
@@ -25,19 +57,23 @@ export const rankPoints = (batches, { centre, radiusM }) => {
   const [south, north] = [centre.lat - latReach, centre.lat + latReach];
   const [west, east] = [centre.lng - lngReach, centre.lng + lngReach];
 
-  // By id, because one operator can report a vehicle in two neighbouring regions.
-  const found = new Map();
+  // Distances come in steps of 10 m, so each point can go straight to its rank.
+  const steps = Math.floor(radiusM / 10) + 1;
+  const ranks = new Array(2 * steps);
   for (const { points, stale } of batches) {
     for (let index = 0; index < points.length; index += 1) {
       const point = points[index];
-      if (point.lat < south || point.lat > north || point.lng < west || point.lng > east) continue;
+      const { lat, lng } = point;
+      if (lat < south || lat > north || lng < west || lng > east) continue;
       const distanceM = roundedMetresBetween(centre, point);
-      if (distanceM <= radiusM) {
-        found.set(point.id, { ...point, distanceM, usable: isUsable(point), stale });
-      }
+      if (distanceM > radiusM) continue;
+      const found = measured(point, distanceM, stale);
+      (ranks[distanceM / 10 + (found.usable ? 0 : steps)] ??= []).push(found);
     }
   }
-  return Array.from(found.values()).sort(compareRank);
+  const ranked = [];
+  ranks.forEach((tied) => appendTied(ranked, tied));
+  return withoutRepeats(ranked, batches);
 };
 
 /** What to offer a rider who has picked an empty station or a flat scooter. */

@@ -17,7 +17,7 @@ export default {
   failed_scooter: '킥보드 정보를 불러오지 못했어요',
   failed_car: '카셰어링 정보를 불러오지 못했어요',
   chip_usable: '%{count}곳 이용 가능',
-  chip_failed: '불러오기 실패 · 다시 시도',
+  chip_failed: '불러오기 실패\n다시 시도',
   keep_one_kind: '한 가지 이상은 선택해야 해요.',
   uncovered: '이 지역은 지원하지 않아요',
   coverage_offer: '가장 가까운 지원 지역은 %{region}입니다.',

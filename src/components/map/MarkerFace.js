@@ -12,14 +12,17 @@ const figureText = (text, style, color) => (
 );
 
 // Round and ink, where a point is square and coloured, so that its count is never read as bikes.
-const clusterFace = ({ kinds, figure, grey }, palette) => {
-  const [fill, ink] = grey ? [palette.staleFill, palette.markerEdge] : [palette.text, palette.page];
+const clusterFace = ({ kinds, figure, usable, grey }, palette) => {
+  const hollow = !usable && !grey;
+  const fill = grey ? palette.staleFill : hollow ? palette.card : palette.cluster;
+  const ink = hollow ? palette.secondary : palette.markerEdge;
+  const borderStyle = usable ? 'solid' : 'dashed';
   return (
-    <View style={[styles.cluster, { backgroundColor: fill, borderColor: palette.page }]}>
+    <View style={[styles.cluster, { backgroundColor: fill, borderColor: ink, borderStyle }]}>
       {figureText(figure, styles.count, ink)}
       <View style={styles.row}>
         {kinds.split(',').map((kind) => (
-          <Glyph key={kind} name={kind} size={11} color={ink} />
+          <Glyph key={kind} name={kind} size={10} color={ink} />
         ))}
       </View>
     </View>
@@ -45,7 +48,7 @@ const pointFace = (face, palette) => {
   return (
     <View style={[styles.sign, shape, { backgroundColor: fill, borderColor: edge }]}>
       <View style={[styles.row, usable || selected ? styles.service : null]}>
-        <Glyph name={kind} size={usable || selected ? 16 : 14} color={ink} />
+        <Glyph name={kind} size={usable || selected ? 15 : 13} color={ink} />
         {figureText(mark, styles.mark, ink)}
       </View>
       {figure || selected
@@ -69,23 +72,23 @@ const styles = StyleSheet.create({
   box: { width: MARKER_SIZE, height: MARKER_SIZE, alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 1 },
   cluster: {
-    width: 44,
-    height: 44,
-    borderRadius: 22,
-    borderWidth: 2,
+    width: 40,
+    height: 40,
+    borderRadius: 20,
+    borderWidth: 1.5,
     alignItems: 'center',
     justifyContent: 'center',
     boxShadow: SHADOW,
   },
   count: { fontFamily: BOLD, fontSize: 12, lineHeight: 15 },
   sign: { borderRadius: 12, overflow: 'hidden', maxHeight: MARKER_SIZE },
-  usable: { width: 42, borderWidth: 1.5, boxShadow: SHADOW },
+  usable: { width: 40, borderWidth: 1.5, boxShadow: SHADOW },
   unusable: { width: 36, borderWidth: 1, borderStyle: 'dashed', paddingTop: 2 },
-  selected: { width: MARKER_SIZE, borderWidth: 2.5 },
-  service: { paddingVertical: 1, minHeight: 20 },
+  selected: { width: MARKER_SIZE, borderWidth: 2 },
+  service: { minHeight: 18 },
   mark: { fontFamily: BOLD, fontSize: 10, lineHeight: 12 },
   figure: { fontFamily: BOLD, fontSize: 12, lineHeight: 15, textAlign: 'center' },
-  others: { fontFamily: BOLD, fontSize: 8, lineHeight: 8, textAlign: 'center' },
+  others: { fontFamily: BOLD, fontSize: 7, lineHeight: 7, textAlign: 'center' },
 });
 
 export default memo(MarkerFace);

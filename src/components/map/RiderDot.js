@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { PALETTES } from '../../theme/palette';
 
-export const RIDER_DOT_SIZE = 18;
+export const RIDER_DOT_SIZE = 14;
 
 const RiderDot = () => <View collapsable={false} style={styles.dot} />;
 
@@ -10,7 +10,7 @@ const styles = StyleSheet.create({
     width: RIDER_DOT_SIZE,
     height: RIDER_DOT_SIZE,
     borderRadius: RIDER_DOT_SIZE / 2,
-    borderWidth: 3,
+    borderWidth: 2,
     borderColor: PALETTES.light.markerEdge,
     backgroundColor: PALETTES.light.rider,
   },

@@ -1,8 +1,9 @@
+import { MARKER_SPACING } from '../../domain/clustering';
 import { t } from '../../i18n';
 import { batteryFigure, isGrey, spokenPoint } from '../common/pointText';
 import { serviceLook } from '../common/serviceLook';
 
-export const MARKER_SIZE = 48;
+export const MARKER_SIZE = MARKER_SPACING;
 
 const figureOf = (point) => {
   if (point.kind === 'bike') return String(point.availableCount ?? '?');
@@ -31,6 +32,7 @@ const clusterMarker = ({ key, points }) => {
     face: {
       kinds: kinds.join(),
       figure: t('cluster_count', { count }),
+      usable: points.some(({ usable }) => usable),
       grey: points.every(isGrey),
     },
   };

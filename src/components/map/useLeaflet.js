@@ -59,7 +59,7 @@ export const useLeaflet = (camera, events) => {
 export const useLeafletTiles = (map, url) =>
   useEffect(() => {
     const layer = map && url && L.tileLayer(url, { maxZoom: MAX_ZOOM }).addTo(map);
-    return () => layer?.remove();
+    return () => (layer ? layer.remove() : undefined);
   }, [map, url]);
 
 export const useLeafletCircle = (map, { lat, lng } = {}, radius, stroke, fill) =>

@@ -1,0 +1,95 @@
+const { PLACES, expect, test } = require('./rider');
+const { only, scooter, station } = require('./stubs');
+
+test('the sheet keeps its marker in view, and closes by drag, map tap or button', async ({
+  rider,
+  page,
+  standIn,
+}) => {
+  standIn.dataset = only({ seoul: [station('S', -0.9, 0, 3)] });
+  await rider.open(PLACES.cityHall);
+  const [marker, sheet] = [rider.byId('marker-seoulbike:S'), rider.byId('point-sheet')];
+  const markerIsClear = async () =>
+    (await marker.boundingBox()).y + 48 < (await sheet.boundingBox()).y;
+
+  await marker.click();
+  await expect(sheet).toContainText('3 bikes · 15 docks');
+  await expect(sheet).toContainText('900 m, about 13 min on foot');
+  await expect.poll(markerIsClear).toBe(true);
+  await sheet.getByRole('button', { name: 'Close' }).click();
+  await expect(rider.byId('re-search')).toBeDisabled();
+
+  await marker.click();
+  await page.mouse.click(30, 250);
+  await expect(sheet).toHaveCount(0);
+
+  await marker.click();
+  await sheet.hover();
+  const { y } = await sheet.boundingBox();
+  await rider.drag([180, y + 30], [180, y + 200]);
+  await expect(sheet).toHaveCount(0);
+});
+
+test('a cluster zooms until it splits, and a pile opens a list', async ({ rider, standIn }) => {
+  const pile = Array.from({ length: 25 }, (_, index) => scooter(`P${index}`, 0.3, 0, 50));
+  standIn.dataset = only({ scooters: { '12-GBIKE': [...pile, scooter('ALONE', 0.36, 0, 70)] } });
+  await rider.open(PLACES.sejong);
+  await rider.starting('cluster-').click();
+  await expect(rider.byId('marker-gcoo:ALONE')).toBeVisible();
+  await rider.starting('cluster-').click();
+  await expect(rider.starting('choice-')).toHaveCount(25);
+  await rider.byId('choice-gcoo:P1').click();
+  await expect(rider.byId('point-sheet')).toContainText('Battery 50%');
+});
+
+test('a coverage notice leads to real scooters', async ({ rider, page }) => {
+  await rider.open();
+  await rider.byId('notice-scooter').click();
+  await page.getByRole('button', { name: 'Go to Sejong' }).click();
+  await expect(rider.byId('chip-scooter')).toHaveAccessibleName(/[1-9]\d* usable/);
+});
+
+test('an edge drag pans the map, and the drawer leads to a radius that applies at once', async ({
+  rider,
+  page,
+  standIn,
+}) => {
+  standIn.dataset = only({ seoul: [station('FAR', 1.5, 0, 5)] });
+  await rider.open(PLACES.cityHall);
+  await expect(page.getByText('No rides nearby for the selected types.')).toBeVisible();
+  await rider.drag([2, 300], [200, 300]);
+  await expect(rider.byId('re-search')).toBeEnabled();
+  await expect(rider.byId('menu-settings')).not.toBeInViewport();
+
+  await rider.byId('menu').click();
+  await rider.byId('menu-settings').click();
+  await page.getByRole('radio', { name: '2 km' }).click();
+  await rider.byId('back').click();
+  await expect(rider.byId('marker-seoulbike:FAR')).toBeInViewport();
+});
+
+test('a name that holds markup stays text', async ({ rider, page, standIn }) => {
+  const name = '<b id="planted">$& %{count}</b>';
+  standIn.dataset = only({ seoul: [station('M', 0.4, 0, 3, name)] });
+  await rider.open(PLACES.cityHall);
+  await rider.byId('marker-seoulbike:M').click();
+  await expect(rider.byId('point-sheet')).toContainText(name);
+  await expect(page.locator('#planted')).toHaveCount(0);
+});
+
+for (const [locale, labels] of [
+  ['en-US', ['Public bike', 'Scooter', 'Car-share']],
+  ['ko-KR', ['공공자전거', '킥보드', '카셰어링']],
+]) {
+  test.describe(locale, () => {
+    test.use({ locale });
+    test('all three chips fit a 360-wide screen', async ({ rider, page }) => {
+      await rider.open(PLACES.sejong);
+      for (const label of labels) {
+        const text = page.getByText(label, { exact: true });
+        await expect(text).toBeInViewport({ ratio: 1 });
+        expect(await text.evaluate((node) => node.scrollWidth - node.clientWidth)).toBe(0);
+      }
+    });
+  });
+}
