@@ -1,0 +1,214 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { analytics } from '../../src/device/analytics';
+import { log } from '../../src/utils/log';
+import { leaveAndReturn, passTime, phone, setConnected, standAt } from '../support/phone';
+import { CITY_HALL, SEJONG } from '../support/places';
+import {
+  gone,
+  happen,
+  isGreyMarker,
+  launch,
+  launchAt,
+  markerIds,
+  open,
+  openSettings,
+  quit,
+  savedFeeds,
+  searchEnds,
+  tap,
+  tapText,
+  withServices,
+} from '../support/wholeApp';
+
+const IN_SEOUL = ['seoulbike:EMPTY', 'seoulbike:NEAR', 'socar:SEOUL'];
+const IN_SEJONG = ['alpaca:A1', 'eoulling:SJ', 'gcoo:G1', 'socar:SEJONG'];
+const TWO_MINUTES = 2 * 60 * 1000;
+
+const rig = withServices();
+const track = jest.spyOn(analytics, 'track');
+
+const storedPrefs = () => JSON.parse(phone.stored.get('prefs'));
+const markersBecome = (ids) => waitFor(() => expect(markerIds()).toEqual(ids));
+
+describe('the region config', () => {
+  const disableScooters = () => {
+    rig.standIn.config.version += 1;
+    rig.standIn.config.regions.find(({ kind }) => kind === 'scooter').enabled = false;
+  };
+
+  test('takes effect when it comes late, and a disabled region goes', async () => {
+    disableScooters();
+    const release = rig.standIn.hold('config');
+    await launchAt(SEJONG);
+    expect(markerIds()).toEqual(IN_SEJONG);
+    release();
+    await markersBecome(['eoulling:SJ', 'socar:SEJONG']);
+  });
+
+  test('comes from the cache when the hosted one is invalid', async () => {
+    disableScooters();
+    await launchAt(SEJONG);
+    await waitFor(() => expect([...phone.stored.keys()].join()).toContain('config/'));
+    await quit();
+    rig.standIn.tell('config', { form: 'login-page' });
+    await launch();
+    expect(markerIds()).toEqual(['eoulling:SJ', 'socar:SEJONG']);
+  });
+});
+
+describe('the network', () => {
+  test('offline with nothing saved, the app says so, and recovers by itself', async () => {
+    rig.goOffline();
+    await launchAt(CITY_HALL);
+    expect(screen.getByText('Offline — no saved data for this area')).toBeOnTheScreen();
+    expect(screen.queryByText(/No rides/)).toBeNull();
+
+    rig.standIn.tell('all');
+    await happen(() => setConnected(true));
+    await markersBecome(IN_SEOUL);
+    expect(screen.queryByText(/^Offline/)).toBeNull();
+    expect(IN_SEOUL.filter(isGreyMarker)).toEqual([]);
+  });
+
+  test('a wrong offline hint on a return to the app shows no banner', async () => {
+    await launchAt(CITY_HALL);
+    const release = rig.standIn.hold('all');
+    await happen(() => leaveAndReturn(() => setConnected(false)));
+    expect(screen.queryByText(/^Offline/)).toBeNull();
+    release();
+    await searchEnds();
+    expect(screen.queryByText(/^Offline/)).toBeNull();
+    expect(IN_SEOUL.filter(isGreyMarker)).toEqual([]);
+  });
+
+  test("a failed operator's older points stay, grey, until Retry works", async () => {
+    await launchAt(SEJONG);
+    rig.standIn.tell('portal-scooter', { form: 'http-500', operator: 'GBIKE' });
+    await happen(() => leaveAndReturn(() => passTime(TWO_MINUTES)));
+    await screen.findByText('Scooter data unavailable');
+    await searchEnds();
+    expect(IN_SEJONG.filter(isGreyMarker)).toEqual(['gcoo:G1']);
+
+    rig.standIn.tell('all');
+    await tap('notice-scooter');
+    await waitFor(() => expect(isGreyMarker('gcoo:G1')).toBe(false));
+    await gone('Scooter data unavailable');
+  });
+
+  test('a slow source holds up no other', async () => {
+    const release = rig.standIn.hold('seoul-bike');
+    standAt(CITY_HALL);
+    await open();
+    await markersBecome(['socar:SEOUL']);
+    expect(screen.getByTestId('chip-bike')).toBeBusy();
+    release();
+    await markersBecome(IN_SEOUL);
+  });
+});
+
+describe('storage', () => {
+  test.each([
+    ['two minutes pass', () => passTime(TWO_MINUTES)],
+    ['the clock is set back', () => Object.assign(phone, { clockShiftMs: -60 * TWO_MINUTES })],
+  ])('after %s, saved bikes show before any reply, grey until replaced', async (_, meanwhile) => {
+    await launchAt(CITY_HALL);
+    await quit(2);
+    meanwhile();
+    const release = rig.standIn.hold('all');
+    await open();
+    await markersBecome(IN_SEOUL);
+    expect(isGreyMarker('seoulbike:NEAR')).toBe(true);
+    release();
+    await waitFor(() => expect(isGreyMarker('seoulbike:NEAR')).toBe(false));
+  });
+
+  test('hanging storage and fonts hold up nothing, and lose no preference', async () => {
+    let release;
+    phone.stored.set('prefs', JSON.stringify({ format: 1, radiusM: 2000, analyticsOptOut: true }));
+    phone.storageGate = new Promise((resolve) => (release = resolve));
+    phone.fontsLoaded = false;
+    await launchAt(CITY_HALL);
+    expect(markerIds()).toEqual(IN_SEOUL);
+    await tap('chip-car');
+
+    release();
+    await waitFor(() => expect(storedPrefs().enabledKinds).toEqual(['bike', 'scooter']));
+    expect(storedPrefs()).toMatchObject({ radiusM: 2000, analyticsOptOut: true });
+    expect(screen.getByText('List 3')).toBeOnTheScreen();
+    expect(track).not.toHaveBeenCalled();
+  });
+
+  test('corrupt values are passed over', async () => {
+    await launchAt(CITY_HALL);
+    await quit(2);
+    phone.stored.forEach((text, key) => phone.stored.set(key, text.slice(0, 20)));
+    await launch();
+    expect(markerIds()).toEqual(IN_SEOUL);
+  });
+
+  test('when it is full, saved points give way to the preferences', async () => {
+    await launchAt(CITY_HALL);
+    await waitFor(() => expect(savedFeeds()).toHaveLength(2));
+    const others = [...phone.stored].filter(([key]) => !savedFeeds().includes(key));
+    phone.storageRoom = Buffer.byteLength(others.map(([, text]) => text).join(''));
+    await tap('chip-car');
+    await waitFor(() => expect(storedPrefs().enabledKinds).toEqual(['bike', 'scooter']));
+    expect(savedFeeds()).toEqual([]);
+    expect(markerIds()).toEqual(['seoulbike:EMPTY', 'seoulbike:NEAR']);
+  });
+});
+
+describe('analytics', () => {
+  test('events carry no identity and no coordinates', async () => {
+    await launchAt(CITY_HALL);
+    await tap('chip-car');
+    await tap('marker-seoulbike:NEAR');
+    await tap('open-app');
+    expect(track.mock.calls).toEqual([
+      ['search', { origin: 'gps', radiusM: 1000, kinds: ['bike', 'scooter', 'car'] }],
+      ['filter', { kind: 'car', on: false }],
+      ['open_app', { providerId: 'seoulbike', outcome: 'store' }],
+    ]);
+  });
+
+  test('the opt-out stops them from the first event of a launch', async () => {
+    await launchAt(CITY_HALL);
+    await openSettings();
+    await tapText('Opt out of analytics');
+    await waitFor(() => expect(storedPrefs().analyticsOptOut).toBe(true));
+    await quit();
+    track.mockClear();
+
+    await launch();
+    await tap('chip-car');
+    await tap('marker-seoulbike:NEAR');
+    await tap('open-app');
+    expect(track).not.toHaveBeenCalled();
+  });
+});
+
+test('a release build without keys names them, and shows no sample data', async () => {
+  const development = jest.replaceProperty(globalThis, '__DEV__', false);
+  try {
+    await launchAt(CITY_HALL);
+    expect(screen.getByText(/missing settings: SEOUL_API_KEY, DATA_GO_KR_KEY/)).toBeOnTheScreen();
+    expect(screen.queryByText('Sample data')).toBeNull();
+    expect([markerIds(), rig.standIn.calls]).toEqual([[], []]);
+  } finally {
+    development.restore();
+  }
+});
+
+test('a render error offers a way to start again', async () => {
+  await launchAt(CITY_HALL);
+  const reactReport = jest.spyOn(console, 'error').mockImplementation(() => {});
+  phone.mapFault = new Error('The map broke.');
+  await tap('marker-seoulbike:NEAR');
+  await screen.findByText('Something went wrong.');
+  reactReport.mockRestore();
+  expect(log.error).toHaveBeenCalledWith(expect.stringContaining('The map broke.'));
+
+  phone.mapFault = null;
+  await tapText('Start again');
+  await markersBecome(IN_SEOUL);
+});

@@ -1,0 +1,109 @@
+import { listenTo, passTime, phone } from './phone';
+
+const permission = () => ({ status: phone.permission, canAskAgain: phone.permission !== 'denied' });
+
+export const location = {
+  Accuracy: { Balanced: 3 },
+  getForegroundPermissionsAsync: async () => permission(),
+  requestForegroundPermissionsAsync: async () => {
+    phone.prompts += 1;
+    phone.permission = await (phone.promptAnswer ?? new Promise(() => {}));
+    return permission();
+  },
+  hasServicesEnabledAsync: async () => phone.locationSwitchedOn,
+  getLastKnownPositionAsync: async () => phone.position,
+  watchPositionAsync: async (_, listener) => listenTo('position', listener),
+};
+
+export const netInfo = {
+  configure: () => {},
+  addEventListener: (listener) => {
+    listener({ isConnected: phone.connected });
+    return listenTo('network', listener).remove;
+  },
+};
+
+// A call keeps the storage that it began with, so a late write cannot reach the next test.
+const onStorage =
+  (use) =>
+  async (...args) => {
+    const { stored, storageGate } = phone;
+    await storageGate;
+    return use(stored, ...args);
+  };
+
+export const bytesStored = (stored) =>
+  [...stored.values()].reduce((sum, text) => sum + Buffer.byteLength(text), 0);
+
+export const asyncStorage = {
+  getItem: onStorage((stored, key) => stored.get(key) ?? null),
+  getAllKeys: onStorage((stored) => [...stored.keys()]),
+  removeItem: onStorage((stored, key) => stored.delete(key)),
+  multiRemove: onStorage((stored, keys) => keys.forEach((key) => stored.delete(key))),
+  setItem: onStorage((stored, key, text) => {
+    if (bytesStored(new Map(stored).set(key, text)) > phone.storageRoom) {
+      throw new Error('database or disk is full');
+    }
+    stored.set(key, text);
+  }),
+};
+
+export const appState = {
+  get currentState() {
+    return phone.appState;
+  },
+  addEventListener: (event, listener) =>
+    event === 'change' ? listenTo('appState', listener) : { remove: () => {} },
+};
+
+export const backHandler = { addEventListener: (_, listener) => listenTo('back', listener) };
+
+const follow = async (url) => {
+  const isStore = url.startsWith('https:');
+  // A cancelled prompt gives the same error as a missing app, only later.
+  const cancelled = !isStore && phone.cancelsPrompt;
+  if (cancelled) passTime(2500);
+  if (cancelled || !(isStore ? phone.storeOpens : phone.installed.includes(url))) {
+    throw new Error(`Unable to open URL: ${url}`);
+  }
+  phone.opened.push(url);
+};
+
+export const linking = {
+  openURL: (url) => {
+    if (!url) throw new Error('Invalid URL: cannot be empty');
+    return follow(url);
+  },
+  openSettings: async () => phone.opened.push('app settings'),
+  sendIntent: async (action) => phone.opened.push(action),
+  getInitialURL: async () => null,
+  addEventListener: () => ({ remove: () => {} }),
+};
+
+export const intentLauncher = {
+  openApplication: (name) => {
+    if (!phone.installed.includes(name)) throw new Error(`Package not found: ${name}`);
+    phone.opened.push(name);
+  },
+};
+
+export const haptics = {
+  ImpactFeedbackStyle: { Light: 'light' },
+  NotificationFeedbackType: { Warning: 'warning' },
+  impactAsync: async (style) => phone.haptics.push(style),
+  notificationAsync: async (type) => phone.haptics.push(type),
+};
+
+export const fonts = {
+  useFonts: () => [phone.fontsLoaded, null],
+  isLoaded: () => true,
+  loadAsync: async () => {},
+};
+
+export const localization = { getLocales: () => [{ languageCode: phone.language }] };
+
+export const constants = {
+  get expoConfig() {
+    return { version: '1.0.0', extra: { settings: phone.settings } };
+  },
+};

@@ -1,0 +1,34 @@
+import { METRES_PER_DEGREE } from '../../src/domain/distance';
+import { bikeRow, emptyDataset, garageRow, scooterRow, seoulRow } from '../../stand-in/rows';
+
+export const CITY_HALL = { lat: 37.5665, lng: 126.978 };
+export const SEJONG = { lat: 36.502, lng: 127.252 };
+export const BUSAN = { lat: 35.1796, lng: 129.0756 };
+
+/** South for a negative distance. */
+export const northOf = ({ lat, lng }, metres) => ({ lat: lat + metres / METRES_PER_DEGREE, lng });
+
+export const station = (id, metres, bikes) =>
+  seoulRow({ id, name: `Station ${id}`, bikes, docks: 15, ...northOf(CITY_HALL, metres) });
+
+export const scooter = (id, place, battery, operator = 'GBIKE') =>
+  scooterRow({ id, battery, operator, code: '12', city: '세종', ...place });
+
+const garage = (id, place) =>
+  garageRow({ id, name: `Garage ${id}`, address: '세종대로 110', type: '1', ...place });
+
+/** A few points in Seoul and Sejong, far enough apart that each has a marker of its own. */
+export const smallDataset = () => ({
+  ...emptyDataset(),
+  seoul: [station('EMPTY', 100, 0), station('NEAR', 400, 3), station('FAR', 1700, 7)],
+  bikes: {
+    3611000000: [
+      bikeRow({ id: 'SJ', name: '어진동', bikes: 4, code: '3611000000', ...northOf(SEJONG, -300) }),
+    ],
+  },
+  scooters: {
+    '12-GBIKE': [scooter('G1', northOf(SEJONG, 350), 45)],
+    '12-ALPACA': [scooter('A1', northOf(SEJONG, 700), 80, 'ALPACA')],
+  },
+  garages: [garage('SEOUL', northOf(CITY_HALL, -500)), garage('SEJONG', northOf(SEJONG, -700))],
+});
