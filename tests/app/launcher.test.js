@@ -1,10 +1,9 @@
 import { Platform } from 'react-native';
 import { providers } from '../../config/regions.json';
-import { startModel, wait } from '../support/modelRig';
+import { fakeTheClocks, startModel, wait } from '../support/modelRig';
 import { leaveAndReturn, phone } from '../support/phone';
 
-jest.mock('../../src/api/fetchFeed');
-jest.useFakeTimers();
+fakeTheClocks();
 
 const onAndroid = Platform.OS === 'android';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { metresBetween } from '../../src/domain/distance';
-import { startModel, wait } from '../support/modelRig';
+import { fakeTheClocks, startModel, wait } from '../support/modelRig';
 import {
   leaveAndReturn,
   phone,
@@ -12,8 +12,7 @@ import {
 } from '../support/phone';
 import { CITY_HALL, SEJONG, northOf } from '../support/places';
 
-jest.mock('../../src/api/fetchFeed');
-jest.useFakeTimers();
+fakeTheClocks();
 
 const at = (metres) => northOf(CITY_HALL, metres);
 const PLACES = [-2500, -900, 0, 300, 1200, 2600].map(at).concat(SEJONG, northOf(SEJONG, 1500));
@@ -119,6 +118,7 @@ describe('the button', () => {
 
   test('keeps old markers until new ones come, and ignores replies out of order', async () => {
     const { shownPoints } = app.state();
+    expect(shownPoints).not.toEqual([]);
     app.panTo(SEJONG);
     app.reSearch();
     await wait(2000);
@@ -128,8 +128,7 @@ describe('the button', () => {
     expect(late).not.toEqual([]);
     app.locate();
     await app.answerAll();
-    late.forEach(({ answer }) => answer());
-    await wait();
+    await app.answer(late);
     expect(app.state().result).toMatchObject({ status: 'ok', points: shownPoints });
   });
 });

@@ -32,3 +32,18 @@ export const smallDataset = () => ({
   },
   garages: [garage('SEOUL', northOf(CITY_HALL, -500)), garage('SEJONG', northOf(SEJONG, -700))],
 });
+
+/** A usable point of every Seoul and Sejong service at each place. */
+export const datasetAt = (places) => {
+  const rows = (rowAt) => places.map((place, index) => rowAt(`P${index}`, place));
+  const code = '3611000000';
+  return {
+    seoul: rows((id, place) => seoulRow({ id, name: id, bikes: 3, docks: 15, ...place })),
+    bikes: { [code]: rows((id, place) => bikeRow({ id, name: id, bikes: 3, code, ...place })) },
+    scooters: {
+      '12-GBIKE': rows((id, place) => scooter(id, place, 50)),
+      '12-ALPACA': rows((id, place) => scooter(id, place, 50, 'ALPACA')),
+    },
+    garages: rows(garage),
+  };
+};

@@ -1,0 +1,95 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform, RefreshControl } from 'react-native';
+import { emptyDataset } from '../../stand-in/rows';
+import { passTime, phone } from '../support/phone';
+import { CITY_HALL, northOf, station } from '../support/places';
+import {
+  dragTo,
+  happen,
+  launchAt,
+  rowIds,
+  searchEnds,
+  tap,
+  tapText,
+  withServices,
+} from '../support/wholeApp';
+
+const rig = withServices();
+
+describe('the list', () => {
+  const openList = async () => {
+    await launchAt(CITY_HALL);
+    await tap('list-button');
+    await screen.findAllByTestId(/^row-/);
+  };
+  const puller = () => screen.UNSAFE_getByType(RefreshControl).props;
+
+  test('a pull spins until the new rows come', async () => {
+    await openList();
+    rig.standIn.dataset.seoul.push(station('NEW', 200, 5));
+    const release = rig.standIn.hold('seoul-bike');
+    passTime(61 * 1000);
+    await happen(puller().onRefresh);
+    expect(puller().refreshing).toBe(true);
+    expect(rowIds()).not.toContain('seoulbike:NEW');
+
+    release();
+    await screen.findByTestId('row-seoulbike:NEW');
+    await waitFor(() => expect(puller().refreshing).toBe(false));
+  });
+
+  test.each([
+    [200, []],
+    [201, ['Showing the first 200 of 201.']],
+  ])('with %d points, has the notices %j', async (length, notices) => {
+    const seoul = Array.from({ length }, (_, index) => station(`S${index}`, index * 4, 3));
+    rig.standIn.dataset = { ...emptyDataset(), seoul };
+    await openList();
+    expect(screen.getByText(`${length} found within 1 km`)).toBeOnTheScreen();
+    const shown = screen.queryAllByText(/^Showing the first/);
+    expect(shown.map(({ props }) => props.children)).toEqual(notices);
+  });
+});
+
+test('a screen reader hears the count after each search, even an unchanged one', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  await launchAt(CITY_HALL);
+  await waitFor(() => expect(announce.mock.calls).toEqual([['Search finished: 3 found']]));
+
+  announce.mockClear();
+  await dragTo(northOf(CITY_HALL, 300));
+  await tap('re-search');
+  await searchEnds();
+  await waitFor(() => expect(announce.mock.calls).toEqual([['Search finished: 3 found']]));
+});
+
+test('location switched off on the device is explained, and leads to the settings', async () => {
+  phone.locationSwitchedOn = false;
+  await launchAt(CITY_HALL);
+  expect(screen.getByText('Location off: showing the map centre.')).toBeOnTheScreen();
+  expect(screen.queryByTestId('rider')).toBeNull();
+
+  await tap('locate');
+  expect(await screen.findByText('Location is switched off on this device.')).toBeOnTheScreen();
+  await tapText('Open settings');
+  expect(phone.opened).toEqual([
+    Platform.select({ ios: 'app settings', android: 'android.settings.LOCATION_SOURCE_SETTINGS' }),
+  ]);
+  expect(phone.prompts).toBe(0);
+});
+
+describe('Mapbox tiles', () => {
+  test('are left out without a token', async () => {
+    await launchAt(CITY_HALL);
+    expect(screen.getByTestId('circle')).toBeOnTheScreen();
+    expect(screen.queryByTestId('tiles')).toBeNull();
+  });
+
+  test('are mounted with one', async () => {
+    phone.settings.mapbox.token = 'pk.dummy';
+    await launchAt(CITY_HALL);
+    expect(screen.getByTestId('tiles').props.urlTemplate).toMatch(
+      /^https:\/\/api\.mapbox\.com\/.+\{z\}\/\{x\}\/\{y\}.*access_token=pk\.dummy$/,
+    );
+  });
+});
