@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
@@ -9,7 +9,7 @@ import Glyph from './src/components/common/Glyph';
 import { followDeviceLanguage } from './src/i18n';
 import RootStack from './src/navigation/RootStack';
 import AppModelProvider from './src/state/AppModelProvider';
-import { usePalette } from './src/theme/palette';
+import { PALETTES, PaletteContext } from './src/theme/palette';
 import { PAPER_THEMES } from './src/theme/paperTheme';
 
 const PAPER_SETTINGS = { icon: (props) => <Glyph {...props} /> };
@@ -21,17 +21,19 @@ const chooseLanguage = () => {
 
 const App = () => {
   useState(chooseLanguage);
-  const { scheme } = usePalette();
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PaperProvider theme={PAPER_THEMES[scheme]} settings={PAPER_SETTINGS}>
           <StatusBar style="auto" />
-          <CrashBoundary>
-            <AppModelProvider>
-              <RootStack />
-            </AppModelProvider>
-          </CrashBoundary>
+          <PaletteContext value={PALETTES[scheme]}>
+            <CrashBoundary>
+              <AppModelProvider>
+                <RootStack />
+              </AppModelProvider>
+            </CrashBoundary>
+          </PaletteContext>
         </PaperProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -18,6 +18,11 @@ config.cacheVersion = createHash('sha256').update(JSON.stringify(appConfig())).d
 // When this package is installed into another folder, its dependencies lie beside it.
 config.watchFolders = [path.dirname(path.dirname(require.resolve('expo/package.json')))];
 
+// A module runs when it is first used, so the start does not pay for the list or the XML parser.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 config.resolver.assetExts.push('woff2');
 
 config.resolver.resolveRequest = (context, name, platform) =>

@@ -10,13 +10,12 @@ const { ROOT } = require('./lib/expoCli');
 const { PHONE, buildSampleSite, locatedAt, serveSampleSite } = require('./lib/sampleSite');
 
 const SEOUL = locatedAt({ lat: 37.5665, lng: 126.978 });
-const SEJONG = locatedAt({ lat: 36.47, lng: 127.27 });
 
 const SCENES = [
   { device: SEOUL },
   {
-    device: { ...SEJONG, locale: 'ko-KR', colorScheme: 'dark' },
-    tap: '[data-testid^=marker-gcoo]',
+    device: { ...SEOUL, locale: 'ko-KR', colorScheme: 'dark' },
+    tap: '[data-testid^=marker-seoulbike]:not([aria-label*=불가])',
   },
   { device: SEOUL, tap: '[data-testid=list-button]' },
 ];

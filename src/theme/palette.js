@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
 const SHARED = {
   accent: '#FCC014',
@@ -63,7 +63,9 @@ export const PALETTES = {
   },
 };
 
-export const usePalette = () => (useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light);
+export const PaletteContext = createContext(PALETTES.light);
+
+export const usePalette = () => use(PaletteContext);
 
 /** Black or white, whichever reads better on a "#rrggbb" colour. */
 export const inkOn = (colour) => {

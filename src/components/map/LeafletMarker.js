@@ -1,35 +1,50 @@
 import L from 'leaflet';
-import { useLayoutEffect, useState } from 'react';
-import { createPortal } from 'react-dom';
+import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 
-/** Holds React children at a place. They go in through a portal, so no text is ever read as HTML. */
+const ABOVE_ALL = 10000;
+
+/**
+ * Holds React children at a place, so no text is ever read as HTML. Leaflet takes the inner element
+ * and React keeps the outer; a portal would add React's whole set of listeners to each marker.
+ */
 const LeafletMarker = ({ map, id, lat, lng, size, label, testID, pressable = true, children }) => {
-  const [element] = useState(() => document.createElement('div'));
-  const [marker] = useState(() => {
-    const icon = L.divIcon({ html: element, className: '', iconSize: [size, size] });
-    const touchable = { interactive: pressable, keyboard: pressable, autoPanOnFocus: false };
-    return L.marker([lat, lng], { icon, ...touchable, zIndexOffset: pressable ? 0 : 10000 });
-  });
+  const content = useRef(null);
+  const marker = useRef(null);
+
+  const create = useEffectEvent(() =>
+    L.marker([lat, lng], {
+      icon: L.divIcon({ html: content.current, className: '', iconSize: [size, size] }),
+      interactive: pressable,
+      keyboard: pressable,
+      autoPanOnFocus: false,
+      zIndexOffset: pressable ? 0 : ABOVE_ALL,
+    }),
+  );
 
   useLayoutEffect(() => {
     const press = () => map.fire('markerpress', { id });
     const onKey = ({ originalEvent }) => ['Enter', ' '].includes(originalEvent.key) && press();
-    marker.on({ click: press, keypress: onKey }).addTo(map);
-    return () => marker.remove().off({ click: press, keypress: onKey });
-  }, [map, marker, id]);
+    const made = create().on({ click: press, keypress: onKey }).addTo(map);
+    marker.current = made;
+    return () => made.remove();
+  }, [map, id]);
 
   useLayoutEffect(() => {
-    if (!marker.getLatLng().equals([lat, lng])) marker.setLatLng([lat, lng]);
-  }, [marker, lat, lng]);
+    if (!marker.current.getLatLng().equals([lat, lng])) marker.current.setLatLng([lat, lng]);
+  }, [lat, lng]);
 
   useLayoutEffect(() => {
-    const icon = marker.getElement();
+    const icon = marker.current.getElement();
     icon.setAttribute('role', pressable ? 'button' : 'img');
     icon.setAttribute('aria-label', label);
     icon.setAttribute('data-testid', testID);
-  }, [marker, label, testID, pressable]);
+  }, [map, id, label, testID, pressable]);
 
-  return createPortal(children, element);
+  return (
+    <div hidden>
+      <div ref={content}>{children}</div>
+    </div>
+  );
 };
 
 export default LeafletMarker;

@@ -46,6 +46,7 @@ const NearbyListScreen = ({ navigation }) => {
       <FlashList
         testID="list"
         data={rows}
+        drawDistance={100}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <PointRow
