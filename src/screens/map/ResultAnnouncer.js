@@ -4,8 +4,11 @@ import AppText from '../../components/common/AppText';
 import { t } from '../../i18n';
 import { useModel } from '../../state/AppModelProvider';
 
-const announcement = ({ result }) =>
-  result.searching ? '' : t('announce', { count: result.points.length });
+// A failure is not announced as "0 found": its toast or banner speaks for it.
+const announcement = ({ result: { searching, status, points } }) =>
+  searching || (status !== 'ok' && points.length === 0)
+    ? ''
+    : t('announce', { count: points.length });
 
 const ResultAnnouncer = () => {
   const text = useModel(announcement);
