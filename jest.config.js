@@ -15,6 +15,7 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 60000,
+  maxWorkers: 3,
   projects: [
     phone('ios'),
     phone('android'),

@@ -10,7 +10,7 @@ const spareColour = (key) =>
 const markOf = (name) => {
   const words = name.match(/[A-Za-z0-9]+/g);
   if (!/^[A-Za-z0-9]/.test(name)) return Array.from(name)[0];
-  return words.length > 1 ? words[0][0] + words[1][0] : words[0].slice(0, 2);
+  return (words.length > 1 ? words[0][0] + words[1][0] : words[0].slice(0, 2)).toUpperCase();
 };
 
 /** Our own icon for a service: its colour, its kind's glyph and a short mark from its name. */
