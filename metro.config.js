@@ -13,7 +13,10 @@ const UNUSED_ICON_FONT = /MaterialCommunityIcons$|material-design-icons$/;
 const config = getDefaultConfig(__dirname);
 
 // Metro writes the app config into a cached module, which would keep the last build's settings.
-config.cacheVersion = createHash('sha256').update(JSON.stringify(appConfig())).digest('hex');
+// It also caches a DOM component's absolute path, which would break a second checkout.
+config.cacheVersion = createHash('sha256')
+  .update(JSON.stringify([appConfig(), __dirname]))
+  .digest('hex');
 
 // When this package is installed into another folder, its dependencies lie beside it.
 config.watchFolders = [path.dirname(path.dirname(require.resolve('expo/package.json')))];
