@@ -1,7 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { Platform, StyleSheet, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Platform, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import CrashBoundary from './src/components/common/CrashBoundary';
@@ -23,23 +22,19 @@ const App = () => {
   useState(chooseLanguage);
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <PaperProvider theme={PAPER_THEMES[scheme]} settings={PAPER_SETTINGS}>
-          <StatusBar style="auto" />
-          <PaletteContext value={PALETTES[scheme]}>
-            <CrashBoundary>
-              <AppModelProvider>
-                <RootStack />
-              </AppModelProvider>
-            </CrashBoundary>
-          </PaletteContext>
-        </PaperProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <PaperProvider theme={PAPER_THEMES[scheme]} settings={PAPER_SETTINGS}>
+        <StatusBar style="auto" />
+        <PaletteContext value={PALETTES[scheme]}>
+          <CrashBoundary>
+            <AppModelProvider>
+              <RootStack />
+            </AppModelProvider>
+          </CrashBoundary>
+        </PaletteContext>
+      </PaperProvider>
+    </SafeAreaProvider>
   );
 };
-
-const styles = StyleSheet.create({ root: { flex: 1 } });
 
 export default App;

@@ -1,4 +1,9 @@
 import { registerRootComponent } from 'expo';
-import App from './App';
+import { Platform } from 'react-native';
 
-registerRootComponent(App);
+const register = () => registerRootComponent(require('./App').default);
+
+// react-native-web throws and catches an error as it loads. Under the bundle's top level, that makes
+// Chromium parse the whole bundle again for the stack trace.
+if (Platform.OS === 'web') queueMicrotask(register);
+else register();

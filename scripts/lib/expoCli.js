@@ -28,10 +28,13 @@ const runExpo = async (args, { env = process.env, cwd = ROOT, quiet = false } = 
   if (code !== 0) throw new Error(`${output}\nexpo ${args[0]} failed.`.trim());
 };
 
-const exportApp = (platforms, folder, options) =>
+// Tree shaking cannot be cached, and saves the browser build little.
+const WEB_ENV = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '0', EXPO_UNSTABLE_TREE_SHAKING: '0' };
+
+const exportApp = (platforms, folder, { env = process.env, ...options } = {}) =>
   runExpo(
     ['export', ...platforms.flatMap((name) => ['--platform', name]), '--output-dir', folder],
-    options,
+    { ...options, env: platforms.includes('web') ? { ...env, ...WEB_ENV } : env },
   );
 
 module.exports = { ROOT, exportApp, runExpo };

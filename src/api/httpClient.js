@@ -3,7 +3,12 @@ import { MAX_REPLY_BYTES, REPLY_DEADLINE_MS } from './limits';
 import { SourceFault } from './sourceFault';
 
 // Errors come as XML, JSON, text or HTML, under any status, so every body is read as text.
-const http = axios.create({ responseType: 'text', validateStatus: null });
+const http = axios.create({
+  responseType: 'text',
+  validateStatus: null,
+  // No service uses one, and in a browser each request would first wait for the cookie store.
+  withXSRFToken: false,
+});
 
 /** Resolves with `{ status, text }` for any HTTP reply; otherwise rejects with a SourceFault. */
 export const fetchText = async (url, { params, signal, maxBytes = MAX_REPLY_BYTES, onReply }) => {

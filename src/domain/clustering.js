@@ -6,6 +6,8 @@ export const MARKER_SPACING = 44;
 // With the rider's dot, 100 markers.
 const MOST_CLUSTERS = 99;
 
+const LOTS = 251;
+
 const ZOOM_STEP = 0.25;
 const SEARCH_STEP = 0.5;
 const TAP_ZOOM_GAIN = 1.5;
@@ -49,6 +51,20 @@ const groupAtZoom = (points, { xs, ys, origin, height }, zoom) => {
     }
   }
   return { clusters, scale };
+};
+
+/**
+ * The order in which points claim markers. It depends on no search, so a re-search, a refresh or a
+ * chip leaves most markers standing: fixed places first, and otherwise shuffled by position.
+ */
+const inClaimOrder = (points) => {
+  const lots = new Array(2 * LOTS);
+  for (let index = 0; index < points.length; index += 1) {
+    const point = points[index];
+    const lot = ((point.lat * 3e6 + point.lng * 1e6) | 0) % LOTS;
+    (lots[point.kind === 'scooter' ? LOTS + lot : lot] ??= []).push(point);
+  }
+  return lots.flat();
 };
 
 const projectAll = (points) => {
@@ -98,10 +114,11 @@ const middleOf = (values) =>
   (values.reduce((a, b) => Math.min(a, b)) + values.reduce((a, b) => Math.max(a, b))) / 2;
 
 /**
- * Groups ranked points into markers. A cluster is { key, lat, lng, points } and stands on its
- * best-ranked point. The grouping depends on zoom and screen size, never on where the view is.
+ * Groups points into markers. A cluster is { key, lat, lng, points } and stands on its first
+ * point. The grouping depends on zoom and screen size, never on where the view is.
  */
-export const createClusterer = (points) => {
+export const createClusterer = (found) => {
+  const points = inClaimOrder(found);
   const world = projectAll(points);
   const layouts = new Map();
 

@@ -10,6 +10,9 @@ export const ageAt = (now, savedAt) => (savedAt > now ? Infinity : now - savedAt
 
 export const isFresh = (kind, ageMs) => ageMs < FRESH_FOR_MS[kind];
 
+/** Whether a feed is worth a call. */
+export const isDue = ({ kind, ageMs, fault }) => Boolean(fault) || !isFresh(kind, ageMs);
+
 /** Whether a feed's points show grey. */
 export const looksStale = ({ kind, ageMs, restoredStale, loading, fault }, offline) => {
   if (offline || restoredStale) return true;

@@ -1,23 +1,31 @@
 import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
-import { getLocales } from 'expo-localization';
 import { I18n } from 'i18n-js';
+import { deviceLanguages } from './deviceLanguages';
 import en from './en';
 import ko from './ko';
 
 const TABLES = { en, ko };
 
-// Values go in as they are: "$&" or "%{…}" in outside text must not be read as a pattern.
 const i18n = new I18n(TABLES);
-i18n.interpolate = (_, text, values) => text.replace(/%\{(\w+)\}/g, (__, name) => values[name]);
+i18n.interpolate = (_, template) => template;
+
+// A lookup is slow, and a screenful of markers makes hundreds. No text has more than two forms.
+const templates = new Map();
+const templateOf = (key, isOne) => {
+  const id = `${i18n.locale}/${key}/${isOne}`;
+  if (!templates.has(id)) templates.set(id, i18n.t(key, { count: isOne ? 1 : 2 }));
+  return templates.get(id);
+};
 
 export const followDeviceLanguage = () => {
-  const codes = getLocales().map(({ languageCode }) => languageCode);
-  i18n.locale = codes.find((code) => code in TABLES) ?? 'en';
+  i18n.locale = deviceLanguages().find((code) => code in TABLES) ?? 'en';
   return i18n.locale;
 };
 
-export const t = (key, values) => i18n.t(key, values);
+/** Values go in as they are: "$&" or "%{…}" in outside text must not be read as a pattern. */
+export const t = (key, values) =>
+  templateOf(key, values?.count === 1).replace(/%\{(\w+)\}/g, (_, name) => values[name]);
 
 const inLanguage = (korean, english) => (i18n.locale === 'ko' ? korean : (english ?? korean));
 

@@ -5,7 +5,7 @@ import { watchForeground } from '../device/foreground';
 import { createSavedPoints } from '../device/savedPoints';
 import { allowsSampleData, buildSettings } from '../device/settings';
 import { SEOUL_CITY_HALL } from '../domain/korea';
-import { waitAtMost } from '../utils/timing';
+import { pause, waitAtMost } from '../utils/timing';
 import { createFilters } from './filters';
 import { initialState } from './initialState';
 import { createLauncher } from './launcher';
@@ -20,6 +20,7 @@ import { createTrips } from './trips';
 import { createViewport } from './viewport';
 
 const STORAGE_WAIT_MS = 1000;
+const FIRST_SEARCH_WAIT_MS = 250;
 
 /** The store, and all that the screens can do to it. `start` returns the function that stops it. */
 export const createAppModel = () => {
@@ -55,10 +56,14 @@ export const createAppModel = () => {
     const centre = prefs.lastCentre ?? SEOUL_CITY_HALL;
     viewport.frame(centre);
     search.preview(centre);
-    store.setState({ started: true });
     rider.start();
     const onLeave = () => rider.setForeground(false);
     signal.addEventListener('abort', watchForeground({ onReturn, onLeave }));
+
+    // The map is slow to mount, so the first requests leave before it and are answered meanwhile.
+    await waitAtMost(FIRST_SEARCH_WAIT_MS, search.firstSearch);
+    await pause(0);
+    store.setState({ started: true });
   };
 
   const start = () => {

@@ -1,7 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { fetchFeed } from '../api/fetchFeed';
 import { sourceFor } from '../api/sources';
-import { ageAt, isFresh } from '../domain/freshness';
+import { ageAt, isDue, isFresh } from '../domain/freshness';
 import { waitAtMost } from '../utils/timing';
 
 const RESTORE_WAIT_MS = 1000;
@@ -104,8 +104,7 @@ export const createFeedCache = ({ services, savedPoints, reachability, onChange 
       await waitAtMost(RESTORE_WAIT_MS, restoring);
       awaitingStorage.delete(feed.key);
     }
-    const { ageMs, fault } = stateOf(feed);
-    const done = fault || !isFresh(feed.kind, ageMs) ? request(feed) : null;
+    const done = isDue(stateOf(feed)) ? request(feed) : null;
     if (waited) onChange();
     await done;
   };

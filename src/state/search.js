@@ -1,7 +1,7 @@
 import { isInBackground } from '../device/foreground';
 import { metresBetween } from '../domain/distance';
 import { planFeeds } from '../domain/feeds';
-import { isFresh } from '../domain/freshness';
+import { isDue } from '../domain/freshness';
 import { isFixAway } from '../domain/reSearch';
 import { createFeedCache } from './feedCache';
 import { createReachability, wentUnanswered } from './reachability';
@@ -13,7 +13,6 @@ const FAILURE_REST_MS = 60 * 1000;
 
 // Which feeds each kind of act may spend a call on.
 const isNew = (feed) => !feed.requested && (!feed.points || feed.restoredStale);
-const isDue = (feed) => Boolean(feed.fault) || !isFresh(feed.kind, feed.ageMs);
 // Opening the sheet should not hammer a service that has just refused.
 const isDueAndRested = (feed) =>
   isDue(feed) &&
@@ -34,6 +33,8 @@ export const createSearch = (store, { services, savedPoints, preferences, signal
   let feeds = [];
   // While the first fix is awaited, saved points show but no call is spent.
   let previewing = false;
+  let onSearch;
+  const firstSearch = new Promise((resolve) => (onSearch = resolve));
 
   const publish = () => {
     if (!query || signal.aborted) return;
@@ -52,16 +53,18 @@ export const createSearch = (store, { services, savedPoints, preferences, signal
     if (cheapest) cache.request(cheapest);
   };
 
-  const run = (isWanted) => {
+  const run = (isWanted, { testsConnection = true } = {}) => {
     if (!place || signal.aborted) return;
     const { config, prefs } = store.getState();
     query = { ...place, radiusM: prefs.radiusM, kinds: prefs.enabledKinds };
     feeds = planFeeds(config, query, cache.holding);
     feeds.forEach(cache.restore);
     if (!previewing) {
-      const wanted = feeds.map(cache.stateOf).filter((feed) => !feed.loading && isWanted(feed));
-      feeds.filter(({ key }) => wanted.some((feed) => feed.key === key)).forEach(cache.freshen);
-      if (isWanted !== isNew) testConnection();
+      for (const feed of feeds) {
+        const state = cache.stateOf(feed);
+        if (!state.loading && isWanted(state)) cache.freshen(feed);
+      }
+      if (testsConnection) testConnection();
     }
     publish();
   };
@@ -92,6 +95,7 @@ export const createSearch = (store, { services, savedPoints, preferences, signal
       sheet: moved ? null : sheet,
     }));
     retry();
+    onSearch();
     preferences.change({ lastCentre: place.centre });
     trackUsage(store, 'search', { origin, radiusM: query.radiusM, kinds: query.kinds });
   };
@@ -106,11 +110,12 @@ export const createSearch = (store, { services, savedPoints, preferences, signal
 
   return {
     cache,
+    firstSearch,
     preview,
     searchAt,
     retry,
     refresh,
-    replan: () => run(isNew),
+    replan: () => run(isNew, { testsConnection: false }),
     onOfflineHint,
     isPreviewing: () => previewing,
   };

@@ -1,14 +1,16 @@
-import { MD3DarkTheme, MD3LightTheme, configureFonts } from 'react-native-paper';
+import { DefaultTheme, configureFonts } from 'react-native-paper';
 import { REGULAR } from './fonts';
 import { PALETTES } from './palette';
 
-const themed = (base, palette) => ({
-  ...base,
+// Importing Paper's own dark theme would bundle all of Paper.
+const themed = (palette) => ({
+  ...DefaultTheme,
+  dark: palette.scheme === 'dark',
   fonts: configureFonts({
     config: { fontFamily: REGULAR, fontWeight: 'normal', letterSpacing: 0 },
   }),
   colors: {
-    ...base.colors,
+    ...DefaultTheme.colors,
     primary: palette.accent,
     onPrimary: palette.onAccent,
     secondaryContainer: palette.chipOff,
@@ -22,12 +24,12 @@ const themed = (base, palette) => ({
     inverseOnSurface: palette.onToast,
     inversePrimary: palette.accent,
     elevation: Object.fromEntries(
-      Object.keys(base.colors.elevation).map((level) => [level, palette.card]),
+      Object.keys(DefaultTheme.colors.elevation).map((level) => [level, palette.card]),
     ),
   },
 });
 
 export const PAPER_THEMES = {
-  light: themed(MD3LightTheme, PALETTES.light),
-  dark: themed(MD3DarkTheme, PALETTES.dark),
+  light: themed(PALETTES.light),
+  dark: themed(PALETTES.dark),
 };

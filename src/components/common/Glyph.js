@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { memo } from 'react';
 
 const KIND_GLYPHS = { bike: 'bicycle', car: 'car' };
 
@@ -11,4 +12,4 @@ const Glyph = ({ name, size, color }) =>
     <Ionicons name={KIND_GLYPHS[name] ?? name} size={size} color={color} aria-hidden />
   );
 
-export default Glyph;
+export default memo(Glyph);

@@ -1,6 +1,7 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { BOLD } from '../../theme/fonts';
 import { usePalette } from '../../theme/palette';
+import { filled, inked } from '../../theme/tints';
 import Glyph from './Glyph';
 import { serviceLook } from './serviceLook';
 
@@ -9,9 +10,9 @@ const ServiceIcon = ({ provider, grey = false }) => {
   const look = serviceLook(provider);
   const [fill, ink] = grey ? [palette.staleFill, palette.markerEdge] : [look.colour, look.ink];
   return (
-    <View aria-hidden style={[styles.circle, { backgroundColor: fill }]}>
+    <View aria-hidden style={[styles.circle, filled(fill)]}>
       <Glyph name={look.kind} size={20} color={ink} />
-      <Text allowFontScaling={false} style={[styles.mark, { color: ink }]}>
+      <Text allowFontScaling={false} style={[styles.mark, inked(ink)]}>
         {look.mark}
       </Text>
     </View>

@@ -5,8 +5,7 @@ import './leafletMap.css';
 import { useFontsSettled } from '../../theme/fonts';
 import { PALETTES } from '../../theme/palette';
 import LeafletMarker from './LeafletMarker';
-import MarkerFace from './MarkerFace';
-import { MARKER_SIZE } from './markers';
+import LeafletPoint from './LeafletPoint';
 import RiderDot, { RIDER_DOT_SIZE } from './RiderDot';
 import { useLeaflet, useLeafletCircle, useLeafletTiles } from './useLeaflet';
 
@@ -29,9 +28,7 @@ const LeafletMap = ({ scheme, tileUrl, camera, ring, rider, markers, ...events }
       />
       {map
         ? markers.map(({ face, ...marker }) => (
-            <LeafletMarker key={marker.id} map={map} size={MARKER_SIZE} {...marker}>
-              <MarkerFace scheme={scheme} {...face} />
-            </LeafletMarker>
+            <LeafletPoint key={marker.id} map={map} scheme={scheme} {...marker} {...face} />
           ))
         : null}
       {map && rider ? (

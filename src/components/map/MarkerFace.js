@@ -2,11 +2,12 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { BOLD } from '../../theme/fonts';
 import { PALETTES } from '../../theme/palette';
+import { edged, filled, inked } from '../../theme/tints';
 import Glyph from '../common/Glyph';
 import { MARKER_SIZE } from './markers';
 
 const figureText = (text, style, color) => (
-  <Text allowFontScaling={false} style={[style, { color }]}>
+  <Text allowFontScaling={false} style={[style, inked(color)]}>
     {text}
   </Text>
 );
@@ -16,9 +17,8 @@ const clusterFace = ({ kinds, figure, usable, grey }, palette) => {
   const hollow = !usable && !grey;
   const fill = grey ? palette.staleFill : hollow ? palette.card : palette.cluster;
   const ink = hollow ? palette.secondary : palette.markerEdge;
-  const borderStyle = usable ? 'solid' : 'dashed';
   return (
-    <View style={[styles.cluster, { backgroundColor: fill, borderColor: ink, borderStyle }]}>
+    <View style={[styles.cluster, filled(fill), edged(ink), usable ? null : styles.dashed]}>
       {figureText(figure, styles.count, ink)}
       <View style={styles.row}>
         {kinds.split(',').map((kind) => (
@@ -46,13 +46,13 @@ const pointFace = (face, palette) => {
   const { fill, ink, edge, plate, plateInk } = pointColours(face, palette);
   const shape = selected ? styles.selected : usable ? styles.usable : styles.unusable;
   return (
-    <View style={[styles.sign, shape, { backgroundColor: fill, borderColor: edge }]}>
+    <View style={[styles.sign, shape, filled(fill), edged(edge)]}>
       <View style={[styles.row, usable || selected ? styles.service : null]}>
         <Glyph name={kind} size={usable || selected ? 15 : 13} color={ink} />
         {figureText(mark, styles.mark, ink)}
       </View>
       {figure || selected
-        ? figureText(figure || '✓', [styles.figure, { backgroundColor: plate }], plateInk)
+        ? figureText(figure || '✓', [styles.figure, filled(plate)], plateInk)
         : null}
       {others > 0 ? figureText(`+${others}`, styles.others, ink) : null}
     </View>
@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     boxShadow: SHADOW,
   },
+  dashed: { borderStyle: 'dashed' },
   count: { fontFamily: BOLD, fontSize: 12, lineHeight: 15 },
   sign: { borderRadius: 12, overflow: 'hidden', maxHeight: MARKER_SIZE },
   usable: { width: 40, borderWidth: 1.5, boxShadow: SHADOW },

@@ -1,4 +1,5 @@
 import { MARKER_SPACING } from '../../domain/clustering';
+import { KINDS } from '../../domain/kinds';
 import { t } from '../../i18n';
 import { batteryFigure, isGrey, spokenPoint } from '../common/pointText';
 import { serviceLook } from '../common/serviceLook';
@@ -24,7 +25,7 @@ const pointMarker = (point, provider, selected) => ({
 });
 
 const clusterMarker = ({ key, points }) => {
-  const kinds = Array.from(new Set(points.map(({ kind }) => kind))).sort();
+  const kinds = KINDS.filter((kind) => points.some((point) => point.kind === kind));
   const count = points.length;
   return {
     testID: `cluster-${key}`,

@@ -4,7 +4,7 @@ import { useFontsSettled } from '../../theme/fonts';
 
 const FONT_WAIT_MS = 2000;
 
-/** The model starts within a second whatever storage does, and fonts get two. */
+/** The model starts within 1.25 s whatever storage and location do, and fonts get 2 s. */
 export const useLaunched = () => {
   const started = useModel((state) => state.started);
   const fontsSettled = useFontsSettled();

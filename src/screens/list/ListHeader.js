@@ -3,7 +3,9 @@ import AppText from '../../components/common/AppText';
 import NoticeBanner from '../../components/common/NoticeBanner';
 import RoundButton from '../../components/common/RoundButton';
 import { LIST_ROW_LIMIT } from '../../domain/ranking';
+import { kindsInState } from '../../domain/searchResult';
 import { t } from '../../i18n';
+import { failureText } from '../../state/toasts';
 import { EDGE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 import { offlineText, resultSummary } from '../resultText';
@@ -14,7 +16,7 @@ const ListHeader = ({ result, onBack, onRefresh }) => {
   const count = result.points.length;
   const notices = [
     count > 0 && result.status === 'offline' && offlineText(result),
-    count > LIST_ROW_LIMIT && t('list_capped', { shown: LIST_ROW_LIMIT, count }),
+    count > 0 && failureText(kindsInState(result, 'failed')),
   ].filter(Boolean);
   return (
     <View style={[styles.header, { borderColor: palette.hairline }]}>
@@ -27,6 +29,11 @@ const ListHeader = ({ result, onBack, onRefresh }) => {
           {count > 0 ? (
             <AppText size={12} tone="secondary">
               {resultSummary(result)}
+            </AppText>
+          ) : null}
+          {count > LIST_ROW_LIMIT ? (
+            <AppText size={12} tone="secondary">
+              {t('list_capped', { shown: LIST_ROW_LIMIT, count })}
             </AppText>
           ) : null}
         </View>

@@ -16,6 +16,9 @@ import ListHeader from './ListHeader';
 // Otherwise rows shift after a new sort.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
+// By default the first rows are drawn two at a time, with a layout pass for each pair.
+const FIRST_SCREENFUL = { initialDrawBatchSize: 12 };
+
 const NearbyListScreen = ({ navigation }) => {
   const { top, bottom } = useSafeAreaInsets();
   const result = useModel((state) => state.result);
@@ -47,6 +50,7 @@ const NearbyListScreen = ({ navigation }) => {
         testID="list"
         data={rows}
         drawDistance={100}
+        overrideProps={FIRST_SCREENFUL}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <PointRow

@@ -27,7 +27,7 @@ const KindFilterBar = ({ below }) => {
         const notice = notices[kinds[kind]?.state];
         return (
           <View key={kind} style={[styles.column, { flex: WIDTHS[kind] }]}>
-            <KindChip kind={kind} {...kinds[kind]} onPress={() => toggleKind(kind)} />
+            <KindChip kind={kind} {...kinds[kind]} onToggle={toggleKind} />
             {notice ? (
               <Tappable
                 testID={`notice-${kind}`}

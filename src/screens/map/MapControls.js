@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PillButton from '../../components/common/PillButton';
 import RoundButton from '../../components/common/RoundButton';
@@ -45,4 +46,4 @@ const styles = StyleSheet.create({
   pill: { ...FLOATING, flexShrink: 1 },
 });
 
-export default MapControls;
+export default memo(MapControls);

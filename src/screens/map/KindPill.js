@@ -1,0 +1,50 @@
+import { memo } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Chip } from 'react-native-paper';
+import Glyph from '../../components/common/Glyph';
+import { t } from '../../i18n';
+import { BOLD } from '../../theme/fonts';
+import { FLOATING } from '../../theme/metrics';
+import { usePalette } from '../../theme/palette';
+
+/** Paper's own touch area is under 44 and tells a browser no state, so its chip only draws. */
+const KindPill = ({ kind, on }) => {
+  const palette = usePalette();
+  const [ground, ink] = on
+    ? [palette.chipOn, palette.onChipOn]
+    : [palette.chipOff, palette.onChipOff];
+  // With large system text the icon gives its room to the label.
+  const roomForIcon = useWindowDimensions().fontScale <= 1.1;
+  const icon = () => <Glyph name={kind} size={16} color={ink} />;
+  return (
+    <View aria-hidden style={styles.drawing}>
+      <Chip
+        compact
+        testID={`${kind}-pill`}
+        accessibilityRole="none"
+        icon={roomForIcon ? icon : undefined}
+        maxFontSizeMultiplier={1.35}
+        style={[styles.chip, { backgroundColor: ground }]}
+        textStyle={[styles.label, { color: ink }]}
+      >
+        {t(`kind_${kind}`)}
+      </Chip>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  drawing: { pointerEvents: 'none' },
+  chip: { ...FLOATING, borderRadius: 20, borderWidth: 0 },
+  label: {
+    fontFamily: BOLD,
+    fontSize: 13,
+    flex: 1,
+    textAlign: 'center',
+    marginVertical: 9,
+    marginLeft: 2,
+    marginRight: 8,
+  },
+});
+
+export default memo(KindPill);
