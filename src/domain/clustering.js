@@ -169,5 +169,5 @@ export const createClusterer = (found) => {
     return view.zoom;
   };
 
-  return { clustersIn, cameraToSplit, zoomToSingleOut };
+  return { isEmpty: points.length === 0, clustersIn, cameraToSplit, zoomToSingleOut };
 };

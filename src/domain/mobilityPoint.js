@@ -8,6 +8,7 @@ const text = z.string().check(z.minLength(1), z.maxLength(300));
 const count = z.int().check(z.gte(0));
 
 // Compiled, because without a JIT the plain schema costs fifteen times the JSON parse.
+// Where an engine cannot compile it, zod keeps the plain one.
 const pointSchema = z.compile(
   z
     .object({

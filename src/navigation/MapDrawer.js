@@ -13,10 +13,12 @@ const OPTIONS = {
   drawerStyle: { width: 288 },
 };
 
+const drawMenu = ({ navigation }) => <SideMenu navigation={navigation} />;
+
 const MapDrawer = () => (
   <Drawer.Navigator
     screenOptions={{ ...OPTIONS, overlayAccessibilityLabel: t('close') }}
-    drawerContent={(props) => <SideMenu {...props} />}
+    drawerContent={drawMenu}
   >
     <Drawer.Screen name="Map" component={NearbyMapScreen} />
   </Drawer.Navigator>

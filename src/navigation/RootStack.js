@@ -4,13 +4,14 @@ import { t } from '../i18n';
 import LaunchScreen from '../screens/launch/LaunchScreen';
 import { useLaunched } from '../screens/launch/useLaunched';
 import NearbyListScreen from '../screens/list/NearbyListScreen';
-import RiderSettingsScreen from '../screens/settings/RiderSettingsScreen';
 import { usePalette } from '../theme/palette';
 import MapDrawer from './MapDrawer';
 
 const Stack = createNativeStackNavigator();
 
 const OPTIONS = { headerShown: false, animation: 'slide_from_right' };
+
+const loadSettings = () => require('../screens/settings/RiderSettingsScreen').default;
 
 const RootStack = () => {
   const { scheme, page, card, text } = usePalette();
@@ -24,7 +25,7 @@ const RootStack = () => {
       <Stack.Navigator screenOptions={OPTIONS}>
         <Stack.Screen name="Home" component={MapDrawer} />
         <Stack.Screen name="List" component={NearbyListScreen} />
-        <Stack.Screen name="Settings" component={RiderSettingsScreen} />
+        <Stack.Screen name="Settings" getComponent={loadSettings} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import AppText from '../components/common/AppText';
 import Glyph from '../components/common/Glyph';
@@ -68,4 +69,4 @@ const styles = StyleSheet.create({
   item: { flexDirection: 'row', alignItems: 'center', gap: 16, padding: EDGE },
 });
 
-export default SideMenu;
+export default memo(SideMenu);

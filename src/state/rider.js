@@ -51,10 +51,11 @@ export const createRider = (store, { search, viewport, preferences, signal }) =>
   const recheck = async () => {
     const now = await readLocationAccess();
     if (signal.aborted) return;
-    const { access: before, result } = store.getState();
+    const { access: before, result, sheet } = store.getState();
     const granted = now.access === 'granted';
     coarse = now.coarse === true;
     store.setState({ access: now.access });
+    if (granted && sheet?.type === 'location') store.setState({ sheet: null });
 
     if (granted && !['granted', 'unknown'].includes(before) && !prompting) {
       mayFollowFix = null;

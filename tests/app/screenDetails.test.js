@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, RefreshControl } from 'react-native';
+import { Snackbar } from 'react-native-paper';
 import { emptyDataset } from '../../stand-in/rows';
-import { passTime, phone } from '../support/phone';
+import { leaveAndReturn, passTime, phone } from '../support/phone';
 import { CITY_HALL, northOf, station } from '../support/places';
 import {
   dragTo,
@@ -36,6 +37,15 @@ describe('the list', () => {
     release();
     await screen.findByTestId('row-seoulbike:NEW');
     await waitFor(() => expect(puller().refreshing).toBe(false));
+  });
+
+  test('says which kind is missing from it, after the toast has gone', async () => {
+    rig.standIn.tell('portal-car', { form: 'http-500' });
+    await openList();
+    await searchEnds();
+    await happen(screen.UNSAFE_getByType(Snackbar).props.onDismiss);
+    expect(screen.queryByTestId('toast')).toBeNull();
+    expect(screen.getByText('Car-share data unavailable')).toBeOnTheScreen();
   });
 
   test.each([
@@ -76,6 +86,15 @@ test('location switched off on the device is explained, and leads to the setting
     Platform.select({ ios: 'app settings', android: 'android.settings.LOCATION_SOURCE_SETTINGS' }),
   ]);
   expect(phone.prompts).toBe(0);
+});
+
+test('the location sheet gives the controls back once location is on', async () => {
+  phone.locationSwitchedOn = false;
+  await launchAt(CITY_HALL);
+  await tap('locate');
+  expect(screen.queryByTestId('list-button')).toBeNull();
+  await happen(() => leaveAndReturn(() => (phone.locationSwitchedOn = true)));
+  expect(await screen.findByTestId('list-button')).toBeOnTheScreen();
 });
 
 describe('Mapbox tiles', () => {

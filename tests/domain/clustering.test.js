@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { MARKER_SPACING, createClusterer } from '../../src/domain/clustering';
 import { offsetInView, placeAtOffset } from '../../src/domain/projection';
+import { rankPoints } from '../../src/domain/ranking';
 import { createSeededPlaces } from '../../stand-in/seededPlaces';
 
 const CENTRE = { lat: 36.5, lng: 127.25 };
@@ -67,6 +68,36 @@ test('a pan changes no cluster that stays in view', () => {
         .filter((one) => isInView(view, one) && isInView(panned, one))
         .map((one) => `${one.lat} ${one.lng} ${idsIn([one])}`);
     expect(inBoth(createClusterer(points).clustersIn(panned))).toEqual(inBoth(clusters));
+  });
+});
+
+describe('markers stay standing', () => {
+  const view = { centre: CENTRE, zoom: 14, ...PHONE };
+  const keysOf = (points) =>
+    createClusterer(points)
+      .clustersIn(view)
+      .map(({ key }) => key);
+
+  test.each([1, 2, 3])('for the most part, when a search moves 300 m (seed %d)', (seed) => {
+    const points = scatter(seed, 3000, 2.5);
+    const search = (centre) =>
+      rankPoints([{ points: points.map((point) => ({ ...point, name: null })) }], {
+        centre,
+        radiusM: 2000,
+      });
+    const before = keysOf(search(CENTRE));
+    const after = keysOf(search({ ...CENTRE, lat: CENTRE.lat + 0.0027 }));
+    expect(after.filter((key) => before.includes(key)).length).toBeGreaterThan(after.length / 2);
+  });
+
+  test('on every station, when scooters join them', () => {
+    const points = scatter(4, 1500, 2).map((point, index) => ({
+      ...point,
+      kind: index % 20 === 19 ? 'bike' : 'scooter',
+    }));
+    const stations = keysOf(points.filter(({ kind }) => kind === 'bike'));
+    expect(stations.length).toBeGreaterThan(10);
+    expect(keysOf(points)).toEqual(expect.arrayContaining(stations));
   });
 });
 

@@ -1,4 +1,5 @@
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { unstable_IdlePriority, unstable_scheduleCallback } from 'scheduler';
 import App from '../../App';
 import builtInFile from '../../config/regions.json';
 import { readSettings } from '../../scripts/lib/settings';
@@ -50,8 +51,11 @@ export const tapText = async (text) => {
 
 export const dragTo = (place) => happen(() => phone.map.dragTo(place));
 
-export const searchEnds = () =>
-  waitFor(() => expect(screen.getByTestId('re-search', EVEN_IF_COVERED)).not.toBeBusy());
+/** The markers follow the controls in a deferred render, so this also waits until React is idle. */
+export const searchEnds = async () => {
+  await waitFor(() => expect(screen.getByTestId('re-search', EVEN_IF_COVERED)).not.toBeBusy());
+  await new Promise((resolve) => unstable_scheduleCallback(unstable_IdlePriority, resolve));
+};
 
 export const gone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 

@@ -49,12 +49,11 @@ const pointFace = (face, palette) => {
     <View style={[styles.sign, shape, filled(fill), edged(edge)]}>
       <View style={[styles.row, usable || selected ? styles.service : null]}>
         <Glyph name={kind} size={usable || selected ? 15 : 13} color={ink} />
-        {figureText(mark, styles.mark, ink)}
+        {figureText(others > 0 ? `+${others}` : mark, styles.mark, ink)}
       </View>
       {figure || selected
         ? figureText(figure || '✓', [styles.figure, filled(plate)], plateInk)
         : null}
-      {others > 0 ? figureText(`+${others}`, styles.others, ink) : null}
     </View>
   );
 };
@@ -89,7 +88,6 @@ const styles = StyleSheet.create({
   service: { minHeight: 18 },
   mark: { fontFamily: BOLD, fontSize: 10, lineHeight: 12 },
   figure: { fontFamily: BOLD, fontSize: 12, lineHeight: 15, textAlign: 'center' },
-  others: { fontFamily: BOLD, fontSize: 7, lineHeight: 7, textAlign: 'center' },
 });
 
 export default memo(MarkerFace);

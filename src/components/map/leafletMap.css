@@ -5,6 +5,11 @@
   outline: none;
 }
 
+/* A change in one marker then lays out nothing else. */
+.vehicle-map .leaflet-marker-icon {
+  contain: size layout;
+}
+
 .vehicle-grid {
   background-image:
     linear-gradient(var(--grid) 1px, transparent 1px),

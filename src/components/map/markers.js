@@ -50,7 +50,11 @@ export const toMarkers = (clusters, providers, selectedId) =>
       const selected = points.find(({ id }) => id === selectedId);
       const point = selected ?? (points.length === 1 ? points[0] : null);
       const marker = point
-        ? pointMarker(point, providers.get(point.providerId), point === selected)
+        ? pointMarker(
+            point,
+            providers.find(({ id }) => id === point.providerId),
+            point === selected,
+          )
         : clusterMarker(cluster);
       if (point) marker.face.others = points.length - 1;
       return { id: key, lat, lng, ...marker };

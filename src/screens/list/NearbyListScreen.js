@@ -1,31 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import NothingHere from '../../components/common/NothingHere';
-import PointRow from '../../components/common/PointRow';
-import { LIST_ROW_LIMIT } from '../../domain/ranking';
 import { t } from '../../i18n';
 import { useActions, useModel } from '../../state/AppModelProvider';
-import { useProviders } from '../../state/useProviders';
 import { EDGE, SEE_THROUGH } from '../../theme/metrics';
 import { resultSummary, widenAction } from '../resultText';
 import Toast from '../Toast';
 import ListHeader from './ListHeader';
-
-// Otherwise rows shift after a new sort.
-const NO_SCROLL_ANCHOR = { disabled: true };
-
-// By default the first rows are drawn two at a time, with a layout pass for each pair.
-const FIRST_SCREENFUL = { initialDrawBatchSize: 12 };
+import RideRows from './RideRows';
 
 const NearbyListScreen = ({ navigation }) => {
   const { top, bottom } = useSafeAreaInsets();
   const result = useModel((state) => state.result);
-  const providers = useProviders();
-  const { openOperator, repeatSearch, setRadius } = useActions();
-  const rows = useMemo(() => result.points.slice(0, LIST_ROW_LIMIT), [result.points]);
-  const open = useCallback((_, provider) => openOperator(provider), [openOperator]);
+  const { repeatSearch, setRadius } = useActions();
 
   const [pulled, setPulled] = useState(false);
   if (pulled && !result.searching) setPulled(false);
@@ -46,26 +34,7 @@ const NearbyListScreen = ({ navigation }) => {
   return (
     <View style={[styles.page, { paddingTop: top }]}>
       <ListHeader result={result} onBack={navigation.goBack} onRefresh={pull} />
-      <FlashList
-        testID="list"
-        data={rows}
-        drawDistance={100}
-        overrideProps={FIRST_SCREENFUL}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <PointRow
-            testID={`row-${item.id}`}
-            point={item}
-            provider={providers.get(item.providerId)}
-            onPress={open}
-          />
-        )}
-        refreshing={pulled}
-        onRefresh={pull}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-        ListEmptyComponent={empty}
-        contentContainerStyle={{ paddingBottom: bottom + EDGE }}
-      />
+      <RideRows points={result.points} empty={empty} refreshing={pulled} onRefresh={pull} />
       <View style={[styles.toast, { bottom: bottom + EDGE }]}>
         <Toast />
       </View>

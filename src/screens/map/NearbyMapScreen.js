@@ -14,6 +14,9 @@ import ResultMap from './ResultMap';
 const NearbyMapScreen = ({ navigation }) => {
   const { top } = useSafeAreaInsets();
   const [topCover, setTopCover] = useState(0);
+  // In a browser a covered screen has no size.
+  const measureTop = ({ nativeEvent: { layout } }) =>
+    layout.height > 0 && setTopCover(layout.height);
   const below = {
     bike: (
       <RoundButton testID="menu" icon="menu" label={t('menu')} onPress={navigation.openDrawer} />
@@ -27,10 +30,7 @@ const NearbyMapScreen = ({ navigation }) => {
   return (
     <View style={styles.page}>
       <ResultMap />
-      <View
-        style={[styles.top, { paddingTop: top + 12 }]}
-        onLayout={({ nativeEvent }) => setTopCover(nativeEvent.layout.height)}
-      >
+      <View style={[styles.top, { paddingTop: top + 12 }]} onLayout={measureTop}>
         <KindFilterBar below={below} />
         <MapNotices />
       </View>
