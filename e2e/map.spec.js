@@ -60,12 +60,37 @@ test('an edge drag pans the map, and the drawer leads to a radius that applies a
   await rider.drag([2, 300], [200, 300]);
   await expect(rider.byId('re-search')).toBeEnabled();
   await expect(rider.byId('menu-settings')).not.toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Settings' })).toHaveCount(0);
 
   await rider.byId('menu').click();
   await rider.byId('menu-settings').click();
   await page.getByRole('radio', { name: '2 km' }).click();
   await rider.byId('back').click();
   await expect(rider.byId('marker-seoulbike:FAR')).toBeInViewport();
+});
+
+test('the list scrolls to its last row, and is still there after a visit to the store', async ({
+  rider,
+  page,
+  context,
+  standIn,
+}) => {
+  const seoul = Array.from({ length: 60 }, (_, index) => station(`S${index}`, index / 100, 0, 3));
+  standIn.dataset = only({ seoul });
+  await context.route('https://play.google.com/**', (route) => route.abort());
+  await rider.open(PLACES.cityHall);
+  await rider.byId('list-button').click();
+  const last = rider.byId('row-seoulbike:S59');
+  await rider.byId('row-seoulbike:S3').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(last).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+
+  const [store] = await Promise.all([context.waitForEvent('page'), last.click()]);
+  await store.close();
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(last).toBeInViewport();
 });
 
 test('a name that holds markup stays text', async ({ rider, page, standIn }) => {
@@ -83,13 +108,16 @@ for (const [locale, labels] of [
 ]) {
   test.describe(locale, () => {
     test.use({ locale });
-    test('all three chips fit a 360-wide screen', async ({ rider, page }) => {
-      await rider.open(PLACES.sejong);
-      for (const label of labels) {
-        const text = page.getByText(label, { exact: true });
-        await expect(text).toBeInViewport({ ratio: 1 });
-        expect(await text.evaluate((node) => node.scrollWidth - node.clientWidth)).toBe(0);
-      }
-    });
+    for (const width of [320, 360]) {
+      test(`all three chips fit a ${width}-wide screen`, async ({ rider, page }) => {
+        await page.setViewportSize({ width, height: 640 });
+        await rider.open(PLACES.sejong);
+        for (const label of labels) {
+          const text = page.getByText(label, { exact: true });
+          await expect(text).toBeInViewport({ ratio: 1 });
+          expect(await text.evaluate((node) => node.scrollWidth - node.clientWidth)).toBe(0);
+        }
+      });
+    }
   });
 }

@@ -29,7 +29,7 @@ runCommand(async () => {
     throw error.code === 'EADDRINUSE' ? new Error(`Port ${port} is in use. Set PORT.`) : error;
   });
 
-  console.log('Building the app. This takes a minute or two.');
+  console.log('Building the app. The first time takes about a minute.');
   const folder = path.join(ROOT, '.expo', `web-${new URL(url).port}`);
   process.on('exit', () => fs.rmSync(folder, { recursive: true, force: true }));
   ['SIGINT', 'SIGTERM'].forEach((signal) => process.on(signal, () => process.exit()));

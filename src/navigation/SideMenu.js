@@ -1,3 +1,4 @@
+import { useDrawerStatus } from '@react-navigation/drawer';
 import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import AppText from '../components/common/AppText';
@@ -16,12 +17,14 @@ const ITEMS = [
 
 const SideMenu = ({ navigation }) => {
   const palette = usePalette();
+  // A browser would otherwise reach the closed drawer by keyboard and screen reader.
+  const closed = useDrawerStatus() === 'closed';
   const go = (route) => {
     navigation.closeDrawer();
     navigation.navigate(route);
   };
   return (
-    <View>
+    <View aria-hidden={closed}>
       <GoldHeader style={styles.header}>
         <Image
           source={require('../../assets/logo.png')}
@@ -40,6 +43,7 @@ const SideMenu = ({ navigation }) => {
         <Tappable
           key={route}
           testID={`menu-${label}`}
+          tabIndex={closed ? -1 : 0}
           onPress={() => go(route)}
           style={styles.item}
         >

@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
   pill: {
     minHeight: 52,
     borderRadius: 26,
-    paddingHorizontal: 20,
+    paddingHorizontal: 16,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

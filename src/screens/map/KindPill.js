@@ -13,8 +13,9 @@ const KindPill = ({ kind, on }) => {
   const [ground, ink] = on
     ? [palette.chipOn, palette.onChipOn]
     : [palette.chipOff, palette.onChipOff];
-  // With large system text the icon gives its room to the label.
-  const roomForIcon = useWindowDimensions().fontScale <= 1.1;
+  // On a narrow screen, or with large system text, the icon gives its room to the label.
+  const { width, fontScale } = useWindowDimensions();
+  const roomForIcon = width >= 360 && fontScale <= 1.1;
   const icon = () => <Glyph name={kind} size={16} color={ink} />;
   return (
     <View aria-hidden style={styles.drawing}>
