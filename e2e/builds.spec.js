@@ -2,6 +2,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 const { exportApp } = require('../scripts/lib/expoCli');
 const { sampleEnv, serveSampleSite } = require('../scripts/lib/sampleSite');
+const { exportWeb } = require('../scripts/lib/webBuild');
 const { PLACES, expect, test } = require('./rider');
 
 test.describe.configure({ mode: 'default', timeout: 15 * 60 * 1000 });
@@ -28,7 +29,7 @@ test('a second build takes new settings, and works with tiles unreachable', asyn
     SEOUL_API_URL: '/stand-in',
     MAPBOX_TOKEN: 'placeholder',
   });
-  await exportApp(['web'], folder, { env, quiet: true });
+  await exportWeb(folder, { env, quiet: true });
   const site = await serveSampleSite(standIn, folder);
   const tiles = [];
   await page.route(

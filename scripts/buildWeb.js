@@ -1,8 +1,8 @@
 const { runCommand } = require('./lib/command');
-const { exportApp } = require('./lib/expoCli');
 const { loadEnvFile } = require('./lib/settings');
+const { exportWeb } = require('./lib/webBuild');
 
 runCommand(() => {
   loadEnvFile();
-  return exportApp(['web'], 'dist');
+  return exportWeb('dist');
 });

@@ -5,8 +5,9 @@ const path = require('node:path');
 const sirv = require('sirv');
 const { listen, mount } = require('../stand-in/server');
 const { runCommand } = require('./lib/command');
-const { ROOT, exportApp } = require('./lib/expoCli');
+const { ROOT } = require('./lib/expoCli');
 const { chooseSampleData } = require('./lib/sampleData');
+const { exportWeb } = require('./lib/webBuild');
 
 const DEFAULT_PORT = '8081';
 
@@ -33,7 +34,7 @@ runCommand(async () => {
   const folder = path.join(ROOT, '.expo', `web-${new URL(url).port}`);
   process.on('exit', () => fs.rmSync(folder, { recursive: true, force: true }));
   ['SIGINT', 'SIGTERM'].forEach((signal) => process.on(signal, () => process.exit()));
-  await exportApp(['web'], folder, { env: sample?.envFor(''), quiet: true });
+  await exportWeb(folder, { env: sample?.envFor(''), quiet: true });
   built(sirv(folder, { etag: true, maxAge: 0 }));
 
   console.log(`Shared Vehicle Map, on ${sample?.description ?? 'your keys'}: ${url}`);

@@ -28,13 +28,10 @@ const runExpo = async (args, { env = process.env, cwd = ROOT, quiet = false } = 
   if (code !== 0) throw new Error(`${output}\nexpo ${args[0]} failed.`.trim());
 };
 
-// Tree shaking cannot be cached, and saves the browser build little.
-const WEB_ENV = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '0', EXPO_UNSTABLE_TREE_SHAKING: '0' };
-
-const exportApp = (platforms, folder, { env = process.env, ...options } = {}) =>
+const exportApp = (platforms, folder, options) =>
   runExpo(
     ['export', ...platforms.flatMap((name) => ['--platform', name]), '--output-dir', folder],
-    { ...options, env: platforms.includes('web') ? { ...env, ...WEB_ENV } : env },
+    options,
   );
 
 module.exports = { ROOT, exportApp, runExpo };

@@ -2,7 +2,8 @@
 const path = require('node:path');
 const sirv = require('sirv');
 const { listen, mount } = require('../../stand-in/server');
-const { ROOT, exportApp } = require('./expoCli');
+const { ROOT } = require('./expoCli');
+const { exportWeb } = require('./webBuild');
 
 const PREFIX = '/stand-in';
 const SITE = path.join(ROOT, '.expo', 'sample-site');
@@ -20,7 +21,7 @@ const sampleEnv = (settings) => ({
   ...settings,
 });
 
-const buildSampleSite = () => exportApp(['web'], SITE, { env: sampleEnv(), quiet: true });
+const buildSampleSite = () => exportWeb(SITE, { env: sampleEnv(), quiet: true });
 
 const serveSampleSite = (standIn, folder = SITE) =>
   listen(mount(PREFIX, standIn.handle, sirv(folder)));
