@@ -1,3 +1,4 @@
+import { claimOrder } from './claimOrder';
 import { MAX_ZOOM, worldSize, worldX, worldY } from './projection';
 
 /** Markers stand at least this far apart on screen, across or down, so their boxes never overlap. */
@@ -5,8 +6,6 @@ export const MARKER_SPACING = 44;
 
 // With the rider's dot, 100 markers.
 const MOST_CLUSTERS = 99;
-
-const LOTS = 251;
 
 const ZOOM_STEP = 0.25;
 const SEARCH_STEP = 0.5;
@@ -21,7 +20,7 @@ const nextZoom = (zoom) => (Math.floor(zoom / SEARCH_STEP) + 1) * SEARCH_STEP;
  * Each point joins a marker that it would overlap, or else stands as a new one at its own place.
  * Positions are in spacings on a grid fixed to the world, so a cell holds at most one marker.
  */
-const groupAtZoom = (points, { xs, ys, origin, height }, zoom) => {
+const groupAtZoom = (points, { xs, ys, origin, height, order }, zoom) => {
   const scale = worldSize(zoom) / MARKER_SPACING;
   // Cells are numbered from the points' own corner, since small integers are quick to look up.
   const rows = Math.ceil(height * scale) + 3;
@@ -29,7 +28,8 @@ const groupAtZoom = (points, { xs, ys, origin, height }, zoom) => {
   const neighbours = [-1, 1, -rows, rows, -rows - 1, -rows + 1, rows - 1, rows + 1];
   const cells = new Map();
   const clusters = [];
-  for (let index = 0; index < points.length; index += 1) {
+  for (let turn = 0; turn < order.length; turn += 1) {
+    const index = order[turn];
     const x = xs[index] * scale;
     const y = ys[index] * scale;
     const cell = ((x | 0) - firstColumn) * rows + (y | 0) - firstRow;
@@ -51,20 +51,6 @@ const groupAtZoom = (points, { xs, ys, origin, height }, zoom) => {
     }
   }
   return { clusters, scale };
-};
-
-/**
- * The order in which points claim markers. It depends on no search, so a re-search, a refresh or a
- * chip leaves most markers standing: fixed places first, and otherwise shuffled by position.
- */
-const inClaimOrder = (points) => {
-  const lots = new Array(2 * LOTS);
-  for (let index = 0; index < points.length; index += 1) {
-    const point = points[index];
-    const lot = ((point.lat * 3e6 + point.lng * 1e6) | 0) % LOTS;
-    (lots[point.kind === 'scooter' ? LOTS + lot : lot] ??= []).push(point);
-  }
-  return lots.flat();
 };
 
 const projectAll = (points) => {
@@ -117,9 +103,8 @@ const middleOf = (values) =>
  * Groups points into markers. A cluster is { key, lat, lng, points } and stands on its first
  * point. The grouping depends on zoom and screen size, never on where the view is.
  */
-export const createClusterer = (found) => {
-  const points = inClaimOrder(found);
-  const world = projectAll(points);
+export const createClusterer = (points) => {
+  const world = { ...projectAll(points), order: claimOrder(points) };
   const layouts = new Map();
 
   const layoutFor = (size, zoom) => {
