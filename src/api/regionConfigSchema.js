@@ -2,11 +2,14 @@ import * as z from 'zod/mini';
 import { KINDS } from '../domain/kinds';
 import { isInKorea } from '../domain/korea';
 import { isAppLink, isAppStoreUrl, isPlayStoreUrl } from '../domain/operatorLinks';
+import { toNumber } from './fieldValues';
 
 // Each rule is a schema and what to tell the person who edits the file.
 
 const text = z.string().check(z.trim(), z.minLength(1), z.maxLength(500));
 const id = text.check(z.regex(/^[\w.-]{1,60}$/));
+const keyword = text.check(z.toLowerCase());
+const number = (...checks) => z.pipe(z.transform(toNumber), z.number().check(...checks));
 const code = z.union([text, z.pipe(z.int(), z.transform(String))]);
 
 // A scheme is often written without its "://".
@@ -15,9 +18,15 @@ const appLink = z.pipe(
   z.transform((link) => (link.includes(':') ? link : `${link}://`)),
 );
 
+// Spreadsheets and logs put a space before the time, and no colon in the offset.
+const time = z.pipe(
+  text.check(z.overwrite((value) => value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))),
+  z.iso.datetime({ offset: true }),
+);
+
 const ID = [id, 'up to 60 letters, digits, "-", "_" or "."'];
 const NAME = [text, 'a name'];
-const KIND = [z.enum(KINDS), `one of ${KINDS.join(', ')}`];
+const KIND = [z.pipe(keyword, z.enum(KINDS)), `one of ${KINDS.join(', ')}`];
 const CODE = [code, "the data service's code for it"];
 
 export const REGION_FIELDS = {
@@ -26,11 +35,11 @@ export const REGION_FIELDS = {
     name: NAME,
     kind: KIND,
     centre: [
-      z.object({ lat: z.number(), lng: z.number() }).check(z.refine(isInKorea)),
+      z.object({ lat: number(), lng: number() }).check(z.refine(isInKorea)),
       '{ "lat", "lng" } as numbers, in Korea',
     ],
-    boundsRadiusKm: [z.number().check(z.gt(0), z.lte(500)), 'a number above 0, up to 500'],
-    sourceKey: [text, 'the key of a data source'],
+    boundsRadiusKm: [number(z.gt(0), z.lte(500)), 'a number above 0, up to 500'],
+    sourceKey: [keyword, 'the key of a data source'],
     enabled: [z.boolean(), 'true or false'],
   },
   optional: { nameEn: NAME, sourceCode: CODE },
@@ -56,11 +65,11 @@ export const PROVIDER_FIELDS = {
     ],
     frozenFeed: [
       z.object({
-        since: z.iso.datetime({ offset: true }),
-        rows: z.int(),
+        since: time,
+        rows: number(z.multipleOf(1)),
         sourceId: code,
-        lat: z.number(),
-        lng: z.number(),
+        lat: number(),
+        lng: number(),
       }),
       '{ "since" (an ISO time with its offset), "rows", "sourceId", "lat", "lng" }',
     ],
@@ -69,7 +78,7 @@ export const PROVIDER_FIELDS = {
 
 export const CONFIG_FIELDS = {
   required: {
-    version: [z.number().check(z.gte(0)), 'a number'],
+    version: [number(z.gte(0)), 'a number'],
     regions: [z.array(z.unknown()), 'a list'],
     providers: [z.array(z.unknown()), 'a list'],
   },

@@ -27,6 +27,7 @@ test.each([
   ['regions', 'daejeon', 'sourceCode', null],
   ['regions', 'daejeon', 'centre', { lat: 127, lng: 36 }],
   ['regions', 'daejeon', 'boundsRadiusKm', 0],
+  ['regions', 'daejeon', 'boundsRadiusKm', '1,5'],
   ['regions', 'daejeon', 'id', 'seoul'],
   ['providers', 'gcoo', 'kind', 'tram'],
   ['providers', 'gcoo', 'sourceName', null],
@@ -49,6 +50,18 @@ test.each([
   const { entries, problem } = readWith('providers', 'socar', { [field]: value });
   expect(entries.find(({ id }) => id === 'socar')[field]).toBeNull();
   expect(problem).toContain(field);
+});
+
+const seoul = file.regions.find(({ id }) => id === 'seoul');
+const { frozenFeed } = file.providers.find(({ id }) => id === 'alpaca');
+
+test.each([
+  ['regions', 'seoul', { kind: ' Bike ', sourceKey: 'Seoul-Bike' }],
+  ['regions', 'seoul', { centre: { lat: `${seoul.centre.lat}`, lng: ` ${seoul.centre.lng}` } }],
+  ['regions', 'seoul', { boundsRadiusKm: `${seoul.boundsRadiusKm}` }],
+  ['providers', 'alpaca', { frozenFeed: { ...frozenFeed, since: '2026-06-12 15:35:00+0900' } }],
+])('%s %s with %j reads as the clean entry does', (list, id, changes) => {
+  expect(readWith(list, id, changes)).toEqual(readWith(list, id, {}));
 });
 
 test('a mistyped region id is reported', () => {
