@@ -25,10 +25,11 @@ const useHeldWhileCovered = (value) => {
 };
 
 const ResultMap = () => {
-  const scene = useHeldWhileCovered(useModel(useShallow(selectScene)));
+  const scene = useModel(useShallow(selectScene));
   // A chip or a sheet answers a tap before the markers are redrawn. The first markers never wait.
   const deferred = useDeferredValue(scene);
-  return <MapScene {...(deferred.clusterer.isEmpty ? scene : deferred)} />;
+  const shown = useHeldWhileCovered(deferred.clusterer.isEmpty ? scene : deferred);
+  return <MapScene {...shown} />;
 };
 
 export default ResultMap;
