@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import AppText from '../components/common/AppText';
 import { useActions, useModel } from '../state/AppModelProvider';
 
 const Toast = () => {
@@ -21,7 +22,7 @@ const Toast = () => {
       wrapperStyle={styles.wrapper}
       style={styles.toast}
     >
-      {text}
+      <AppText tone="onToast">{text}</AppText>
     </Snackbar>
   );
 };
