@@ -9,7 +9,8 @@ import { toNumber } from './fieldValues';
 const text = z.string().check(z.trim(), z.minLength(1), z.maxLength(500));
 const id = text.check(z.regex(/^[\w.-]{1,60}$/));
 const keyword = text.check(z.toLowerCase());
-const number = (...checks) => z.pipe(z.transform(toNumber), z.number().check(...checks));
+const orQuoted = (schema) => z.pipe(z.transform(toNumber), schema);
+const number = (...checks) => orQuoted(z.number().check(...checks));
 const code = z.union([text, z.pipe(z.int(), z.transform(String))]);
 
 // A scheme is often written without its "://".
@@ -66,7 +67,7 @@ export const PROVIDER_FIELDS = {
     frozenFeed: [
       z.object({
         since: time,
-        rows: number(z.multipleOf(1)),
+        rows: orQuoted(z.int()),
         sourceId: code,
         lat: number(),
         lng: number(),
