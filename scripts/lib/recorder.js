@@ -2,12 +2,12 @@ const fs = require('node:fs');
 const path = require('node:path');
 const { appModule } = require('./appModules');
 
+const { decodedKey } = appModule('api/portalService');
 const { parseDocument } = appModule('api/replyDocument');
 
 /** Matches a key with each character plain, or percent-encoded any number of times. */
 const patternOf = (key) => {
-  const plain = key.replace(/%[0-7][0-9a-f]/gi, decodeURIComponent);
-  const characters = Array.from(plain, (character) => {
+  const characters = Array.from(decodedKey(key), (character) => {
     const hex = character.charCodeAt(0).toString(16);
     const spellings = [`\\u${hex.padStart(4, '0')}`, `%(?:25)*${hex}`, `&#x0*${hex};`];
     spellings.push(`&#0*${character.charCodeAt(0)};`);

@@ -7,7 +7,7 @@ import { SourceFault } from './sourceFault';
 import { sourceFor } from './sources';
 
 // Scooters move between pages while they are read, so the later sighting wins.
-export const mergeRepeats = (pages) => {
+const mergeRepeats = (pages) => {
   const byId = new Map();
   pages.forEach(({ points }) => points.forEach((point) => byId.set(point.id, point)));
   return Array.from(byId.values());

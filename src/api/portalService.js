@@ -20,7 +20,7 @@ const FAULTS = {
 };
 
 // The portal shows each key encoded and decoded, and people paste either. axios encodes it once.
-const decodedKey = (key) => key.replace(/%[0-7][0-9a-f]/gi, decodeURIComponent);
+export const decodedKey = (key) => key.replace(/%[0-7][0-9a-f]/gi, decodeURIComponent);
 
 /** The protocol of the data.go.kr gateway. */
 export const portalService = {

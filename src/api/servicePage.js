@@ -5,7 +5,7 @@ import { faultWithoutCode, isSuccess, parseDocument } from './replyDocument';
 import { SourceFault } from './sourceFault';
 
 /** A reply's `{ rows, total }`. Anything but a successful list throws a SourceFault. */
-export const readReply = (service, reply) => {
+const readReply = (service, reply) => {
   const page = service.readPage(parseDocument(reply.text));
   if (!page || !isSuccess(reply.status)) throw faultWithoutCode(reply);
   if (Math.max(page.rows.length, page.total) > MAX_ROWS) {

@@ -12,7 +12,7 @@ export const worldSize = (zoom) => 256 * 2 ** zoom;
 export const worldX = (lng) => lng / 360 + 0.5;
 export const worldY = (lat) => 0.5 - Math.atanh(Math.sin(lat * RADIANS)) / (2 * Math.PI);
 
-export const metresPerPoint = ({ centre, zoom }) =>
+const metresPerPoint = ({ centre, zoom }) =>
   (360 * METRES_PER_DEGREE * Math.cos(centre.lat * RADIANS)) / worldSize(zoom);
 
 /** Where a place lies on screen, measured from the middle of the view. */

@@ -7,7 +7,7 @@ const FIX_RETURN_M = 160;
 
 export const TAP_WINDOW_MS = 2000;
 
-export const hasMoved = (from, to) => metresBetween(from, to) > MOVE_THRESHOLD_M;
+const hasMoved = (from, to) => metresBetween(from, to) > MOVE_THRESHOLD_M;
 
 export const isFixAway = (fix, queryCentre, wasAway) =>
   Boolean(fix && queryCentre) &&

@@ -2,7 +2,7 @@
 
 const unique = (values) => Array.from(new Set(values));
 
-const hasFailed = ({ fault, loading }) => Boolean(fault) && !loading;
+export const hasFailed = ({ fault, loading }) => Boolean(fault) && !loading;
 
 export const searchStatus = (feeds, offline) => {
   if (offline && feeds.length > 0) return 'offline';

@@ -10,6 +10,9 @@ export const offlineText = ({ offlineDataTime }) =>
     ? t('offline_empty')
     : t('offline_since', { time: formatTime(offlineDataTime) });
 
+/** Names each kind that failed. Empty if none did. */
+export const failedKindsText = (result) => failureText(kindsInState(result, 'failed'));
+
 /** The result in one line. A failure is never put as "no rides". */
 export const resultSummary = (result) => {
   const { points, status, query } = result;
@@ -17,7 +20,7 @@ export const resultSummary = (result) => {
     return t('found', { count: points.length, radius: formatRadius(query.radiusM) });
   if (status === 'loading') return t('searching');
   if (status === 'offline') return offlineText(result);
-  return status === 'ok' ? t('no_rides') : failureText(kindsInState(result, 'failed'));
+  return status === 'ok' ? t('no_rides') : failedKindsText(result);
 };
 
 export const widenAction = ({ query }, setRadius) => {

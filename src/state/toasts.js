@@ -1,3 +1,4 @@
+import { hasFailed } from '../domain/searchResult';
 import { t } from '../i18n';
 
 export const showToast = (store, text, action = null) =>
@@ -16,7 +17,7 @@ export const createFailureToast = (store, retry) => {
   let ownId = null;
 
   return (feeds, offline) => {
-    const failed = offline ? [] : feeds.filter(({ fault, loading }) => fault && !loading);
+    const failed = offline ? [] : feeds.filter(hasFailed);
     if (failed.some(({ fault }) => !announced.has(fault))) {
       failed.forEach(({ fault }) => announced.add(fault));
       const kinds = Array.from(new Set(failed.map(({ kind }) => kind)));

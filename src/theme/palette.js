@@ -5,7 +5,6 @@ const SHARED = {
   onAccent: '#000000',
   headerGradient: ['#FFD700', '#FFA500'],
   launchGround: '#0F0F1A',
-  onLaunchGround: '#FFFFFF',
   rider: '#2563EB',
   riderHalo: 'rgba(37, 99, 235, 0.2)',
   markerEdge: '#FFFFFF',

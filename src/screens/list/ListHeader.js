@@ -3,12 +3,10 @@ import AppText from '../../components/common/AppText';
 import NoticeBanner from '../../components/common/NoticeBanner';
 import RoundButton from '../../components/common/RoundButton';
 import { LIST_ROW_LIMIT } from '../../domain/ranking';
-import { kindsInState } from '../../domain/searchResult';
 import { t } from '../../i18n';
-import { failureText } from '../../state/toasts';
 import { EDGE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
-import { offlineText, resultSummary } from '../resultText';
+import { failedKindsText, offlineText, resultSummary } from '../resultText';
 import SampleLabel from '../SampleLabel';
 
 const ListHeader = ({ result, onBack, onRefresh }) => {
@@ -16,7 +14,7 @@ const ListHeader = ({ result, onBack, onRefresh }) => {
   const count = result.points.length;
   const notices = [
     count > 0 && result.status === 'offline' && offlineText(result),
-    count > 0 && failureText(kindsInState(result, 'failed')),
+    count > 0 && failedKindsText(result),
   ].filter(Boolean);
   return (
     <View style={[styles.header, { borderColor: palette.hairline }]}>
