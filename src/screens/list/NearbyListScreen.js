@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import NothingHere from '../../components/common/NothingHere';
@@ -14,6 +14,9 @@ const NearbyListScreen = ({ navigation }) => {
   const { top, bottom } = useSafeAreaInsets();
   const result = useModel((state) => state.result);
   const { repeatSearch, setRadius } = useActions();
+
+  // Measuring the rows would hold up the screen's slide, so they follow its first frame.
+  const opened = useDeferredValue(true, false);
 
   const [pulled, setPulled] = useState(false);
   if (pulled && !result.searching) setPulled(false);
@@ -34,7 +37,9 @@ const NearbyListScreen = ({ navigation }) => {
   return (
     <View style={[styles.page, { paddingTop: top }]}>
       <ListHeader result={result} onBack={navigation.goBack} onRefresh={pull} />
-      <RideRows points={result.points} empty={empty} refreshing={pulled} onRefresh={pull} />
+      {opened ? (
+        <RideRows points={result.points} empty={empty} refreshing={pulled} onRefresh={pull} />
+      ) : null}
       <View style={[styles.toast, { bottom: bottom + EDGE }]}>
         <Toast />
       </View>

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import PointRow from '../../components/common/PointRow';
 import { LIST_ROW_LIMIT } from '../../domain/ranking';
@@ -36,7 +36,7 @@ const RideRows = ({ points, empty, refreshing, onRefresh }) => {
   );
 
   // Rows below the screen wait until those on it are drawn.
-  const drawDistance = useDeferredValue(DRAW_AHEAD, 0);
+  const [drawDistance, setDrawDistance] = useState(0);
 
   return (
     <FlashList
@@ -45,6 +45,7 @@ const RideRows = ({ points, empty, refreshing, onRefresh }) => {
       keyExtractor={idOf}
       renderItem={renderRow}
       drawDistance={drawDistance}
+      onLoad={() => setDrawDistance(DRAW_AHEAD)}
       overrideProps={FIRST_SCREENFUL}
       refreshing={refreshing}
       onRefresh={onRefresh}
