@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ageAt } from '../domain/freshness';
 import { isValidPoint } from '../domain/mobilityPoint';
 import { log } from '../utils/log';
-import { inOwnTurn } from '../utils/timing';
+import { createQueue, inOwnTurn } from '../utils/timing';
 import { POINTS_PREFIX, readStored, savedPointKeys } from './storage';
 
 const ENTRY_FORMAT = 1;
@@ -31,7 +31,7 @@ const removeEntries = (entries) =>
 /** The points of each feed, kept between launches. Entries are filed by `name`. */
 export const createSavedPoints = () => {
   let index = [];
-  let lastSave = Promise.resolve();
+  const enqueue = createQueue();
 
   const readIndex = async () => {
     index = newestFirst((await savedPointKeys()).map(entryAt));
@@ -72,9 +72,9 @@ export const createSavedPoints = () => {
   };
 
   const save = (name, feed, snapshot) => {
-    lastSave = lastSave
-      .then(() => write(name, feed, snapshot))
-      .catch(() => log.warn(`${feed.sourceKey}: too large to save, or storage is full.`));
+    enqueue(() => write(name, feed, snapshot)).catch(() =>
+      log.warn(`${feed.sourceKey}: too large to save, or storage is full.`),
+    );
   };
 
   return { ready, load, save, savedAtOf: (name) => find(name)?.savedAt };

@@ -7,11 +7,11 @@ export const NATIONWIDE = 'nationwide';
 const metresOutside = (region, place) =>
   metresBetween(place, region.centre) - region.boundsRadiusKm * 1000;
 
+export const serves = ({ kind, regions }, region) =>
+  kind === region.kind && (regions.includes(region.id) || regions.includes(NATIONWIDE));
+
 export const providersOf = (config, region) =>
-  config.providers.filter(
-    ({ kind, regions }) =>
-      kind === region.kind && (regions.includes(region.id) || regions.includes(NATIONWIDE)),
-  );
+  config.providers.filter((provider) => serves(provider, region));
 
 export const garageProviders = (config) => config.providers.filter(({ kind }) => kind === 'car');
 

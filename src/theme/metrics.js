@@ -1,4 +1,17 @@
-export const EDGE = 16;
+export const SPACE = { hair: 2, tight: 4, snug: 8, cosy: 12, roomy: 16, wide: 24, vast: 32 };
+export const TYPE = {
+  mark: 10,
+  small: 12,
+  chip: 13,
+  body: 14,
+  lead: 16,
+  heading: 18,
+  title: 20,
+  figure: 24,
+};
+export const CORNER = { tag: 12, card: 16, panel: 20, sheet: 24, pill: 999 };
+
+export const EDGE = SPACE.roomy;
 export const TOUCH = 44;
 export const CONTENT_WIDTH = 560;
 

@@ -11,11 +11,17 @@ export const waitAtMost = (ms, promise) =>
     promise.then(finish, finish);
   });
 
-let lastTurn = Promise.resolve();
+/** Returns a function that runs each job after those before it, whether they failed or not. */
+export const createQueue = () => {
+  let last = Promise.resolve();
+  return (job) => {
+    const done = last.then(job);
+    last = done.catch(() => {});
+    return done;
+  };
+};
+
+const enqueueTurn = createQueue();
 
 /** Runs heavy work in a turn of the event loop of its own, so that touches get in between. */
-export const inOwnTurn = (work) => {
-  const turn = lastTurn.then(() => pause(0)).then(work);
-  lastTurn = turn.catch(() => {});
-  return turn;
-};
+export const inOwnTurn = (work) => enqueueTurn(() => pause(0).then(work));

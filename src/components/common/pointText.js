@@ -26,13 +26,13 @@ export const dataTimeText = ({ frozen, updatedAt }) =>
 
 export const isGrey = ({ stale, frozen }) => Boolean(stale || frozen);
 
-export const spokenPoint = (point, provider) =>
+export const spokenPoint = (point, provider, grey = isGrey(point)) =>
   [
     localName(provider),
     point.name,
     availabilityText(point),
     !point.usable && t('not_usable'),
-    isGrey(point) && t('old_data'),
+    grey && t('old_data'),
   ]
     .filter(Boolean)
     .join(', ');
