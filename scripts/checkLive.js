@@ -6,7 +6,8 @@ const { createRecorder, keyScrubber } = require('./lib/recorder');
 const { loadEnvFile, readSettings } = require('./lib/settings');
 
 const { BUILT_IN_CONFIG } = appModule('api/builtInConfig');
-const { explainFailure, nameFeed, readFeed, summariseFeed } = appModule('api/fetchFeed');
+const { explainFailure, nameFeed, summariseFeed } = appModule('api/feedReport');
+const { readFeed } = appModule('api/fetchFeed');
 const { toText } = appModule('api/fieldValues');
 const { readEveryPage } = appModule('api/paging');
 const { fetchRegionConfig } = appModule('api/regionConfig');

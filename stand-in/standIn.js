@@ -1,9 +1,11 @@
 const consumers = require('node:stream/consumers');
 const { setTimeout: sleep } = require('node:timers/promises');
+const { gzipSync } = require('node:zlib');
 const DEFAULT_KEYS = require('./keys');
 const { routePortal } = require('./portalProtocol');
 const { ERROR_FORMS, asJson, asText } = require('./replies');
 const { routeSeoul } = require('./seoulProtocol');
+const { createSlowLink } = require('./slowLink');
 
 const SOURCES = [
   'seoul-bike',
@@ -32,6 +34,7 @@ const scriptedReply = (behaviour, usual) => {
  */
 const createStandIn = ({ dataset, config, keys = DEFAULT_KEYS }) => {
   const behaviours = new Map();
+  const sendSlowly = createSlowLink();
 
   const route = (url) =>
     url.pathname === '/regions.json'
@@ -58,7 +61,7 @@ const createStandIn = ({ dataset, config, keys = DEFAULT_KEYS }) => {
     const reply = scriptedReply(behaviour, answer(standIn.dataset, behaviour));
     if (behaviour.delayMs) await sleep(behaviour.delayMs, null, { ref: false });
     await behaviour.until;
-    return behaviour.drop ? null : reply;
+    return behaviour.drop ? null : { ...reply, behaviour };
   };
 
   const standIn = {
@@ -73,6 +76,9 @@ const createStandIn = ({ dataset, config, keys = DEFAULT_KEYS }) => {
       }
       if (behaviour.form && !Object.hasOwn(ERROR_FORMS, behaviour.form)) {
         throw new Error(`form must be one of ${Object.keys(ERROR_FORMS).join(', ')}`);
+      }
+      if ('kbps' in behaviour && !(behaviour.kbps > 0)) {
+        throw new Error('kbps must be a number above 0');
       }
       (source === 'all' ? SOURCES : [source]).forEach((key) =>
         behaviours.set(key, { ...behaviour }),
@@ -94,12 +100,16 @@ const createStandIn = ({ dataset, config, keys = DEFAULT_KEYS }) => {
         response.destroy();
         return;
       }
+      const { gzip, kbps, inTurn } = reply.behaviour ?? {};
       response.writeHead(reply.status, {
         'Content-Type': reply.type,
         'Cache-Control': 'no-store',
         'Access-Control-Allow-Origin': '*',
+        ...(gzip && { 'Content-Encoding': 'gzip' }),
       });
-      response.end(reply.body);
+      const body = gzip ? gzipSync(reply.body) : reply.body;
+      if (kbps) sendSlowly(response, Buffer.from(body), { kbps, inTurn });
+      else response.end(body);
     },
   };
   return standIn;

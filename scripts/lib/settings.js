@@ -21,6 +21,7 @@ const readSettings = (env = process.env) => {
       origin: origin('DATA_GO_KR_URL', 'https://apis.data.go.kr'),
     },
     regionConfigUrl: setting('REGION_CONFIG_URL'),
+    privacyPolicyUrl: setting('PRIVACY_POLICY_URL'),
     mapbox: {
       token: setting('MAPBOX_TOKEN'),
       light: style('MAPBOX_STYLE', 'mapbox/light-v11'),

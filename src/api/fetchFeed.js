@@ -1,77 +1,99 @@
 import { markIfFrozen } from '../domain/frozenFeed';
-import { log, quoted } from '../utils/log';
-import { readEveryPage } from './paging';
-import { emptyTally, rowsToPoints } from './rowsToPoints';
+import { log } from '../utils/log';
+import { explainFailure, nameFeed, summariseFeed } from './feedReport';
+import { refuseFalseEnd, refuseLostStations, refuseRepeatedPage } from './holes';
+import { openPageStore } from './keptPages';
+import { MAX_WAIT_MS } from './limits';
+import { readEveryPage, sumOfRows } from './paging';
+import { emptyTally, rowsToPoints, sumOfTallies } from './rowsToPoints';
 import { fetchPage } from './servicePage';
-import { SourceFault } from './sourceFault';
 import { sourceFor } from './sources';
 
-// Scooters move between pages while they are read, so the later sighting wins.
-const mergeRepeats = (pages) => {
+const isoTime = (ms) => new Date(ms).toISOString();
+
+/** The whole feed is as old as its oldest page. */
+const joinPages = (feed, pages) => {
+  const savedAt = Math.min(...pages.map(({ askedAt }) => askedAt));
+  const updatedAt = isoTime(savedAt);
+  // Scooters move between pages while they are read, so the later sighting wins.
   const byId = new Map();
-  pages.forEach(({ points }) => points.forEach((point) => byId.set(point.id, point)));
-  return Array.from(byId.values());
+  pages.forEach(({ points, askedAt }) =>
+    points.forEach((point) =>
+      byId.set(point.id, askedAt === savedAt ? point : { ...point, updatedAt }),
+    ),
+  );
+  const tally = sumOfTallies(pages.map((page) => page.tally));
+  tally.repeated = pages.reduce((sum, { points }) => sum + points.length, 0) - byId.size;
+  const points = markIfFrozen(Array.from(byId.values()), tally.rows, feed.providers[0]);
+  return { points, savedAt, tally };
 };
 
-/**
- * Reads every page of a feed. Resolves with its valid points and a tally of its rows, or rejects
- * if any page fails. `onReply` hears of each HTTP reply, and `onPage` gets each good one.
- */
-export const readFeed = async (feed, services, { signal, onReply, onPage } = {}) => {
+/** `fetchFeed` without the log. `onPage(pageNo, text)` also gets each good reply. */
+export const readFeed = async (feed, services, options = {}) => {
+  const { signal, onReply, onPage, previous, keptPages } = options;
+  const { giveUpAt = performance.now() + MAX_WAIT_MS } = options;
   const source = sourceFor(feed.sourceKey);
   const { service, openingPages } = source;
-  const siblings = new AbortController();
-  if (signal?.aborted) siblings.abort();
-  signal?.addEventListener('abort', () => siblings.abort());
-  const call = { service, access: services[service.name], endpoint: source.endpoint(feed) };
-  const savedAt = Date.now();
-  const reading = { source, feed, updatedAt: new Date(savedAt).toISOString(), tally: emptyTally() };
 
+  const requests = new AbortController();
+  const cancel = () => requests.abort();
+  if (signal?.aborted) cancel();
+  signal?.addEventListener('abort', cancel);
+  const store = openPageStore(keptPages ?? new Map(), feed.key, cancel);
+
+  const askedAt = Date.now();
+  const call = {
+    service,
+    access: services[service.name],
+    endpoint: source.endpoint(feed),
+    signal: requests.signal,
+    giveUpAt,
+    mayRetry: () => !store.hasFailed(),
+    onReply,
+  };
   const readPage = (pageNo) =>
-    fetchPage({ ...call, pageNo, signal: siblings.signal, onReply }, ({ rows, total }, reply) => {
+    fetchPage({ ...call, pageNo }, ({ rows, ...totals }, reply) => {
       onPage?.(pageNo, reply.text);
-      return { points: rowsToPoints(rows, reading), rowCount: rows.length, total };
+      const tally = emptyTally();
+      const points = rowsToPoints(rows, { source, feed, updatedAt: isoTime(askedAt), tally });
+      return { ...totals, rowCount: rows.length, points, tally, askedAt };
     });
 
   try {
-    const points = mergeRepeats(await readEveryPage(readPage, openingPages));
-    const { tally } = reading;
-    return { points: markIfFrozen(points, tally.rows, feed.providers[0]), savedAt, tally };
-  } finally {
-    siblings.abort();
+    const pages = await readEveryPage((pageNo) => store.page(pageNo, readPage), openingPages);
+    await refuseFalseEnd(call, sumOfRows(pages), (endpoint) => fetchPage({ ...call, endpoint }));
+    const outcome = joinPages(feed, pages);
+    refuseRepeatedPage(outcome.tally);
+    refuseLostStations(feed, outcome.points, previous);
+    store.drop();
+    return outcome;
+  } catch (fault) {
+    if (keptPages && !fault.spoilsPages) store.keep();
+    else store.drop();
+    // The kept pages may be what disagrees with the new ones, so the verdict waits for a clean read.
+    if (fault.spoilsPages && store.inherited) {
+      return readFeed(feed, services, { ...options, giveUpAt });
+    }
+    throw fault;
   }
 };
 
-export const summariseFeed = ({ points, tally: { rows, invalid, leftOut, missingFields } }) =>
-  [
-    `${rows} rows read`,
-    `${points.length} kept`,
-    `${invalid} dropped as invalid`,
-    leftOut > 0 && `${leftOut} closed or of another operator`,
-    rows - invalid - leftOut > points.length &&
-      `${rows - invalid - leftOut - points.length} repeated`,
-    missingFields.size > 0 && `fields missing: ${Array.from(missingFields).join(' ')}`,
-    points[0]?.frozen && `frozen since ${points[0].updatedAt}`,
-  ]
-    .filter(Boolean)
-    .join(', ');
-
-export const explainFailure = (error, { keySetting }) =>
-  error instanceof SourceFault ? error.explain(keySetting) : `unexpected ${quoted(error.message)}.`;
-
-/** A garage cell is left unnamed, because it says roughly where the rider is. */
-export const nameFeed = ({ sourceKey, kind, area, providers }) =>
-  kind === 'car' ? sourceKey : `${sourceKey} ${area.id} ${providers[0].id}`;
-
-/** `readFeed`, with one line in the log whatever the outcome. */
-export const fetchFeed = async (feed, services, { signal, onReply }) => {
+/**
+ * Reads every page of a feed, and logs one line. Resolves with `{ points, savedAt, tally }`, or
+ * rejects with a SourceFault if any page fails or the list has a hole. Every option is optional:
+ * - `signal` cancels the read, and `onReply` hears of each HTTP reply.
+ * - `previous` is the feed's last good `{ points, savedAt }`, to judge a station list against.
+ * - `keptPages` is a Map that the caller makes once and always passes. The pages of a failed read
+ *   wait there for a retry.
+ */
+export const fetchFeed = async (feed, services, options = {}) => {
   try {
-    const outcome = await readFeed(feed, services, { signal, onReply });
+    const outcome = await readFeed(feed, services, options);
     log.info(`${nameFeed(feed)}: ${summariseFeed(outcome)}`);
     return outcome;
   } catch (error) {
     const { service } = sourceFor(feed.sourceKey);
-    if (!signal.aborted) log.warn(`${nameFeed(feed)}: ${explainFailure(error, service)}`);
+    if (!options.signal?.aborted) log.warn(`${nameFeed(feed)}: ${explainFailure(error, service)}`);
     throw error;
   }
 };

@@ -16,4 +16,7 @@ export const toText = (value) => {
   return typeof value === 'string' ? value.trim() || null : null;
 };
 
+/** A code, spelt so that two can be compared: 1, "1" and "01" are the same. */
+export const toCode = (value) => toText(value)?.replace(/^0+(?=\d+$)/, '') ?? null;
+
 export const toName = (value) => toText(toText(value)?.replace(/[\s_]{2,}|[_\t\n\r]/g, ' '));

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { MAX_REPLY_BYTES, REPLY_DEADLINE_MS } from './limits';
+import { MAX_REPLY_BYTES, MAX_SILENCE_MS, MAX_WAIT_MS } from './limits';
 import { SourceFault } from './sourceFault';
 
 // Errors come as XML, JSON, text or HTML, under any status, so every body is read as text.
@@ -10,8 +10,18 @@ const http = axios.create({
   withXSRFToken: false,
 });
 
-/** Resolves with `{ status, text }` for any HTTP reply; otherwise rejects with a SourceFault. */
-export const fetchText = async (url, { params, signal, maxBytes = MAX_REPLY_BYTES, onReply }) => {
+// All requests share one link, and a phone opens few connections to a host. A request that waits
+// its turn behind others hears nothing itself, so progress on any one ends the silence for all.
+const silenceBreakers = new Set();
+
+/**
+ * Resolves with `{ status, text }` for any HTTP reply; otherwise rejects with a SourceFault.
+ * `waitMs` is how long the request may take in all.
+ */
+export const fetchText = async (
+  url,
+  { params, signal, maxBytes = MAX_REPLY_BYTES, waitMs = MAX_WAIT_MS, onReply },
+) => {
   const tooLarge = () => new SourceFault('tooLarge', `over ${maxBytes / 1024} KB`);
   const request = new AbortController();
   let stoppedBy;
@@ -19,8 +29,19 @@ export const fetchText = async (url, { params, signal, maxBytes = MAX_REPLY_BYTE
     stoppedBy = fault;
     request.abort();
   };
+  const giveUpAfter = (ms, detail) =>
+    setTimeout(() => stop(new SourceFault('timeout', detail)), ms);
+
+  const deadline = giveUpAfter(waitMs, `${MAX_WAIT_MS / 1000} s in all`);
+  let silence;
+  const breakSilence = () => {
+    clearTimeout(silence);
+    silence = giveUpAfter(MAX_SILENCE_MS, `${MAX_SILENCE_MS / 1000} s of silence`);
+  };
+  breakSilence();
+  silenceBreakers.add(breakSilence);
+
   const cancel = () => request.abort();
-  const deadline = setTimeout(() => stop(new SourceFault('timeout')), REPLY_DEADLINE_MS);
   if (signal?.aborted) cancel();
   signal?.addEventListener('abort', cancel);
 
@@ -29,8 +50,10 @@ export const fetchText = async (url, { params, signal, maxBytes = MAX_REPLY_BYTE
       params,
       signal: request.signal,
       maxContentLength: maxBytes,
-      // A phone's XMLHttpRequest has no size limit of its own.
+      // On Android `loaded` stays still during a chunked reply. So the event itself is the sign of
+      // life, and the size, which a phone does not limit, is checked again at the end.
       onDownloadProgress: ({ loaded, total }) => {
+        silenceBreakers.forEach((breakOne) => breakOne());
         if (loaded > maxBytes || total > maxBytes) stop(tooLarge());
       },
     });
@@ -40,6 +63,8 @@ export const fetchText = async (url, { params, signal, maxBytes = MAX_REPLY_BYTE
   } catch (error) {
     if (error.message.includes('maxContentLength')) stop(tooLarge());
   } finally {
+    silenceBreakers.delete(breakSilence);
+    clearTimeout(silence);
     clearTimeout(deadline);
     signal?.removeEventListener('abort', cancel);
   }

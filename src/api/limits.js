@@ -6,7 +6,10 @@ export const MAX_PAGES = 50;
 export const MAX_ROWS = MAX_PAGES * PAGE_ROWS;
 export const MAX_CONFIG_BYTES = 256 * 1024;
 
-export const REPLY_DEADLINE_MS = 15000;
+// On a weak signal a feed takes half a minute or more, so a slow reply is not a failed one.
+export const MAX_SILENCE_MS = 15000;
+export const MAX_WAIT_MS = 90000;
+export const KEEP_PAGES_MS = 60000;
 
 // The gateway allows 30 calls a second, and a search can read three of its feeds at once.
 export const PARALLEL_PAGES = 8;

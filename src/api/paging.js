@@ -1,27 +1,37 @@
 import { MAX_PAGES, MAX_ROWS, PAGE_ROWS, PARALLEL_PAGES } from './limits';
 import { SourceFault } from './sourceFault';
 
-const sumOfRows = (pages) => pages.reduce((sum, { rowCount }) => sum + rowCount, 0);
+// A live list can shift a little between pages.
+const LEAST_SHARE_OF_ROWS = 0.99;
+
+export const sumOfRows = (pages) => pages.reduce((sum, { rowCount }) => sum + rowCount, 0);
+
+const highestTotal = (pages) => Math.max(0, ...pages.map(({ total }) => total ?? 0));
 
 /** How many more pages to ask for together. */
 const pagesToAsk = (pages, openingPages) => {
   const [first] = pages;
   const last = pages[pages.length - 1];
-  if (last.total === null) return last.rowCount >= PAGE_ROWS ? openingPages : 0;
-  if (last.rowCount === 0) return 0;
+  if (first.rowCount === 0 || last.rowCount === 0) return 0;
+  const total = highestTotal(pages);
+  if (total < sumOfRows(pages)) return last.rowCount >= PAGE_ROWS ? openingPages : 0;
   // The first page shows the real page size, should the service give fewer rows than asked.
-  return Math.max(0, Math.ceil(last.total / first.rowCount) - pages.length);
+  return Math.max(0, Math.ceil(total / first.rowCount) - pages.length);
 };
 
-/** An empty page is a hole if rows follow it, or if its own total says that some are still due. */
-const hasHole = (pages) =>
-  pages.some(
-    (page, index) =>
-      page.rowCount === 0 &&
-      (sumOfRows(pages.slice(index)) > 0 || page.total > index * pages[0].rowCount),
+/** The most rows that any page vouches for. One with no total vouches for full pages before it. */
+const rowsDue = (pages) =>
+  Math.max(
+    ...pages.map(({ total, pageTotal, rowCount }, index) => {
+      const own = Math.max(rowCount, pageTotal ?? 0);
+      return total ?? (own > 0 ? index * PAGE_ROWS + own : 0);
+    }),
   );
 
-/** Reads a list to its end. `readPage(pageNo)` resolves with `{ rowCount, total }` and any more. */
+/**
+ * Reads a list to its end, and rejects if it has a hole. `readPage(pageNo)` resolves with
+ * `{ rowCount, total, pageTotal }` and any more; services.js explains the totals.
+ */
 export const readEveryPage = async (readPage, openingPages = 1) => {
   const pages = [];
   for (let due = openingPages; due > 0; due = pagesToAsk(pages, openingPages)) {
@@ -32,7 +42,9 @@ export const readEveryPage = async (readPage, openingPages = 1) => {
     );
     pages.push(...(await Promise.all(batch)));
     if (sumOfRows(pages) > MAX_ROWS) throw new SourceFault('tooLarge', `over ${MAX_ROWS} rows`);
-    if (hasHole(pages)) throw new SourceFault('unreadable', 'a page is missing');
+  }
+  if (sumOfRows(pages) < rowsDue(pages) * LEAST_SHARE_OF_ROWS) {
+    throw new SourceFault('incomplete', `${sumOfRows(pages)} of ${rowsDue(pages)} rows`);
   }
   return pages;
 };

@@ -6,15 +6,20 @@ import { SourceFault } from './sourceFault';
 const SUCCESS = 0;
 const NO_DATA = 3;
 
+// The bike dataset puts a K before the same numbers.
 const FAULTS = {
   1: 'serverFault',
+  2: 'serverFault',
   4: 'serverFault',
   5: 'serverFault',
-  99: 'serverFault',
+  90: 'serverFault',
+  99: 'busy',
   20: 'badKey',
+  21: 'badKey',
   30: 'badKey',
   31: 'badKey',
   32: 'badKey',
+  33: 'badKey',
   22: 'quota',
   23: 'rateLimit',
 };

@@ -1,4 +1,5 @@
 import { isValidPoint } from '../domain/mobilityPoint';
+import { toCode } from './fieldValues';
 import { SourceFault } from './sourceFault';
 
 // So many bad rows with no good one means that the format has changed, not that no rides exist.
@@ -24,11 +25,32 @@ export const respell = (row, fields, missingFields) => {
   return respelt;
 };
 
-export const emptyTally = () => ({ rows: 0, invalid: 0, leftOut: 0, missingFields: new Set() });
+/**
+ * What became of a feed's rows. `unlisted` counts those of `otherOperators`, the codes that no
+ * provider has, and `missingFields` names the fields that some row lacked.
+ */
+export const emptyTally = () => ({
+  rows: 0,
+  invalid: 0,
+  closed: 0,
+  unlisted: 0,
+  repeated: 0,
+  otherOperators: new Set(),
+  missingFields: new Set(),
+});
+
+export const sumOfTallies = (tallies) => {
+  const sum = emptyTally();
+  for (const [name, value] of tallies.flatMap(Object.entries)) {
+    sum[name] = value instanceof Set ? new Set([...sum[name], ...value]) : sum[name] + value;
+  }
+  return sum;
+};
 
 /** Turns one page's rows into valid MobilityPoints, and counts the rest in `tally`. */
 export const rowsToPoints = (rows, { source, feed, updatedAt, tally }) => {
   const { fields, kind, readRow, isClosed } = source;
+  const providerByCode = new Map(feed.providers.map((each) => [toCode(each.sourceName), each]));
   const points = [];
   let valid = 0;
   let invalid = 0;
@@ -39,10 +61,11 @@ export const rowsToPoints = (rows, { source, feed, updatedAt, tally }) => {
       hasEveryField(row, fields) ? row : respell(row, fields, tally.missingFields),
     );
     // Only a source that mixes operators in one reply names them in its rows.
-    const provider = read.sourceName
-      ? feed.providers.find(({ sourceName }) => sourceName === read.sourceName)
-      : feed.providers[0];
-    if (!provider) continue;
+    const provider = read.sourceName ? providerByCode.get(read.sourceName) : feed.providers[0];
+    if (!provider) {
+      tally.otherOperators.add(read.sourceName);
+      continue;
+    }
 
     const point = {
       id: read.sourceId && `${provider.id}:${read.sourceId}`,
@@ -67,7 +90,8 @@ export const rowsToPoints = (rows, { source, feed, updatedAt, tally }) => {
 
   tally.rows += rows.length;
   tally.invalid += invalid;
-  tally.leftOut += rows.length - invalid - points.length;
+  tally.closed += valid - points.length;
+  tally.unlisted += rows.length - invalid - valid;
   if (valid === 0 && invalid >= BROKEN_REPLY_ROWS) {
     const missing = Array.from(tally.missingFields).join(', ');
     throw new SourceFault('invalidRows', `${invalid} rows${missing && `, missing ${missing}`}`);

@@ -1,10 +1,10 @@
 import { inOwnTurn, pause } from '../utils/timing';
 import { fetchText } from './httpClient';
-import { MAX_ROWS } from './limits';
+import { MAX_ROWS, MAX_WAIT_MS } from './limits';
 import { faultWithoutCode, isSuccess, parseDocument } from './replyDocument';
 import { SourceFault } from './sourceFault';
 
-/** A reply's `{ rows, total }`. Anything but a successful list throws a SourceFault. */
+/** The page in a reply. Anything but a successful list throws a SourceFault. */
 const readReply = (service, reply) => {
   const page = service.readPage(parseDocument(reply.text));
   if (!page || !isSuccess(reply.status)) throw faultWithoutCode(reply);
@@ -15,23 +15,29 @@ const readReply = (service, reply) => {
 };
 
 /**
- * Fetches one page and hands it to `use` in a turn of the event loop of its own.
- * A passing fault is retried once, for this page alone, to spare the quota.
+ * Fetches one page and hands it to `take` in a turn of the event loop of its own. A passing fault is
+ * retried for this page alone, to spare the quota, while `mayRetry()` holds and until `giveUpAt`,
+ * a time on `performance.now()`.
  */
-export const fetchPage = async ({ service, access, endpoint, pageNo, signal, onReply }, use) => {
+export const fetchPage = async (call, take = (page) => page) => {
+  const { service, access, endpoint, pageNo, signal, onReply } = call;
+  const { giveUpAt = performance.now() + MAX_WAIT_MS, mayRetry = () => true } = call;
   if (!access.key) throw new SourceFault('missingKey');
   const { url, params } = service.request(access, endpoint, pageNo);
+  const timeLeft = () => giveUpAt - performance.now();
+  const isWanted = () => !signal?.aborted && mayRetry();
 
-  const attempt = async () => {
-    const reply = await fetchText(url, { params, signal, onReply });
-    return inOwnTurn(() => use(readReply(service, reply), reply));
+  const attempt = async (earlierFaults) => {
+    try {
+      const reply = await fetchText(url, { params, signal, waitMs: timeLeft(), onReply });
+      return await inOwnTurn(() => take(readReply(service, reply), reply));
+    } catch (fault) {
+      const waitMs = fault instanceof SourceFault ? fault.waitBeforeRetry(earlierFaults) : null;
+      if (waitMs === null || waitMs >= timeLeft() || !isWanted()) throw fault;
+      await pause(waitMs);
+      if (!isWanted()) throw fault;
+      return attempt([...earlierFaults, fault]);
+    }
   };
-  try {
-    return await attempt();
-  } catch (fault) {
-    if (fault.retryAfterMs === undefined || signal?.aborted) throw fault;
-    await pause(fault.retryAfterMs);
-    if (signal?.aborted) throw fault;
-    return attempt();
-  }
+  return attempt([]);
 };

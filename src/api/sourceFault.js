@@ -1,3 +1,5 @@
+// `waitsMs` lists the wait before each retry, and `jitter` is the share by which a wait may vary.
+// `spoilsPages` marks a fault of the list as a whole, after which none of its pages is trusted.
 const REASONS = {
   missingKey: { cause: 'no key is set', cure: 'Set {setting}.' },
   badKey: {
@@ -8,16 +10,19 @@ const REASONS = {
     cause: "the day's quota is spent",
     cure: 'Wait for the next day, or ask the service to raise the quota of {setting}.',
   },
-  rateLimit: { cause: 'too many calls in one second', retryAfterMs: 1000 },
-  serverFault: { cause: 'the service had a fault', retryAfterMs: 400 },
-  noReply: { cause: 'the service could not be reached', retryAfterMs: 400 },
-  unreadable: { cause: 'the reply was cut off or is not data', retryAfterMs: 400 },
+  rateLimit: { cause: 'too many calls in one second', waitsMs: [1000] },
+  // A reply takes about 3 s, so an early retry meets the same crowd, as do phones that retry in step.
+  busy: { cause: 'the gateway is busy', waitsMs: [1000, 2500, 4500], jitter: 0.25 },
+  serverFault: { cause: 'the service had a fault', waitsMs: [400] },
+  noReply: { cause: 'the service could not be reached', waitsMs: [400] },
+  unreadable: { cause: 'the reply was cut off or is not data', waitsMs: [400] },
   timeout: { cause: 'the reply took too long' },
   refused: {
     cause: 'the request was refused',
     cure: "Compare its path and parameters with the service's reference.",
   },
-  tooLarge: { cause: 'the reply is past a limit' },
+  tooLarge: { cause: 'the reply is past a limit', spoilsPages: true },
+  incomplete: { cause: 'part of the list is missing', spoilsPages: true },
   invalidRows: {
     cause: 'no row is valid',
     cure: "Compare the fields with the service's reference.",
@@ -30,10 +35,17 @@ const REASONS = {
  */
 export class SourceFault extends Error {
   constructor(reason, detail) {
-    const { cause, retryAfterMs } = REASONS[reason];
+    const { cause, spoilsPages = false } = REASONS[reason];
     super(detail ? `${cause} (${detail})` : cause);
     this.reason = reason;
-    this.retryAfterMs = retryAfterMs;
+    this.spoilsPages = spoilsPages;
+  }
+
+  /** How long to wait before asking again, given the page's earlier faults, or null to give up. */
+  waitBeforeRetry(earlierFaults) {
+    const { waitsMs = [], jitter = 0 } = REASONS[this.reason];
+    const waitMs = waitsMs[earlierFaults.filter(({ reason }) => reason === this.reason).length];
+    return waitMs === undefined ? null : waitMs * (1 + jitter * (2 * Math.random() - 1));
   }
 
   explain(setting) {

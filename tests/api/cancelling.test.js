@@ -4,7 +4,7 @@ import { FEEDS, withStandIn } from '../support/services';
 
 jest.mock('../../src/api/limits', () => ({
   ...jest.requireActual('../../src/api/limits'),
-  REPLY_DEADLINE_MS: 2000,
+  MAX_SILENCE_MS: 2000,
 }));
 
 const rig = withStandIn(emptyDataset);

@@ -13,7 +13,7 @@ jest.mock('../../src/utils/timing', () => ({
 
 const SOURCES = Object.keys(FEEDS);
 const [SEOUL, BIKES, SCOOTERS, GARAGES] = SOURCES;
-const RETRIED = ['serverFault', 'rateLimit', 'unreadable', 'noReply'];
+const CALLS = { busy: 4, serverFault: 2, rateLimit: 2, unreadable: 2, noReply: 2 };
 
 const seeded = seedDataset(BUILT_IN_CONFIG);
 const rig = withStandIn(() => ({ ...seeded }));
@@ -184,7 +184,7 @@ describe('failures', () => {
     '01': 'serverFault',
     '04': 'serverFault',
     5: 'serverFault',
-    99: 'serverFault',
+    99: 'busy',
   };
   const seoul = {
     'INFO-100': 'badKey',
@@ -200,8 +200,14 @@ describe('failures', () => {
     ...coded(GARAGES, 'gateway-json', gateway),
     ...coded(BIKES, 'gateway-json', { 30: 'badKey' }, 403),
     ...coded(BIKES, 'gateway-json', { 22: 'quota' }, 429),
-    ...coded(SCOOTERS, 'portal-code', { 99: 'serverFault' }),
+    ...coded(SCOOTERS, 'portal-code', { 99: 'busy' }),
     ...coded(BIKES, 'bike-code', { K10: 'refused', K22: 'quota', K30: 'badKey', K77: 'refused' }),
+    ...coded(BIKES, 'bike-code', {
+      K02: 'serverFault',
+      K90: 'serverFault',
+      K21: 'badKey',
+      K33: 'badKey',
+    }),
     ...coded(SEOUL, 'seoul-json', seoul),
     ...coded(SEOUL, 'seoul-xml', seoul),
     [GARAGES, { text: 'Unauthorized', status: 401 }, 'badKey'],
@@ -219,10 +225,10 @@ describe('failures', () => {
       [source, { form: 'cut-off', xml: true }, 'unreadable'],
       [source, { drop: true }, 'noReply'],
     ]),
-  ])('%s %j is %s, retried once only if it may pass', async (source, behaviour, reason) => {
+  ])('%s %j is %s, retried only if it may pass', async (source, behaviour, reason) => {
     rig.standIn.tell(source, { ...behaviour, page: 1 });
     expect((await rig.faultOf(source)).reason).toBe(reason);
-    expect(rig.callsForPage(1)).toBe(RETRIED.includes(reason) ? 2 : 1);
+    expect(rig.callsForPage(1)).toBe(CALLS[reason] ?? 1);
     expect(rig.logged).toHaveLength(1);
   });
 
@@ -234,9 +240,9 @@ describe('failures', () => {
 
   test.each([
     [SEOUL, { form: 'http-500' }, 'serverFault'],
-    [SEOUL, { form: 'seoul-json', code: 'INFO-200' }, 'unreadable'],
+    [SEOUL, { form: 'seoul-json', code: 'INFO-200' }, 'incomplete'],
     [SCOOTERS, { form: 'http-500' }, 'serverFault'],
-    [SCOOTERS, { json: portalReply({ items: '', totalCount: 2800 }) }, 'unreadable'],
+    [SCOOTERS, { json: portalReply({ items: '', totalCount: 2800 }) }, 'incomplete'],
   ])('%s fails whole when page 2 is %j', async (source, behaviour, reason) => {
     rig.standIn.tell(source, { ...behaviour, page: 2 });
     expect((await rig.faultOf(source)).reason).toBe(reason);

@@ -1,6 +1,6 @@
 import { GARAGE_SOURCE_KEY } from '../../domain/feeds';
 import { CELL_REACH_KM } from '../../domain/garageCells';
-import { toName, toNumber, toText } from '../fieldValues';
+import { toCode, toName, toNumber, toText } from '../fieldValues';
 import { portalService } from '../portalService';
 
 // Closed garages stay in the data, marked only in their names.
@@ -25,7 +25,7 @@ export const garages = {
 
   readRow: (row) => ({
     sourceId: toText(row.zoneId),
-    sourceName: toText(row.type),
+    sourceName: toCode(row.type),
     lat: toNumber(row.latitude),
     lng: toNumber(row.longitude),
     name: toName(row.zoneName),
