@@ -42,6 +42,6 @@ test('a second build takes new settings, and works with tiles unreachable', asyn
   await expect(page.getByText('This build is missing settings: DATA_GO_KR_KEY')).toBeVisible();
   await expect(page.getByText('Sample data')).toHaveCount(0);
   await expect(page.getByRole('link', { name: '© Mapbox' })).toBeVisible();
-  expect(tiles[0]).toContain('/styles/v1/mapbox/light-v11/tiles/256/');
+  expect(tiles[0]).toContain('/styles/v1/mapbox/light-v11/tiles/512/');
   await site.close();
 });

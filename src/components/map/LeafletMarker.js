@@ -1,8 +1,6 @@
 import L from 'leaflet';
 import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 
-const ABOVE_ALL = 10000;
-
 /**
  * Holds React children at a place, so no text is ever read as HTML. Leaflet takes the inner element
  * and React keeps the outer; a portal would add React's whole set of listeners to each marker.
@@ -17,7 +15,8 @@ const LeafletMarker = ({ map, id, lat, lng, size, label, testID, pressable = tru
       interactive: pressable,
       keyboard: pressable,
       autoPanOnFocus: false,
-      zIndexOffset: pressable ? 0 : ABOVE_ALL,
+      // The shadows' pane lies between the shapes and the markers.
+      pane: pressable ? 'markerPane' : 'shadowPane',
     }),
   );
 

@@ -1,10 +1,8 @@
-import LeafletMap from './LeafletMap';
 import NativeMap from './NativeMap';
-
-const WEB_VIEW = { style: { flex: 1 }, scrollEnabled: false };
+import WebViewMap from './WebViewMap';
 
 // react-native-maps crashes on Android without a Google key.
 const MapSurface = ({ hasAndroidMapKey, ...props }) =>
-  hasAndroidMapKey ? <NativeMap {...props} /> : <LeafletMap dom={WEB_VIEW} {...props} />;
+  hasAndroidMapKey ? <NativeMap {...props} /> : <WebViewMap {...props} />;
 
 export default MapSurface;

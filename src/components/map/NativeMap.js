@@ -1,95 +1,81 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
-import MapView, { Circle, UrlTile } from 'react-native-maps';
+import { useMemo } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { UrlTile } from 'react-native-maps';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { offsetInView } from '../../domain/projection';
 import { useFontsSettled } from '../../theme/fonts';
 import { PALETTES } from '../../theme/palette';
 import { MARKER_SIZE } from './markers';
 import NativeMarker from './NativeMarker';
-import { toCoordinate, toRegion, toView } from './nativeRegion';
-import { TILE_SIZE } from './tileSource';
+import { toPlace } from './nativeRegion';
+import NativeShapes from './NativeShapes';
+import { nativeTiles } from './tileSource';
+import { useNativeCamera } from './useNativeCamera';
 
-const MOVE_MS = 300;
+/**
+ * Lifts Google's logo into the strip that the controls leave above the safe area, where Apple's
+ * stands by itself. The same padding at the top keeps the centre in the middle.
+ */
+const useLogoPadding = () => {
+  const { bottom } = useSafeAreaInsets();
+  return Platform.OS === 'android' ? { top: bottom, bottom, left: 0, right: 0 } : undefined;
+};
 
-const NativeMap = ({ scheme, tileUrl, camera, ring, rider, markers, ...events }) => {
-  const palette = PALETTES[scheme];
+const NativeMap = ({ scheme, tileUrl, camera, ring, rider, line, markers, ...events }) => {
+  const { onPressMap, onPressMarker } = events;
   const fontsSettled = useFontsSettled();
-  const map = useRef(null);
-  const zoom = useRef(camera.zoom);
-  const [size, setSize] = useState(useWindowDimensions());
-  const [initialRegion] = useState(() => toRegion(camera, size));
-  const [ready, setReady] = useState(false);
+  const mapPadding = useLogoPadding();
+  const { cameraProps, zoomNow } = useNativeCamera(camera, events);
 
-  const obey = useEffectEvent(() =>
-    map.current.animateToRegion(toRegion(camera, size), camera.animate ? MOVE_MS : 1),
-  );
-  useEffect(() => {
-    if (ready) obey();
-  }, [ready, camera.id]);
-
-  const onSettled = (region) => {
-    if (!(region.longitudeDelta > 0)) return;
-    const view = toView(region, size);
-    zoom.current = view.zoom;
-    events.onViewSettled(view);
-  };
+  const markerAt = (centre) =>
+    markers.find((marker) => {
+      const { x, y } = offsetInView({ centre, zoom: zoomNow() }, marker);
+      return Math.max(Math.abs(x), Math.abs(y)) <= MARKER_SIZE / 2;
+    });
 
   // A tap on a marker can reach the map as well, and must not close the sheet that it opened.
   const onPress = ({ nativeEvent: { action, coordinate } }) => {
-    const centre = { lat: coordinate.latitude, lng: coordinate.longitude };
-    const onMarker = markers.some((marker) => {
-      const { x, y } = offsetInView({ centre, zoom: zoom.current }, marker);
-      return Math.max(Math.abs(x), Math.abs(y)) <= MARKER_SIZE / 2;
-    });
-    if (action !== 'marker-press' && !onMarker) events.onPressMap();
+    if (action !== 'marker-press' && !markerAt(toPlace(coordinate))) onPressMap();
   };
 
-  return (
-    <MapView
-      ref={map}
-      style={StyleSheet.absoluteFill}
-      initialRegion={initialRegion}
-      mapType={tileUrl && Platform.OS === 'android' ? 'none' : 'standard'}
-      userInterfaceStyle={scheme}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      showsPointsOfInterests={false}
-      onMapReady={() => setReady(true)}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      onRegionChangeComplete={onSettled}
-      onTouchStart={events.onTouch}
-      onPanDrag={events.onTouch}
-      onPress={onPress}
-    >
-      {tileUrl ? (
-        <UrlTile urlTemplate={tileUrl} tileSize={TILE_SIZE} shouldReplaceMapContent zIndex={-1} />
-      ) : null}
-      <Circle
-        center={toCoordinate(ring.centre)}
-        radius={ring.radiusM}
-        strokeWidth={2}
-        strokeColor={palette.ring}
-        fillColor={palette.ringFill}
-      />
-      {rider?.haloM > 0 ? (
-        <Circle
-          center={toCoordinate(rider)}
-          radius={rider.haloM}
-          strokeColor="transparent"
-          fillColor={palette.riderHalo}
-        />
-      ) : null}
-      {markers.map(({ face, ...marker }) => (
+  // Neither map lets a tap through a marker, so the dot hands it to whatever else is there.
+  const onPressRider = () => {
+    const marker = markerAt(rider);
+    if (marker) onPressMarker(marker.id);
+    else onPressMap();
+  };
+
+  const drawnMarkers = useMemo(
+    () =>
+      markers.map(({ face, ...marker }) => (
         <NativeMarker
           key={marker.id}
           {...marker}
           look={JSON.stringify({ ...face, scheme })}
           fontsSettled={fontsSettled}
-          onPress={events.onPressMarker}
+          onPress={onPressMarker}
         />
-      ))}
+      )),
+    [markers, scheme, fontsSettled, onPressMarker],
+  );
+
+  return (
+    <MapView
+      {...cameraProps}
+      style={StyleSheet.absoluteFill}
+      mapPadding={mapPadding}
+      mapType={tileUrl && Platform.OS === 'android' ? 'none' : 'standard'}
+      // Android reads this once, so naming the scheme would keep the first one for good.
+      userInterfaceStyle="system"
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      showsPointsOfInterests={false}
+      onPress={onPress}
+    >
+      {tileUrl ? <UrlTile {...nativeTiles(tileUrl)} shouldReplaceMapContent zIndex={-1} /> : null}
+      <NativeShapes palette={PALETTES[scheme]} ring={ring} rider={rider} line={line} />
       {rider ? (
         <NativeMarker
           id="rider"
@@ -97,8 +83,10 @@ const NativeMap = ({ scheme, tileUrl, camera, ring, rider, markers, ...events })
           lat={rider.lat}
           lng={rider.lng}
           label={rider.label}
+          onPress={onPressRider}
         />
       ) : null}
+      {drawnMarkers}
     </MapView>
   );
 };

@@ -6,6 +6,8 @@ import RiderDot from './RiderDot';
 
 const CENTRE = { x: 0.5, y: 0.5 };
 const REDRAW_MS = 500;
+// iOS raises a tapped marker by 999, and even then the rider's dot must stay underneath.
+const ABOVE_THE_RIDER = 1000;
 
 /** Without a face, it is the rider's dot. `look` is the face as JSON, so that props stay flat. */
 const NativeMarker = ({ id, lat, lng, label, testID, look, fontsSettled, onPress }) => {
@@ -25,10 +27,10 @@ const NativeMarker = ({ id, lat, lng, label, testID, look, fontsSettled, onPress
       accessibilityLabel={label}
       coordinate={toCoordinate({ lat, lng })}
       anchor={CENTRE}
-      zIndex={look ? 1 : 2}
+      zIndex={look ? ABOVE_THE_RIDER : 0}
       tracksViewChanges={drawn !== appearance}
       stopPropagation
-      onPress={() => onPress?.(id)}
+      onPress={() => onPress(id)}
     >
       {look ? <MarkerFace {...JSON.parse(look)} /> : <RiderDot />}
     </Marker>

@@ -1,18 +1,23 @@
-import { placeAtOffset, worldSize } from '../../domain/projection';
+import { worldSize } from '../../domain/projection';
+
+const BAND = 0.1;
 
 export const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
-export const toRegion = (camera, { width, height }) => ({
-  ...toCoordinate(camera.centre),
-  latitudeDelta:
-    placeAtOffset(camera, { x: 0, y: -height / 2 }).lat -
-    placeAtOffset(camera, { x: 0, y: height / 2 }).lat,
-  longitudeDelta: (360 * width) / worldSize(camera.zoom),
-});
+export const toPlace = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
 
-export const toView = ({ latitude, longitude, longitudeDelta }, { width, height }) => ({
-  centre: { lat: latitude, lng: longitude },
-  zoom: Math.log2((360 * width) / (worldSize(0) * longitudeDelta)),
+/**
+ * A map fits a region inside its safe area and padding, so one of the map's own height would come
+ * back zoomed out. This one is a thin band, and its width alone decides the zoom.
+ */
+export const toRegion = ({ centre, zoom }, { width }) => {
+  const longitudeDelta = (360 * width) / worldSize(zoom);
+  return { ...toCoordinate(centre), longitudeDelta, latitudeDelta: longitudeDelta * BAND };
+};
+
+export const toView = (region, { width, height }) => ({
+  centre: toPlace(region),
+  zoom: Math.log2((360 * width) / (worldSize(0) * region.longitudeDelta)),
   width,
   height,
 });

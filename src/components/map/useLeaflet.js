@@ -1,5 +1,5 @@
 import L from 'leaflet';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/projection';
 
 const MAP_OPTIONS = {
@@ -11,23 +11,7 @@ const MAP_OPTIONS = {
   maxZoom: MAX_ZOOM,
 };
 
-/** Makes a Leaflet map in the element given to `attach`, obeys `camera`, and reports to `events`. */
-export const useLeaflet = (camera, events) => {
-  const [map, setMap] = useState(null);
-  const [first] = useState(camera);
-
-  const attach = useCallback(
-    (element) => {
-      const made = L.map(element, MAP_OPTIONS).setView(first.centre, first.zoom);
-      // A covered screen has no size, and the map should keep its place until it is back.
-      const resizes = new ResizeObserver(() => element.clientWidth > 0 && made.invalidateSize());
-      resizes.observe(element);
-      setMap(made);
-      return () => resizes.disconnect();
-    },
-    [first],
-  );
-
+const useReports = (map, events) => {
   const report = useEffectEvent((name, value) => events[name](value));
   useEffect(() => {
     if (!map) return undefined;
@@ -37,35 +21,58 @@ export const useLeaflet = (camera, events) => {
       if (width > 0)
         report('onViewSettled', { centre: { lat, lng }, zoom: map.getZoom(), width, height });
     };
-    map.on({
+    const handlers = {
       moveend: settle,
       click: () => report('onPressMap'),
       markerpress: ({ id }) => report('onPressMarker', id),
-    });
-    L.DomEvent.on(map.getContainer(), 'pointerdown wheel keydown', () => report('onTouch'));
-    return () => map.remove();
+    };
+    const touches = [map.getContainer(), 'pointerdown wheel keydown', () => report('onTouch')];
+    map.on(handlers);
+    L.DomEvent.on(...touches);
+    return () => {
+      map.off(handlers);
+      L.DomEvent.off(...touches);
+    };
   }, [map]);
+};
+
+/** Makes a Leaflet map in the element given to `attach`, obeys `camera`, and reports to `events`. */
+export const useLeaflet = (camera, events) => {
+  const [map, setMap] = useState(null);
+  const [first] = useState(camera);
+  const zooming = useRef(false);
+
+  const attach = useCallback(
+    (element) => {
+      const made = L.map(element, MAP_OPTIONS).setView(first.centre, first.zoom);
+      made.on('zoomanim zoomend', ({ type }) => {
+        zooming.current = type === 'zoomanim';
+      });
+      // A covered screen has no size, and the map should keep its place until it is back.
+      const resizes = new ResizeObserver(() => element.clientWidth > 0 && made.invalidateSize());
+      resizes.observe(element);
+      setMap(made);
+      return () => {
+        resizes.disconnect();
+        made.remove();
+      };
+    },
+    [first],
+  );
+
+  useReports(map, events);
 
   const obey = useEffectEvent(() =>
     map.setView(camera.centre, camera.zoom, camera.animate ? {} : { animate: false }),
   );
   useEffect(() => {
-    if (map) obey();
+    if (!map) return undefined;
+    const move = () => obey();
+    // Leaflet drops a move that comes while it animates a zoom.
+    if (zooming.current) map.once('moveend', move);
+    else move();
+    return () => map.off('moveend', move);
   }, [map, camera.id]);
 
   return { map, attach };
 };
-
-export const useLeafletTiles = (map, url) =>
-  useEffect(() => {
-    const layer = map && url && L.tileLayer(url, { maxZoom: MAX_ZOOM }).addTo(map);
-    return () => (layer ? layer.remove() : undefined);
-  }, [map, url]);
-
-export const useLeafletCircle = (map, { lat, lng } = {}, radius, stroke, fill) =>
-  useEffect(() => {
-    if (!map || !radius) return undefined;
-    const style = { color: stroke, weight: 2, fillColor: fill, fillOpacity: 1, interactive: false };
-    const circle = L.circle([lat, lng], { radius, ...style }).addTo(map);
-    return () => circle.remove();
-  }, [map, lat, lng, radius, stroke, fill]);

@@ -1,0 +1,204 @@
+// The map surface alone, on a double that misbehaves as Apple's and Google's maps do.
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { StrictMode } from 'react';
+import { PixelRatio, Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import MapSurface from '../../src/components/map/MapSurface';
+import { toCoordinate } from '../../src/components/map/nativeRegion';
+import { tileUrlFor } from '../../src/components/map/tileSource';
+import { PALETTES } from '../../src/theme/palette';
+import { withMapQuirks } from '../support/mapsDouble';
+import { phone } from '../support/phone';
+import { BUSAN, CITY_HALL, northOf } from '../support/places';
+
+const quirks = withMapQuirks();
+
+const INSETS = { top: 40, bottom: 24, left: 0, right: 0 };
+const STATION = northOf(CITY_HALL, 200);
+const FACE = { kind: 'bike', mark: 'S', colour: '#008000', ink: '#FFFFFF', figure: '3' };
+
+const markerAt = (id, place) => ({ id, ...place, label: id, testID: `marker-${id}`, face: FACE });
+const riderAt = (place, haloM = 0) => ({ ...place, haloM, label: 'You' });
+const cameraAt = (id, centre, zoom = 16, animate = true) => ({ id, centre, zoom, animate });
+
+let props;
+
+const surface = () => (
+  <StrictMode>
+    <SafeAreaInsetsContext value={INSETS}>
+      <MapSurface {...props} />
+    </SafeAreaInsetsContext>
+  </StrictMode>
+);
+
+const happen = (event) => act(async () => event());
+
+const show = async (given) => {
+  props = {
+    hasAndroidMapKey: true,
+    scheme: 'light',
+    tileUrl: null,
+    camera: cameraAt(1, CITY_HALL),
+    ring: { centre: CITY_HALL, radiusM: 1000 },
+    rider: null,
+    markers: [markerAt('A', STATION)],
+    onViewSettled: jest.fn(),
+    onTouch: jest.fn(),
+    onPressMap: jest.fn(),
+    onPressMarker: jest.fn(),
+    ...given,
+  };
+  render(surface());
+  await happen(() => {});
+};
+
+const change = (changes) => {
+  props = { ...props, ...changes };
+  return happen(() => screen.rerender(surface()));
+};
+
+const cover = () => phone.map.leaveWindow();
+const uncover = () => happen(() => phone.map.returnToWindow());
+const lastView = () => props.onViewSettled.mock.lastCall[0];
+const tapMapAt = (place) =>
+  phone.map.props.onPress({ nativeEvent: { coordinate: toCoordinate(place) } });
+
+describe('the camera', () => {
+  test('comes back at the zoom that was asked for, though the map fits inside its safe area', async () => {
+    await show();
+    await change({ camera: cameraAt(2, STATION, 14.5) });
+    expect(lastView()).toMatchObject({ centre: STATION, zoom: expect.closeTo(14.5, 5) });
+  });
+
+  test('jumps without animation, so that even a long jump is reported', async () => {
+    quirks.withholdsLongMoves = true;
+    await show();
+    await change({ camera: cameraAt(2, BUSAN, 16, false) });
+    expect(phone.map.durations.at(-1)).toBe(0);
+    expect(lastView().centre).toEqual(BUSAN);
+  });
+
+  test('a move that is never reported still sets the scale at which taps are judged', async () => {
+    quirks.withholdsLongMoves = true;
+    await show({ camera: cameraAt(1, BUSAN, 12) });
+    await change({ camera: cameraAt(2, CITY_HALL, 17) });
+    expect(lastView().centre).toEqual(BUSAN);
+
+    tapMapAt(northOf(STATION, 5));
+    expect(props.onPressMap).not.toHaveBeenCalled();
+    tapMapAt(northOf(STATION, 100));
+    expect(props.onPressMap).toHaveBeenCalledTimes(1);
+  });
+
+  test('a repeated or inexact report is passed on as it is, and starts no move', async () => {
+    await show();
+    Object.assign(quirks, { repeatsSettle: true, zoomDrift: 0.05 });
+    const moves = phone.map.durations.length;
+    await change({ camera: cameraAt(2, STATION) });
+    await change({ camera: { ...props.camera } });
+    expect(lastView().zoom).toBeCloseTo(15.95);
+    expect(phone.map.durations).toHaveLength(moves + 1);
+  });
+});
+
+describe('after a covering screen', () => {
+  test('a move that was lost is sent again, even if the rider had panned before it', async () => {
+    await show();
+    await happen(() => phone.map.dragTo(STATION));
+    cover();
+    await change({ camera: cameraAt(2, BUSAN) });
+    await uncover();
+    expect(lastView().centre).toEqual(BUSAN);
+  });
+
+  test('the map stays where the rider dragged it', async () => {
+    await show();
+    await happen(() => phone.map.dragTo(BUSAN));
+    cover();
+    await uncover();
+    expect(phone.map.region).toMatchObject(toCoordinate(BUSAN));
+  });
+
+  test('the ring, the halo and the line are the latest ones', async () => {
+    await show({ rider: riderAt(CITY_HALL, 900), line: { from: CITY_HALL, to: STATION } });
+    const here = northOf(CITY_HALL, 50);
+    await change({
+      scheme: 'dark',
+      ring: { centre: here, radiusM: 500 },
+      rider: riderAt(here, 300),
+      line: { from: here, to: STATION },
+    });
+    cover();
+    await uncover();
+
+    expect(screen.getAllByTestId('circle').map((circle) => circle.props)).toMatchObject([
+      { center: toCoordinate(here), radius: 500, strokeColor: PALETTES.dark.ring },
+      { center: toCoordinate(here), radius: 300 },
+    ]);
+    expect(screen.getByTestId('line').props.coordinates).toEqual([here, STATION].map(toCoordinate));
+  });
+});
+
+describe("the rider's dot", () => {
+  test('lies under the markers, even when iOS has raised it for a tap', async () => {
+    await show({ rider: riderAt(STATION) });
+    const heightOf = (id) => screen.getByTestId(id).props.zIndex;
+    expect(heightOf('rider') + 999).toBeLessThan(heightOf('marker-A'));
+  });
+
+  test('hands a tap to the marker at its place, or else to the map', async () => {
+    await show({ rider: riderAt(northOf(STATION, 5)) });
+    fireEvent.press(screen.getByTestId('rider'));
+    expect(props.onPressMarker.mock.calls).toEqual([['A']]);
+    expect(props.onPressMap).not.toHaveBeenCalled();
+
+    await change({ rider: riderAt(CITY_HALL) });
+    fireEvent.press(screen.getByTestId('rider'));
+    expect(props.onPressMap).toHaveBeenCalledTimes(1);
+  });
+
+  test('moves with its line, and no marker renders', async () => {
+    await show({ rider: riderAt(CITY_HALL), line: { from: CITY_HALL, to: STATION } });
+    phone.renderedMarkers.clear();
+    const here = northOf(CITY_HALL, 3);
+    await change({ rider: riderAt(here), line: { from: here, to: STATION } });
+    expect(screen.getByTestId('rider').props.coordinate).toEqual(toCoordinate(here));
+    expect(screen.getByTestId('line').props.coordinates[0]).toEqual(toCoordinate(here));
+    expect(phone.renderedMarkers.size).toBe(0);
+  });
+});
+
+test('a marker moves under the same id', async () => {
+  await show();
+  await change({ markers: [markerAt('A', CITY_HALL)] });
+  expect(screen.getByTestId('marker-A').props.coordinate).toEqual(toCoordinate(CITY_HALL));
+});
+
+test('the ring has no fill, and the line is dashed alike on both maps', async () => {
+  await show();
+  expect(screen.getByTestId('circle').props.fillColor).toBe('transparent');
+  expect(screen.queryByTestId('line')).toBeNull();
+
+  await change({ line: { from: CITY_HALL, to: STATION } });
+  const dash = Platform.OS === 'android' ? 6 * PixelRatio.get() : 6;
+  expect(screen.getByTestId('line').props).toMatchObject({
+    strokeColor: PALETTES.light.rider,
+    lineCap: 'butt',
+    lineDashPattern: [dash, dash],
+  });
+});
+
+test("the base map follows the device's scheme, and Google's logo clears the system bar", async () => {
+  await show();
+  expect(phone.map.props.userInterfaceStyle).toBe('system');
+  const evenly = { top: INSETS.bottom, bottom: INSETS.bottom, left: 0, right: 0 };
+  expect(phone.map.props.mapPadding).toEqual(Platform.OS === 'android' ? evenly : undefined);
+});
+
+test('tiles are asked for at the size at which they are laid', async () => {
+  await show({ tileUrl: tileUrlFor({ token: 'placeholder', light: 'mapbox/light-v11' }, 'light') });
+  expect(screen.getByTestId('tiles').props).toMatchObject({
+    urlTemplate: expect.stringContaining('/tiles/256/{z}/{x}/{y}@2x?'),
+    tileSize: 256,
+  });
+});
