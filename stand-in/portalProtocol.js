@@ -1,75 +1,16 @@
-const { kmBetween } = require('./geometry');
-const { asJson, asXml, gatewayError, asText, resultHeader } = require('./replies');
+const { asJson, asXml, gatewayError, asText } = require('./replies');
+const { PORTAL_OPERATIONS } = require('./sources');
 
 const MAX_ROWS = 1000;
 const DEFAULT_ROWS = 10;
-const MAX_RADIUS_KM = 10;
 
-const TRANSPORT_ENVELOPE = {
-  formatParam: '_type',
-  refusal: { response: { header: resultHeader('10', 'INVALID_REQUEST_PARAMETER_ERROR') } },
-  wrap: (item, counts) => ({
-    response: {
-      header: resultHeader('00', 'NORMAL SERVICE.'),
-      body: {
-        items: item.length > 0 ? { item: item.length === 1 ? item[0] : item } : '',
-        ...counts,
-      },
-    },
-  }),
-};
-
-const BIKE_ENVELOPE = {
-  formatParam: 'type',
-  refusal: { header: resultHeader('K10', 'INVALID_REQUEST_PARAMETER_ERROR') },
-  wrap: (item, counts) =>
-    item.length > 0
-      ? { header: resultHeader('K0', 'NORMAL_SERVICE'), body: { ...counts, item } }
-      : { header: resultHeader('K3', 'NODATA_ERROR') },
-};
-
-const garagesAround = (dataset, { latitude, longitude, radius }) => {
-  if (!latitude || !longitude || !/^\d+$/.test(radius) || radius > MAX_RADIUS_KM) return null;
-  const centre = { lat: Number(latitude), lng: Number(longitude) };
-  // A row with no usable position is sent to everyone, so that tests can serve one.
-  return dataset.garages.filter(
-    (row) => !(kmBetween(centre, { lat: row.latitude, lng: row.longitude }) > radius),
-  );
-};
-
-// `select` gives a call's rows, or null if a required parameter is missing or out of range.
-const OPERATIONS = {
-  '/B551982/pbdo_v2/inf_101_00010002_v2': {
-    source: 'portal-bike',
-    envelope: BIKE_ENVELOPE,
-    select: ({ bikes }, { lcgvmnInstCd }) =>
-      lcgvmnInstCd ? (bikes[lcgvmnInstCd] ?? []) : Object.values(bikes).flat(),
-  },
-  '/1613000/PersonalMobilityInfo/GetPMListByProvider': {
-    source: 'portal-scooter',
-    envelope: TRANSPORT_ENVELOPE,
-    select: ({ scooters }, { cityCode, providerName }) =>
-      cityCode && providerName ? (scooters[`${cityCode}-${providerName}`] ?? []) : null,
-  },
-  '/1613000/PersonalMobilityInfo/GetPMProvider': {
-    source: 'scooter-cities',
-    envelope: TRANSPORT_ENVELOPE,
-    select: ({ scooters }) =>
-      Object.values(scooters)
-        .flatMap((rows) => rows.slice(0, 1))
-        .map(({ citycode, cityname, providername }) => ({ citycode, cityname, providername })),
-  },
-  '/1613000/CarSharingInfo/GetCarZoneListByCoord': {
-    source: 'portal-car',
-    envelope: TRANSPORT_ENVELOPE,
-    select: garagesAround,
-  },
-};
-
-/** The data.go.kr gateway. Returns the call that a URL makes. */
+/**
+ * The data.go.kr gateway. Returns the call that a URL makes. An operation has an `envelope`, and
+ * `select(dataset, params)` gives its rows, or null if a parameter is missing or out of range.
+ */
 const routePortal = ({ pathname, searchParams }, keys) => {
   const { serviceKey, ...params } = Object.fromEntries(searchParams);
-  const operation = OPERATIONS[pathname];
+  const operation = PORTAL_OPERATIONS.get(pathname);
   const pageNo = Number(params.pageNo ?? 1);
   const numOfRows = Number(params.numOfRows ?? DEFAULT_ROWS);
 

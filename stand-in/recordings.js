@@ -1,11 +1,12 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const { emptyDataset } = require('./rows');
+const { SOURCES } = require('./sources');
 
 const rowsOf = (reply) => {
   if (Array.isArray(reply)) return reply;
   const body = reply.response?.body ?? reply.body;
-  return [reply.rentBikeStatus?.row || body?.items?.item || body?.item || []].flat();
+  const seoulList = Object.values(reply).find((value) => value?.row);
+  return [seoulList?.row || body?.items?.item || body?.item || []].flat();
 };
 
 /** Each JSON file of a source's folder, in page order, as `[its name less the page, its rows]`. */
@@ -35,22 +36,19 @@ const rowsByName = (files) =>
 
 /** A dataset from a folder of whole replies or bare arrays of rows. */
 const loadRecordings = (folder) => {
-  const [seoul, bikes, scooters, garages] = [
-    'seoul-bike',
-    'portal-bike',
-    'portal-scooter',
-    'portal-car',
-  ].map((source) => readFolder(path.join(folder, source)));
-  if ([...seoul, ...bikes, ...scooters, ...garages].length === 0) {
+  const recorded = SOURCES.map((source) => ({
+    ...source,
+    files: readFolder(path.join(folder, source.key)),
+  }));
+  if (recorded.every(({ files }) => files.length === 0)) {
     throw new Error(`${folder} holds no recordings. See docs/stand-in.md for the layout.`);
   }
-  return {
-    ...emptyDataset(),
-    seoul: allRows(seoul),
-    bikes: rowsByName(bikes),
-    scooters: rowsByName(scooters),
-    garages: allRows(garages),
-  };
+  return Object.fromEntries(
+    recorded.map(({ field, hasNamedLists, files }) => [
+      field,
+      hasNamedLists ? rowsByName(files) : allRows(files),
+    ]),
+  );
 };
 
 module.exports = { loadRecordings };

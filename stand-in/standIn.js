@@ -6,15 +6,11 @@ const { routePortal } = require('./portalProtocol');
 const { ERROR_FORMS, asJson, asText } = require('./replies');
 const { routeSeoul } = require('./seoulProtocol');
 const { createSlowLink } = require('./slowLink');
+const { PORTAL_OPERATIONS, SEOUL_LISTS } = require('./sources');
 
-const SOURCES = [
-  'seoul-bike',
-  'portal-bike',
-  'portal-scooter',
-  'portal-car',
-  'scooter-cities',
-  'config',
-];
+const SOURCES = [...SEOUL_LISTS.values(), ...PORTAL_OPERATIONS.values()]
+  .map(({ source }) => source)
+  .concat('config');
 
 const appliesTo = (behaviour, { page, params }) =>
   behaviour.times !== 0 &&
@@ -29,7 +25,7 @@ const scriptedReply = (behaviour, usual) => {
 };
 
 /**
- * The four data services and the hosted config, as one request handler.
+ * The data services and the hosted config, as one request handler.
  * docs/stand-in.md lists the behaviours that `tell` takes.
  */
 const createStandIn = ({ dataset, config, keys = DEFAULT_KEYS }) => {

@@ -1,6 +1,9 @@
+import http from 'node:http';
 import { BUILT_IN_CONFIG } from '../../src/api/builtInConfig';
+import { SOURCES } from '../../src/api/sources';
 import { seedDataset } from '../../stand-in/seededData';
-import { withStandIn } from '../support/services';
+import { SOURCES as SERVED } from '../../stand-in/sources';
+import { regionById, withStandIn } from '../support/services';
 
 const seeded = seedDataset(BUILT_IN_CONFIG);
 const rig = withStandIn(() => seeded);
@@ -34,12 +37,36 @@ test("Seoul's total counts the page, and the portal sends ten rows by default", 
   expect([body.items.item.length, body.totalCount]).toEqual([10, 2800]);
 });
 
+test("it serves each of the app's sources", () => {
+  expect(SERVED.map(({ key }) => key).sort()).toEqual(SOURCES.map(({ key }) => key).sort());
+});
+
+test('a region of an unknown source gets no rows', () => {
+  const regions = [{ ...regionById('sejong-scooter'), sourceKey: 'portal-tram' }];
+  expect(seedDataset({ ...BUILT_IN_CONFIG, regions }, { scale: 0.01 }).scooters).toEqual({});
+});
+
+test('a slow link set over HTTP sends the same reply, in pieces', async () => {
+  const path = '/stand-in-seoul/json/bikeList/1/40/';
+  const whole = await get(path);
+  await fetch(`${rig.url}/tell`, { method: 'POST', body: '{"source": "all", "kbps": 200}' });
+  const pieces = [];
+  await new Promise((resolve) =>
+    http.get(rig.url + path, (reply) =>
+      reply.on('data', (piece) => pieces.push(piece)).on('end', resolve),
+    ),
+  );
+  expect(pieces[0]).toHaveLength(2500);
+  expect(Buffer.concat(pieces).toString()).toBe(whole);
+});
+
 test('a behaviour is set, cleared and checked over HTTP', async () => {
   const tell = (body) => fetch(`${rig.url}/tell`, { method: 'POST', body: JSON.stringify(body) });
   await tell({ source: 'portal-car', form: 'http-500', delayMs: 1 });
   expect(await get(`${GARAGES}&radius=1`)).toBe('Internal Server Error');
   await tell({ source: 'all' });
   expect(await get(`${GARAGES}&radius=1`)).toContain('"resultCode":"00"');
+  expect((await tell({ source: 'all', kbps: 0 })).status).toBe(400);
   expect((await tell({ source: 'trams' })).status).toBe(400);
   expect((await tell({ source: 'all', form: 'fire' })).status).toBe(400);
 });
