@@ -1,7 +1,9 @@
-import { NATIONWIDE, providersOf } from '../domain/coverage';
+import { NATIONWIDE, serves } from '../domain/coverage';
 import { GARAGE_SOURCE_KEY } from '../domain/feeds';
 import { quoted } from '../utils/log';
-import { MAX_CONFIG_BYTES } from './limits';
+import { busiestSearch } from './busiestSearch';
+import { MAX_CONFIG_BYTES, MAX_FEEDS_PER_SEARCH, MAX_LISTED_REGIONS } from './limits';
+import { looseEnds, withOneOwnerPerList } from './regionConfigLinks';
 import { CONFIG_FIELDS, PROVIDER_FIELDS, REGION_FIELDS } from './regionConfigSchema';
 import { sourceFor } from './sources';
 
@@ -36,9 +38,7 @@ const providerFault = (provider, regions) => {
   const nationwide = provider.regions.includes(NATIONWIDE);
   if (provider.kind === 'car' && !nationwide) return ['regions', `must be ["${NATIONWIDE}"]`];
   const sourceKeys = regions
-    .filter(
-      ({ id, kind }) => kind === provider.kind && (nationwide || provider.regions.includes(id)),
-    )
+    .filter((region) => serves(provider, region))
     .map(({ sourceKey }) => sourceKey);
   const needy = (provider.kind === 'car' ? [GARAGE_SOURCE_KEY] : sourceKeys).find(
     (key) => sourceFor(key).needsSourceName,
@@ -46,8 +46,17 @@ const providerFault = (provider, regions) => {
   return needy && !provider.sourceName ? ['sourceName', `${needy} needs one`] : null;
 };
 
+/** Says which field an unknown name may stand for, or gives null for a known one. */
+const unknownNameFault = (name, known) => {
+  if (known.includes(name)) return null;
+  const typed = name.toLowerCase().replace(/[^a-z]/g, '');
+  const meant = known.find((field) => field.toLowerCase() === typed);
+  return meant ? `must be spelt ${meant}` : 'no field has this name';
+};
+
 const readEntries = (listName, list, { fields, faultOf, problems }) => {
-  const entries = [];
+  const known = Object.keys({ ...fields.required, ...fields.optional });
+  const entries = new Map();
   list.forEach((raw, index) => {
     const label = typeof raw?.id === 'string' ? ` ${quoted(raw.id)}` : '';
     const report = (field, message, skipped = true) => {
@@ -55,31 +64,22 @@ const readEntries = (listName, list, { fields, faultOf, problems }) => {
       problems.push(`${listName}[${index}]${label} ${field}: ${message}. ${outcome}`);
     };
     const entry = readFields(raw, fields, report);
+    for (const name of raw && typeof raw === 'object' && !Array.isArray(raw)
+      ? Object.keys(raw)
+      : []) {
+      const fault = unknownNameFault(name, known);
+      if (fault) report(quoted(name), fault, false);
+    }
     if (!entry) return;
-    const repeated = entries.some(({ id }) => id === entry.id);
-    const fault = repeated ? ['id', 'an earlier entry has it'] : faultOf(entry);
+    const fault = entries.has(entry.id) ? ['id', 'an earlier entry has it'] : faultOf(entry);
     if (fault) report(...fault);
-    else entries.push(entry);
+    else entries.set(entry.id, entry);
   });
-  return entries;
+  return Array.from(entries.values());
 };
 
-/** Entries that are valid alone but do not meet, which is what a mistyped id looks like. */
-const looseEnds = (config, listedRegions) => {
-  const known = new Set([NATIONWIDE, ...listedRegions.map((region) => region?.id)]);
-  return [
-    ...config.providers.flatMap(({ id, regions }) =>
-      regions
-        .filter((regionId) => !known.has(regionId))
-        .map((regionId) => `provider "${id}" regions: no region has the id ${quoted(regionId)}.`),
-    ),
-    ...config.regions
-      .filter((region) => region.enabled && providersOf(config, region).length === 0)
-      .map(
-        ({ id, kind }) => `region "${id}": no ${kind} provider lists it, so it is not searched.`,
-      ),
-  ];
-};
+const countListedRegions = (providers) =>
+  providers.reduce((sum, raw) => sum + (Array.isArray(raw?.regions) ? raw.regions.length : 0), 0);
 
 /**
  * Validates a RegionConfig. Returns the usable part as `config`, which is null if there is none,
@@ -87,28 +87,40 @@ const looseEnds = (config, listedRegions) => {
  */
 export const readRegionConfig = (raw) => {
   const problems = [];
+  // The cause of a refusal goes first, since the log takes only the first few problems.
+  const refusal = (cause) => ({
+    config: null,
+    problems: [`${cause}. The file is refused.`, ...problems],
+  });
   const top = readFields(raw, CONFIG_FIELDS, (field, message) =>
     problems.push(`${field}: ${message}. The file is refused.`),
   );
   if (!top) return { config: null, problems };
+  if (countListedRegions(top.providers) > MAX_LISTED_REGIONS) {
+    return refusal(`providers: together they list over ${MAX_LISTED_REGIONS} region ids`);
+  }
 
   const regions = readEntries('regions', top.regions, {
     fields: REGION_FIELDS,
     faultOf: regionFault,
     problems,
   });
-  const providers = readEntries('providers', top.providers, {
+  if (regions.length === 0 && top.regions.length > 0) return refusal('regions: none is valid');
+  const listed = readEntries('providers', top.providers, {
     fields: PROVIDER_FIELDS,
     faultOf: (provider) => providerFault(provider, regions),
     problems,
   });
-  if (providers.length === 0) {
-    return {
-      config: null,
-      problems: [...problems, 'providers: none is valid. The file is refused.'],
-    };
-  }
+  if (listed.length === 0) return refusal('providers: none is valid');
+
+  const providers = withOneOwnerPerList(listed, regions, problems);
   const config = { version: top.version, regions, providers };
+  const { feeds, region } = busiestSearch(config, MAX_FEEDS_PER_SEARCH);
+  if (feeds > MAX_FEEDS_PER_SEARCH) {
+    return refusal(
+      `region "${region.id}": one search there could read ${feeds} feeds, and the limit is ${MAX_FEEDS_PER_SEARCH}`,
+    );
+  }
   return { config, problems: [...problems, ...looseEnds(config, top.regions)] };
 };
 

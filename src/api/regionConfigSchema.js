@@ -3,6 +3,7 @@ import { KINDS } from '../domain/kinds';
 import { isInKorea } from '../domain/korea';
 import { isAppLink, isAppStoreUrl, isPlayStoreUrl } from '../domain/operatorLinks';
 import { toNumber } from './fieldValues';
+import { MAX_CONFIG_PROVIDERS, MAX_CONFIG_REGIONS } from './limits';
 
 // Each rule is a schema and what to tell the person who edits the file.
 
@@ -28,7 +29,7 @@ const time = z.pipe(
 const ID = [id, 'up to 60 letters, digits, "-", "_" or "."'];
 const NAME = [text, 'a name'];
 const KIND = [z.pipe(keyword, z.enum(KINDS)), `one of ${KINDS.join(', ')}`];
-const CODE = [code, "the data service's code for it"];
+const CODE = [code, "the data source's code for it"];
 
 export const REGION_FIELDS = {
   required: {
@@ -77,11 +78,16 @@ export const PROVIDER_FIELDS = {
   },
 };
 
+const listOfUpTo = (most) => [
+  z.array(z.unknown()).check(z.maxLength(most)),
+  `a list of up to ${most}`,
+];
+
 export const CONFIG_FIELDS = {
   required: {
     version: [number(z.gte(0)), 'a number'],
-    regions: [z.array(z.unknown()), 'a list'],
-    providers: [z.array(z.unknown()), 'a list'],
+    regions: listOfUpTo(MAX_CONFIG_REGIONS),
+    providers: listOfUpTo(MAX_CONFIG_PROVIDERS),
   },
   optional: {},
 };

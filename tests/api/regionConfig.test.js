@@ -2,6 +2,7 @@ import file from '../../config/regions.json';
 import { MAX_CONFIG_BYTES } from '../../src/api/limits';
 import { fetchRegionConfig } from '../../src/api/regionConfig';
 import { readRegionConfig } from '../../src/api/regionConfigReader';
+import { planFeeds } from '../../src/domain/feeds';
 import { emptyDataset } from '../../stand-in/rows';
 import { withStandIn } from '../support/services';
 
@@ -66,6 +67,64 @@ test.each([
 
 test('a mistyped region id is reported', () => {
   expect(readWith('providers', 'tashu', { regions: ['dajeon'] }).problem).toContain('"dajeon"');
+});
+
+test.each([
+  ['frozenfeed', 'must be spelt frozenFeed'],
+  ['frozen_feed', 'must be spelt frozenFeed'],
+  ['color', 'no field has this name'],
+])('the unknown field %s is reported, and the provider stays', (field, message) => {
+  const { entries, problem } = readWith('providers', 'gcoo', { [field]: frozenFeed });
+  expect(entries).toEqual(readWith('providers', 'gcoo', {}).entries);
+  expect(problem).toContain(`"${field}": ${message}`);
+});
+
+test('a scooter operator on a bike region is reported', () => {
+  expect(readWith('providers', 'gcoo', { regions: ['sejong'] }).problem).toContain(
+    '"sejong" is a bike region, and this is a scooter provider',
+  );
+});
+
+describe('two providers that would get the same rows', () => {
+  const sejong = file.regions.find(({ id }) => id === 'sejong');
+  const operatorsInSejong = (config) =>
+    planFeeds(config, {
+      centre: sejong.centre,
+      radiusM: 500,
+      kinds: ['bike', 'scooter', 'car'],
+    }).flatMap(({ providers }) => providers.map(({ id }) => id));
+
+  test.each([
+    [{ kind: 'bike', regions: ['sejong'] }, 'eoulling'],
+    [{ kind: 'bike', regions: ['nationwide'] }, 'seoulbike'],
+    [{ kind: 'bike', regions: ['twin'] }, 'eoulling'],
+    [{ kind: 'scooter', regions: ['sejong-scooter'], sourceName: 'GBIKE' }, 'gcoo'],
+    [{ kind: 'car', regions: ['nationwide'], sourceName: '01' }, 'socar'],
+  ])('a second one with %j is reported against %s, and not searched', (changes, first) => {
+    const { config, problems } = readRegionConfig({
+      ...file,
+      regions: [...file.regions, { ...sejong, id: 'twin' }],
+      providers: [...file.providers, { id: 'second', displayName: '둘째', ...changes }],
+    });
+    expect(problems[0]).toMatch(new RegExp(`^provider "second".*"${first}"`));
+    expect(operatorsInSejong(config)).toEqual(operatorsInSejong(readRegionConfig(file).config));
+  });
+
+  test('the second keeps its other regions', () => {
+    const { entries } = readWith('providers', 'nubija', { regions: ['sejong', 'changwon'] });
+    expect(entries.find(({ id }) => id === 'nubija').regions).toEqual(['changwon']);
+  });
+});
+
+test('a file with no valid region is refused, though one that lists none is not', () => {
+  const regions = file.regions.map(({ centre, ...region }) => ({ ...region, center: centre }));
+  const { config, problems } = readRegionConfig({ ...file, regions });
+  expect(config).toBeNull();
+  expect(problems.slice(0, 2)).toEqual([
+    'regions: none is valid. The file is refused.',
+    expect.stringContaining('"seoul" centre: must be'),
+  ]);
+  expect(readRegionConfig({ ...file, regions: [] }).config).not.toBeNull();
 });
 
 describe('the hosted config', () => {

@@ -21,11 +21,16 @@ test('the built-in config is valid, also with a BOM and CRLF', async () => {
 test('each bad field is named with its entry', async () => {
   const config = JSON.parse(clean);
   config.regions[1].centre = { lat: 129.21, lng: 35.29 };
+  config.providers[1].frozenfeed = {};
+  config.providers[2].regions.push('seoul', 'sejong-scooter');
   config.providers[0].deepLinkScheme = 'tel:114';
   const { code, output } = await check(JSON.stringify(config));
   expect(code).toBe(1);
   expect(output).toContain('regions[1] "gijang" centre');
   expect(output).toContain('providers[0] "seoulbike" deepLinkScheme');
+  expect(output).toContain('"frozenfeed": must be spelt frozenFeed');
+  expect(output).toContain('in "seoul" it would double the rides of "seoulbike"');
+  expect(output).toContain('"sejong-scooter" is a scooter region');
 });
 
 test.each([
