@@ -1,7 +1,6 @@
 import { execFile } from 'node:child_process';
 import { inspect, promisify } from 'node:util';
 import { BUILT_IN_CONFIG } from '../../src/api/builtInConfig';
-import { fetchFeed } from '../../src/api/fetchFeed';
 import { MAX_PAGES, MAX_REPLY_BYTES, MAX_ROWS } from '../../src/api/limits';
 import { seedDataset } from '../../stand-in/seededData';
 import { FEEDS, withStandIn } from '../support/services';
@@ -38,7 +37,9 @@ const pointsFrom = async (source, json) => {
   rig.standIn.tell(source, { json });
   return (await rig.fetch(source)).points;
 };
-const withKey = (key) => ({ seoul: { origin: rig.url, key }, portal: { origin: rig.url, key } });
+const withKey = (key) => ({
+  services: { seoul: { origin: rig.url, key }, portal: { origin: rig.url, key } },
+});
 const withoutTime = (points) => points.map((point) => ({ ...point, updatedAt: null }));
 
 describe('good replies', () => {
@@ -118,10 +119,12 @@ describe('good replies', () => {
       garage(2, '빌딩', '2'),
       garage(3, '역(폐쇄)', 1),
       garage(4, '역', 9),
+      garage(5, '역', '01'),
     ];
     expect(await pointsFrom(GARAGES, listOf(rows))).toMatchObject([
       { id: 'socar:1', name: '<b>타워</b>' },
       { id: 'gcar:2' },
+      { id: 'socar:5' },
     ]);
     const closed = Array.from({ length: 12 }, (_, id) => garage(id, '운영종료', 1));
     expect(await pointsFrom(GARAGES, listOf(closed))).toEqual([]);
@@ -248,10 +251,15 @@ describe('failures', () => {
     expect((await rig.faultOf(source)).reason).toBe(reason);
   });
 
+  test('a fetch cancelled before it starts spends no call', async () => {
+    await rig.faultOf(SEOUL, { signal: AbortSignal.abort() });
+    expect(rig.standIn.calls).toEqual([]);
+  });
+
   test('a cancelled fetch logs nothing', async () => {
     const search = new AbortController();
     const release = rig.standIn.hold(GARAGES);
-    const fetching = fetchFeed(FEEDS[GARAGES], rig.services, { signal: search.signal });
+    const fetching = rig.fetch(GARAGES, { signal: search.signal });
     search.abort();
     await expect(fetching).rejects.toThrow();
     release();

@@ -6,6 +6,7 @@ import { SourceFault } from '../../src/api/sourceFault';
 import { planFeeds } from '../../src/domain/feeds';
 import { KINDS } from '../../src/domain/kinds';
 import { launchSteps } from '../../src/domain/launchSteps';
+import { emptyDataset } from '../../stand-in/rows';
 import { seedDataset } from '../../stand-in/seededData';
 import { FEEDS, withStandIn } from '../support/services';
 
@@ -41,49 +42,73 @@ const mangled = (document) =>
     .map((edits) => edits.reduce((value, edit) => replaced(value, ...edit), document));
 
 const seeded = seedDataset(file, { scale: 0.01 });
-const portalReply = (rows) => ({
-  response: {
-    header: { resultCode: '00' },
-    body: { items: { item: rows.slice(0, 3) }, totalCount: 3 },
-  },
-});
-const REPLIES = {
-  'seoul-bike': { rentBikeStatus: { RESULT: { CODE: 'INFO-000' }, row: seeded.seoul.slice(0, 3) } },
-  'portal-bike': portalReply(seeded.bikes['3000000000']),
-  'portal-scooter': portalReply(seeded.scooters['12-GBIKE']),
-  'portal-car': portalReply(seeded.garages),
+const ROWS = {
+  'seoul-bike': seeded.seoul.slice(0, 3),
+  'portal-bike': seeded.bikes['3000000000'].slice(0, 3),
+  'portal-scooter': seeded.scooters['12-GBIKE'].slice(0, 3),
+  'portal-car': seeded.garages.filter(({ zoneName }) => !zoneName.includes('운영종료')).slice(0, 3),
 };
 
-const rig = withStandIn(() => seeded);
+const replyOf = (source, rows) =>
+  source === 'seoul-bike'
+    ? { rentBikeStatus: { RESULT: { CODE: 'INFO-000' }, row: rows } }
+    : {
+        response: { header: { resultCode: '00' }, body: { items: { item: rows }, totalCount: 3 } },
+      };
 
-test.each(Object.keys(REPLIES))('a mangled %s reply gives valid points or a fault', (source) =>
-  fc.assert(
-    fc.asyncProperty(mangled(REPLIES[source]), async (json) => {
-      rig.standIn.tell(source, { json, page: 1 });
-      const { points } = await readFeed(FEEDS[source], rig.services).catch((fault) => {
-        expect(fault).toBeInstanceOf(SourceFault);
-        return { points: [] };
-      });
-      const invalid = points.filter(
-        ({ id, lat, lng, batteryPct, availableCount }) =>
-          !(
-            /^\w+:./.test(id) &&
-            lat >= 33 &&
-            lat < 39 &&
-            lng > 124 &&
-            lng <= 132 &&
-            batteryPct >= 0 &&
-            batteryPct <= 100 &&
-            availableCount >= 0
-          ),
+const rig = withStandIn(emptyDataset);
+
+const pointsFrom = async (source, json) => {
+  rig.standIn.tell(source, { json, page: 1 });
+  const { points } = await readFeed(FEEDS[source], rig.services);
+  return points.map((point) => ({ ...point, updatedAt: null }));
+};
+
+const isSound = ({ id, lat, lng, batteryPct, availableCount }) =>
+  /^\w+:./.test(id) &&
+  lat >= 33 &&
+  lat < 39 &&
+  lng > 124 &&
+  lng <= 132 &&
+  batteryPct >= 0 &&
+  batteryPct <= 100 &&
+  availableCount >= 0;
+
+describe.each(Object.keys(ROWS))('%s', (source) => {
+  const [first, second, third] = ROWS[source];
+
+  test('a mangled row never fails the reply or harms its neighbours', async () => {
+    const clean = await pointsFrom(source, replyOf(source, ROWS[source]));
+    expect(clean).toHaveLength(3);
+    await fc.assert(
+      fc.asyncProperty(fc.oneof(mangled(second), junk), async (row) => {
+        const points = await pointsFrom(source, replyOf(source, [first, row, third]));
+        expect([points[0], points.at(-1)]).toEqual([clean[0], clean[2]]);
+        expect(points.filter(isSound)).toEqual(points);
+      }),
+      { seed: 7, numRuns: 60 },
+    );
+  });
+
+  test('a reply mangled anywhere gives sound points or a fault, and both occur', async () => {
+    const replies = fc.sample(mangled(replyOf(source, ROWS[source])), { seed: 7, numRuns: 80 });
+    const points = [];
+    const faults = [];
+    for (const json of replies) {
+      await pointsFrom(source, json).then(
+        (read) => points.push(...read),
+        (fault) => faults.push(fault),
       );
-      expect(invalid).toEqual([]);
-    }),
-    { seed: 7, numRuns: 80 },
-  ),
-);
+    }
+    expect(points.filter((point) => !isSound(point))).toEqual([]);
+    expect(faults.filter((fault) => !(fault instanceof SourceFault))).toEqual([]);
+    expect(points.length).toBeGreaterThan(replies.length);
+    expect(faults.length).toBeGreaterThan(0);
+  });
+});
 
 test('a mangled config is refused with a reason, or is safe to search and launch from', () => {
+  let accepted = 0;
   fc.assert(
     fc.property(mangled(file), (raw) => {
       const { config, problems } = readRegionConfig(raw);
@@ -91,6 +116,7 @@ test('a mangled config is refused with a reason, or is safe to search and launch
         expect(problems).not.toEqual([]);
         return;
       }
+      accepted += 1;
       const feeds = config.regions.flatMap(({ centre }) =>
         planFeeds(config, { centre, radiusM: 1000, kinds: KINDS }),
       );
@@ -102,4 +128,5 @@ test('a mangled config is refused with a reason, or is safe to search and launch
     }),
     { seed: 7, numRuns: 200 },
   );
+  expect(accepted).toBeGreaterThan(100);
 });

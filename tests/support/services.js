@@ -22,13 +22,16 @@ export const FEEDS = {
   })[0],
 };
 
-/** Gives each test of the enclosing block a new stand-in on loopback, and the lines logged. */
+/**
+ * Gives each test of the enclosing block a new stand-in on loopback, and the lines logged.
+ * A test may set `intercept(request, response)`, and return a true value for a call it has answered.
+ */
 export const withStandIn = (makeDataset) => {
   const rig = {
-    fetch: (source, services = rig.services) =>
-      fetchFeed(FEEDS[source], services, { signal: new AbortController().signal }),
-    faultOf: (source, services) =>
-      rig.fetch(source, services).then(
+    fetch: (source, { services = rig.services, ...options } = {}) =>
+      fetchFeed(FEEDS[source], services, options),
+    faultOf: (source, options) =>
+      rig.fetch(source, options).then(
         () => Promise.reject(new Error(`${source} did not fail`)),
         (fault) => fault,
       ),
@@ -38,10 +41,12 @@ export const withStandIn = (makeDataset) => {
 
   beforeEach(async () => {
     const standIn = createStandIn({ dataset: makeDataset(), config: BUILT_IN_CONFIG });
-    server = await listen(standIn.handle);
+    server = await listen(
+      (...exchange) => rig.intercept?.(...exchange) || standIn.handle(...exchange),
+    );
     const access = (name) => ({ origin: server.url, key: standIn.keys[name] });
     const services = { seoul: access('seoul'), portal: access('portal') };
-    Object.assign(rig, { standIn, services, url: server.url, logged: [] });
+    Object.assign(rig, { standIn, services, url: server.url, logged: [], intercept: null });
     for (const level of ['info', 'warn']) {
       jest.spyOn(log, level).mockImplementation((line) => rig.logged.push(line));
     }
