@@ -1,8 +1,8 @@
 const { runCommand } = require('./lib/command');
-const { loadEnvFile } = require('./lib/settings');
+const { loadKeys } = require('./lib/dataKeys');
 const { exportWeb } = require('./lib/webBuild');
 
 runCommand(() => {
-  loadEnvFile();
+  loadKeys();
   return exportWeb('dist');
 });

@@ -4,6 +4,7 @@ const { appModule } = require('./appModules');
 
 const { decodedKey } = appModule('api/portalService');
 const { parseDocument } = appModule('api/replyDocument');
+const { sourceFor } = appModule('api/sources');
 
 /** Matches a key with each character plain, or percent-encoded any number of times. */
 const patternOf = (key) => {
@@ -25,10 +26,11 @@ const keyScrubber = (keys) => {
 };
 
 // The stand-in finds a region's rows by its code, and an operator's by the code and its name.
-const stemOf = ({ kind, area, providers }) =>
-  [area.sourceCode ?? area.id, ...(kind === 'scooter' ? [providers[0].sourceName] : [])]
-    .join('-')
-    .replace(/[\\/]/g, '_');
+const stemOf = ({ sourceKey, area, providers }) => {
+  const { needsSourceCode, needsSourceName } = sourceFor(sourceKey);
+  const operator = needsSourceCode && needsSourceName ? `-${providers[0].sourceName}` : '';
+  return `${area.sourceCode ?? area.id}${operator}`.replace(/[\\/]/g, '_');
+};
 
 /** Returns a function that saves a feed's pages in the layout that `npm start -- --data` serves. */
 const createRecorder = (folder, scrub) => {

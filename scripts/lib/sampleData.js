@@ -6,7 +6,7 @@ const { seedDataset } = require('../../stand-in/seededData');
 const { createStandIn } = require('../../stand-in/standIn');
 const { appModule } = require('./appModules');
 const { readTextFile, typedPath } = require('./command');
-const { loadEnvFile, readSettings } = require('./settings');
+const { loadKeys } = require('./dataKeys');
 
 const readConfigFile = (file) => {
   const text = readTextFile(typedPath(file));
@@ -25,9 +25,8 @@ const chooseSampleData = (args) => {
     options: { data: { type: 'string' }, config: { type: 'string' } },
     tokens: true,
   });
-  loadEnvFile();
-  const { seoul, portal } = readSettings();
-  if (tokens.length === 0 && (seoul.key || portal.key)) return null;
+  const hasKey = loadKeys({ quiet: tokens.length > 0 });
+  if (tokens.length === 0 && hasKey) return null;
 
   const config = values.config ? readConfigFile(values.config) : builtInFile;
   const dataset = values.data ? loadRecordings(typedPath(values.data)) : seedDataset(config);

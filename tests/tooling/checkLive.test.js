@@ -1,5 +1,6 @@
 const fs = require('node:fs');
 const path = require('node:path');
+const { gzipSync } = require('node:zlib');
 const config = require('../../config/regions.json');
 const keys = require('../../stand-in/keys');
 const { loadRecordings } = require('../../stand-in/recordings');
@@ -18,14 +19,19 @@ beforeEach(async () => {
 });
 afterEach(() => server.close());
 
-const checkLive = (args = [], env = {}) =>
-  runScript('checkLive.js', args, {
-    SEOUL_API_KEY: keys.seoul,
-    DATA_GO_KR_KEY: keys.portal,
-    ...env,
-    SEOUL_API_URL: server.url,
-    DATA_GO_KR_URL: server.url,
-  });
+const checkLive = (args = [], env = {}, cwd = undefined) =>
+  runScript(
+    'checkLive.js',
+    args,
+    {
+      SEOUL_API_KEY: keys.seoul,
+      DATA_GO_KR_KEY: keys.portal,
+      ...env,
+      SEOUL_API_URL: server.url,
+      DATA_GO_KR_URL: server.url,
+    },
+    cwd,
+  );
 
 test('every source and region is read and counted', async () => {
   const { code, output } = await checkLive();
@@ -35,6 +41,97 @@ test('every source and region is read and counted', async () => {
   );
   expect(output).toMatch(/portal-car near seoul: [1-9]\d* rows read/);
   expect(output).toContain('0 not in the config');
+  expect(output).toMatch(/ok +bike codes: \d+ stations/);
+  expect(output).toContain('0 to look at, 0 failed');
+});
+
+test('each line gives the seconds, the bytes on the wire and the compression', async () => {
+  const list = `${server.url}/${keys.seoul}/json/bikeList`;
+  const pages = await Promise.all(
+    ['1/1000', '1001/2000', '2001/3000'].map(async (range) =>
+      (await fetch(`${list}/${range}/`)).arrayBuffer(),
+    ),
+  );
+  const bytes = (pack) =>
+    pages.reduce((sum, page) => sum + pack(page).byteLength, 0).toLocaleString('en');
+  const seoulLine = async () =>
+    (await checkLive([], { DATA_GO_KR_KEY: '' })).output.match(
+      /seoul-bike .*\[\d+\.\d s, (.*)\]/,
+    )[1];
+
+  expect(await seoulLine()).toBe(`${bytes((page) => page)} bytes, not compressed`);
+  standIn.tell('all', { gzip: true });
+  expect(await seoulLine()).toBe(`${bytes(gzipSync)} bytes, compressed (gzip)`);
+});
+
+test('a source whose every reply is empty fails, and one empty region only warns', async () => {
+  Object.assign(standIn.dataset, { seoul: [], garages: [] });
+  delete standIn.dataset.bikes[2900000000];
+  const { code, output } = await checkLive();
+  expect(code).toBe(1);
+  expect(output.match(/^FAIL [^:]*/gm)).toEqual([
+    'FAIL portal-car near seoul',
+    'FAIL seoul-bike',
+    'FAIL portal-car',
+  ]);
+  expect(output).toMatch(/WARN portal-bike gwangju .* 0 rows read/);
+});
+
+test.each([
+  ['01', 0, /ok +portal-car near seoul: \d+ rows read, [1-9]\d* kept/],
+  ['SOCAR', 1, /FAIL portal-car near seoul: .* 0 kept.*not in the config \("SOCAR"\)/],
+])('garages of type %s give the exit code %i', async (type, code, line) => {
+  standIn.dataset.garages.forEach((garage) => (garage.type = type));
+  expect(await checkLive()).toEqual({ code, output: expect.stringMatching(line) });
+});
+
+test('changed and unknown bike codes are named, and Seoul needs none', async () => {
+  const { bikes } = standIn.dataset;
+  const under = (code, rows, changes) => {
+    bikes[code] = rows.map((row) => ({ ...row, lcgvmnInstCd: code, ...changes }));
+  };
+  under('1213000000', bikes[4613000000]);
+  under('5011000000', bikes[4613000000], { lcgvmnInstNm: '제주', lat: '33.49', lot: '126.53' });
+  under('1100000000', bikes[4613000000], { lat: '37.56', lot: '126.97' });
+  delete bikes[4613000000];
+  const { output } = await checkLive();
+  expect(output.match(/^WARN (?!portal-bike).*/gm)).toEqual([
+    'WARN yeosu has sourceCode 4613000000, but its stations now come under 1213000000 (여수, 45 stations)',
+    'WARN the config lacks the bike code 1213000000 (여수, 45 stations)',
+    'WARN the config lacks the bike code 5011000000 (제주, 45 stations)',
+  ]);
+});
+
+test.each([[{ form: 'http-500' }], [{ form: 'bike-code', code: 'K3' }]])(
+  'a station list that gives %j only warns',
+  async (behaviour) => {
+    standIn.tell('bike-stations', behaviour);
+    const output = expect.stringContaining('WARN bike codes were not checked');
+    expect(await checkLive()).toEqual({ code: 0, output });
+  },
+);
+
+describe('keys in .env', () => {
+  const checkWithEnvFile = (text) => {
+    fs.writeFileSync(path.join(folder, '.env'), text);
+    const unset = { EXPO_NO_DOTENV: '', SEOUL_API_KEY: undefined, DATA_GO_KR_KEY: undefined };
+    return checkLive([], unset, folder);
+  };
+
+  test('a key pasted above the example works', async () => {
+    const example = fs.readFileSync(path.join(__dirname, '../../.env.example'), 'utf8');
+    const { output } = await checkWithEnvFile(`SEOUL_API_KEY=${keys.seoul}\n${example}`);
+    expect(output).toMatch(/ok +seoul-bike/);
+  });
+
+  test('a missing one is explained by the file and its names, never its values', async () => {
+    const lines = ['SEOUL_API_KEY=sesame1', 'SEOUL_API_KEY=', 'DATA_GO_KEY=sesame2', 'sesame3=='];
+    const { output } = await checkWithEnvFile(lines.join('\r\n'));
+    expect(output).toContain(
+      `Read ${fs.realpathSync(folder)}${path.sep}.env, which holds SEOUL_API_KEY (blank on its last line), DATA_GO_KEY, a line that is not NAME=value.`,
+    );
+    expect(output).not.toContain('sesame');
+  });
 });
 
 test('dropped rows, missing fields and new scooter cities are reported', async () => {

@@ -7,12 +7,12 @@ const { ROOT } = require('../../scripts/lib/expoCli');
 /** None of the developer's settings, so that no test can reach a real service. */
 const CLEAN_ENV = { PATH: process.env.PATH, HOME: os.homedir(), EXPO_NO_DOTENV: '1' };
 
-const runScript = (name, args, env) =>
+const runScript = (name, args, env, cwd = ROOT) =>
   new Promise((resolve) => {
     execFile(
       process.execPath,
       [path.join(ROOT, 'scripts', name), ...args],
-      { cwd: ROOT, env: { ...CLEAN_ENV, ...env } },
+      { cwd, env: { ...CLEAN_ENV, ...env } },
       (error, stdout, stderr) => resolve({ code: error ? error.code : 0, output: stdout + stderr }),
     );
   });

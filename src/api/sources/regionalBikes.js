@@ -1,6 +1,14 @@
 import { toCount, toName, toNumber, toText } from '../fieldValues';
 import { portalService } from '../portalService';
 
+const DATASET_PATH = '/B551982/pbdo_v2';
+
+/** Lists every station in the country with its region's code. Only the live check asks for it. */
+export const STATION_LIST_ENDPOINT = {
+  path: `${DATASET_PATH}/inf_101_00010001_v2`,
+  params: { type: 'json' },
+};
+
 export const regionalBikes = {
   key: 'portal-bike',
   kind: 'bike',
@@ -9,7 +17,7 @@ export const regionalBikes = {
   fields: ['rntstnId', 'rntstnNm', 'lat', 'lot', 'bcyclTpkctNocs'],
 
   endpoint: ({ area }) => ({
-    path: '/B551982/pbdo_v2/inf_101_00010002_v2',
+    path: `${DATASET_PATH}/inf_101_00010002_v2`,
     params: { type: 'json', lcgvmnInstCd: area.sourceCode },
   }),
 

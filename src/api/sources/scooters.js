@@ -1,11 +1,11 @@
 import { toNumber, toText } from '../fieldValues';
 import { portalService } from '../portalService';
 
-const SERVICE_PATH = '/1613000/PersonalMobilityInfo';
+const DATASET_PATH = '/1613000/PersonalMobilityInfo';
 
 /** Lists each city and operator that has data. Only the live check asks for it. */
 export const SCOOTER_CITIES_ENDPOINT = {
-  path: `${SERVICE_PATH}/GetPMProvider`,
+  path: `${DATASET_PATH}/GetPMProvider`,
   params: { _type: 'json' },
 };
 
@@ -18,7 +18,7 @@ export const scooters = {
   fields: ['vehicleid', 'latitude', 'longitude', 'battery'],
 
   endpoint: ({ area, providers }) => ({
-    path: `${SERVICE_PATH}/GetPMListByProvider`,
+    path: `${DATASET_PATH}/GetPMListByProvider`,
     params: { _type: 'json', cityCode: area.sourceCode, providerName: providers[0].sourceName },
   }),
 
