@@ -1,24 +1,29 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
 import { Platform } from 'react-native';
 import { BUILT_IN_CONFIG } from '../../src/api/builtInConfig';
 import { seedDataset } from '../../stand-in/seededData';
-import { passTime, phone, walkTo } from '../support/phone';
+import { passTime } from '../support/clocks';
+import { phone, walkTo } from '../support/phone';
 import { BUSAN, CITY_HALL, SEJONG, northOf, scooter, smallDataset } from '../support/places';
 import {
   dragTo,
+  eventually,
+  isGreyMarker,
   launch,
   launchAt,
   markerIds,
   markerLabels,
   metresFromMapCentre,
+  openList,
   quit,
   rowIds,
   savedFeeds,
   searchEnds,
+  see,
+  seeText,
   tap,
   withServices,
-  isGreyMarker,
 } from '../support/wholeApp';
 
 const SEEDED = seedDataset(BUILT_IN_CONFIG);
@@ -41,8 +46,8 @@ test('1. Location on, Seoul', async () => {
   const rider = northOf(CITY_HALL, 600);
   walkTo(rider);
   await launch();
-  await screen.findByTestId('rider');
-  await waitFor(() => expect(metresFromMapCentre(rider)).toBeLessThan(5));
+  await see('rider');
+  await eventually(() => expect(metresFromMapCentre(rider)).toBeLessThan(5));
   await searchEnds();
   expect([mapShows(BIKES), mapShows(CARS)]).toEqual([true, true]);
   expect(screen.getByText('Sample data')).toBeOnTheScreen();
@@ -64,8 +69,7 @@ test('3. Filter chips', async () => {
   expect(mapShows(CARS)).toBe(true);
   await tap('chip-car');
   expect([mapShows(BIKES), mapShows(CARS)]).toEqual([true, false]);
-  await tap('list-button');
-  await screen.findAllByTestId(/^row-/);
+  await openList();
   expect(rowIds().filter((id) => !id.startsWith('seoulbike:'))).toEqual([]);
   await tap('back');
 
@@ -80,7 +84,7 @@ test('4. List sort', async () => {
   serveFewPoints();
   await launchAt(CITY_HALL);
   await tap('list-button');
-  const first = await screen.findByTestId('row-seoulbike:NEAR');
+  const first = await see('row-seoulbike:NEAR');
   expect(rowIds()).toEqual(['seoulbike:NEAR', 'socar:SEOUL', 'seoulbike:EMPTY']);
   expect(within(first).getByText('400 m')).toBeOnTheScreen();
   expect(within(first).getByText(/3 bikes · 15 docks/)).toBeOnTheScreen();
@@ -90,7 +94,7 @@ test('5. Scooter battery', async () => {
   serveFewPoints();
   await launchAt(SEJONG);
   await tap('list-button');
-  const row = within(await screen.findByTestId('row-gcoo:G1'));
+  const row = within(await see('row-gcoo:G1'));
   expect(row.getByText(/45%/)).toBeOnTheScreen();
   expect(row.getByText('350 m')).toBeOnTheScreen();
 });
@@ -115,7 +119,7 @@ test('7. Remote region flag', async () => {
   config.providers.find(({ id }) => id === 'gcoo').regions.push('busan-scooter');
   dataset.scooters['21-GBIKE'] = [{ ...scooter('B1', northOf(BUSAN, 200), 60), citycode: '21' }];
   await launch();
-  expect(await screen.findByTestId('marker-gcoo:B1')).toBeOnTheScreen();
+  expect(await see('marker-gcoo:B1')).toBeOnTheScreen();
   expect(screen.queryByTestId('notice-scooter')).toBeNull();
 });
 
@@ -152,7 +156,7 @@ test('10. Re-search button', async () => {
 test('11. Offline', async () => {
   await launchAt(CITY_HALL);
   const before = markerIds();
-  await quit(2);
+  await quit();
   const { savedAt } = JSON.parse(
     phone.stored.get(savedFeeds().find((key) => /seoul-bike/.test(key))),
   );
@@ -161,7 +165,7 @@ test('11. Offline', async () => {
   rig.goOffline();
   await launch();
   const banner = new RegExp(`^Offline — data from .*${format(savedAt, 'HH:mm')}$`);
-  expect(await screen.findByText(banner)).toBeOnTheScreen();
+  expect(await seeText(banner)).toBeOnTheScreen();
   expect(markerIds()).toEqual(before);
   expect(before.filter(isGreyMarker)).toEqual(before);
   expect(screen.queryByTestId('toast')).toBeNull();
@@ -171,6 +175,6 @@ test('12. Partial failure', async () => {
   serveFewPoints();
   rig.standIn.tell('portal-scooter', { form: 'http-500' });
   await launchAt(SEJONG);
-  expect(await screen.findByText('Scooter data unavailable')).toBeOnTheScreen();
+  expect(await seeText('Scooter data unavailable')).toBeOnTheScreen();
   expect(markerIds()).toEqual(['eoulling:SJ', 'socar:SEJONG']);
 });

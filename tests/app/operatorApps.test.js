@@ -1,10 +1,9 @@
-import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { providers, regions } from '../../config/regions.json';
 import { bikeRow } from '../../stand-in/rows';
 import { phone } from '../support/phone';
 import { CITY_HALL, SEJONG, northOf, smallDataset } from '../support/places';
-import { launchAt, tap, withServices } from '../support/wholeApp';
+import { launchAt, see, tap, withServices } from '../support/wholeApp';
 
 const { centre: DAEJEON, sourceCode: code } = regions.find(({ id }) => id === 'daejeon');
 
@@ -44,7 +43,7 @@ test('every provider with a direct link on this platform is tried', () => {
 test.each(OPERATORS)('8. Operator app installed: $id', async ({ point, place, link }) => {
   phone.installed = OPERATORS.map((operator) => operator.link);
   await launchAt(place);
-  await screen.findByTestId(`marker-${point}`);
+  await see(`marker-${point}`);
   await tap(`marker-${point}`);
   await tap('open-app');
   expect(phone.opened).toEqual([link]);

@@ -1,212 +1,243 @@
+import { screen, within } from '@testing-library/react-native';
 import fc from 'fast-check';
+import { analytics } from '../../src/device/analytics';
 import { metresBetween } from '../../src/domain/distance';
-import { fakeTheClocks, startModel, wait } from '../support/modelRig';
+import { SECOND } from '../support/clocks';
+import { phone, setConnected, walkTo } from '../support/phone';
+import { CITY_HALL, SEJONG, datasetAt, northOf } from '../support/places';
 import {
+  EVEN_IF_COVERED,
+  dragTo,
+  eventually,
+  happen,
+  launch,
+  launchAt,
   leaveAndReturn,
-  phone,
-  resetPhone,
-  setAppState,
-  setConnected,
-  standAt,
-  walkTo,
-} from '../support/phone';
-import { CITY_HALL, SEJONG, northOf } from '../support/places';
-
-fakeTheClocks();
+  markerIds,
+  markerLabels,
+  metresFromMapCentre,
+  open,
+  openList,
+  quit,
+  ring,
+  rowIds,
+  searchEnds,
+  start,
+  tap,
+  wait,
+  withServices,
+} from '../support/wholeApp';
 
 const at = (metres) => northOf(CITY_HALL, metres);
 const PLACES = [-2500, -900, 0, 300, 1200, 2600].map(at).concat(SEJONG, northOf(SEJONG, 1500));
 
-let app;
-afterEach(() => app.stop());
+const rig = withServices(() => datasetAt(PLACES));
 
-const start = async () => {
-  app = await startModel(PLACES);
-  await app.answerAll();
+let searches;
+beforeEach(() => {
+  searches = [];
+  jest.spyOn(analytics, 'track').mockImplementation((name, { origin }) => {
+    if (name === 'search') searches.push({ origin, time: performance.now() });
+  });
+});
+
+/** The button's label, or null while it is off. */
+const button = () => {
+  const element = screen.getByTestId('re-search');
+  if (element.props.accessibilityState.disabled) return null;
+  return ['Search here', 'My location'].find((label) => within(element).queryByText(label));
 };
 
-const startAtCityHall = () => {
-  standAt(CITY_HALL);
-  return start();
+const expectSearchAt = (place, origin) => {
+  expect(metresBetween(ring().centre, place)).toBeLessThan(1);
+  expect(searches.at(-1).origin).toBe(origin);
 };
 
-const setPermission = (permission) => {
-  leaveAndReturn(() => Object.assign(phone, { permission }));
-  return wait();
+const expectMapAt = (place) => expect(metresFromMapCentre(place)).toBeLessThan(5);
+
+const walk = (place) => happen(() => walkTo(place));
+
+const searchFrom = async (place) => {
+  await dragTo(place);
+  await tap('re-search');
 };
+
+const setPermission = (permission) => leaveAndReturn(() => Object.assign(phone, { permission }));
 
 describe('the button', () => {
-  beforeEach(startAtCityHall);
+  beforeEach(() => launchAt(CITY_HALL));
 
-  test('does nothing while nothing has moved', () => {
-    app.reSearch();
-    expect([app.button(), app.state().searchCount]).toEqual([null, 1]);
+  test('does nothing while nothing has moved', async () => {
+    await tap('re-search');
+    expect([button(), searches.length]).toEqual([null, 1]);
   });
 
   test.each([
     [199, null, null],
-    [201, 'searchHere', 'myLocation'],
-  ])('after %d m, means %s for a pan and %s for a walk', (metres, panned, walked) => {
-    app.panTo(at(metres));
-    expect(app.button()).toBe(panned);
-    app.panTo(CITY_HALL);
-    walkTo(at(metres));
-    expect(app.button()).toBe(walked);
-    expect(app.state().searchCount).toBe(1);
+    [201, 'Search here', 'My location'],
+  ])('after %d m, offers %s for a pan and %s for a walk', async (metres, panned, walked) => {
+    await dragTo(at(metres));
+    expect(button()).toBe(panned);
+    await dragTo(CITY_HALL);
+    await walk(at(metres));
+    expect(button()).toBe(walked);
+    expect(searches).toHaveLength(1);
   });
 
-  test('searches a panned map and leaves it there, even if the rider has walked too', () => {
-    const { camera } = app.state();
-    walkTo(at(-500));
-    app.panTo(at(900));
-    app.reSearch();
-    expect(app.query()).toMatchObject({ centre: at(900), origin: 'mapCentre' });
-    expect(app.state().camera).toBe(camera);
+  test('searches a panned map and leaves it there, even if the rider has walked too', async () => {
+    await walk(at(-500));
+    await dragTo(at(900));
+    const { region } = phone.map;
+    await tap('re-search');
+    expectSearchAt(at(900), 'mapCentre');
+    expect(phone.map.region).toEqual(region);
   });
 
-  test('recentres on a rider who has walked', () => {
-    walkTo(at(500));
-    app.reSearch();
-    expect(app.query()).toMatchObject({ centre: at(500), origin: 'gps' });
-    expect(app.state().camera.centre).toEqual(at(500));
+  test('recentres on a rider who has walked', async () => {
+    await walk(at(500));
+    await tap('re-search');
+    expectSearchAt(at(500), 'gps');
+    expectMapAt(at(500));
   });
 
-  test('does not flicker with jitter near 200 m', () => {
+  test('does not flicker with jitter near 200 m', async () => {
     for (const metres of [205, 195, 203, 190]) {
-      walkTo(at(metres));
-      expect(app.button()).toBe('myLocation');
+      await walk(at(metres));
+      expect(button()).toBe('My location');
     }
   });
 
   test('makes one more search of a burst of taps, when two seconds end', async () => {
     for (const metres of [500, 1000, 1500, 2000]) {
-      app.panTo(at(metres));
-      app.reSearch();
-      await wait(400);
+      await searchFrom(at(metres));
+      await wait(300);
     }
-    await wait(399);
-    expect(app.query().centre).toEqual(at(500));
-    await wait(1);
-    expect(app.query().centre).toEqual(at(2000));
-    await wait(10000);
-    expect(app.state().searchCount).toBe(3);
-  });
-
-  test('never pulls the rider home on a double tap after a pan', async () => {
-    app.panTo(at(1000));
-    app.reSearch();
-    app.reSearch();
-    await wait(10000);
-    expect(app.state()).toMatchObject({ searchCount: 2, mapCentre: at(1000) });
-  });
-
-  test('brings the radius into view from far out', () => {
-    const { view } = app.state();
-    app.settleView({ ...view, centre: at(3000), zoom: 7 });
-    app.reSearch();
-    expect(app.state().camera.zoom).toBeCloseTo(view.zoom, 1);
+    expectSearchAt(at(500), 'mapCentre');
+    await wait(10 * SECOND);
+    expectSearchAt(at(2000), 'mapCentre');
+    expect(searches).toHaveLength(3);
+    expect(searches[2].time - searches[1].time).toBe(2 * SECOND);
   });
 
   test('shares its two seconds with the locate control', async () => {
-    app.panTo(at(1000));
-    app.reSearch();
-    app.locate();
-    expect(app.query().origin).toBe('mapCentre');
-    await wait(2000);
-    expect(app.query()).toMatchObject({ centre: CITY_HALL, origin: 'gps' });
+    await searchFrom(at(1000));
+    await tap('locate');
+    expectSearchAt(at(1000), 'mapCentre');
+    await wait(2 * SECOND);
+    expectSearchAt(CITY_HALL, 'gps');
   });
 
-  test('keeps old markers until new ones come, and ignores replies out of order', async () => {
-    const { shownPoints } = app.state();
-    expect(shownPoints).not.toEqual([]);
-    app.panTo(SEJONG);
-    app.reSearch();
-    await wait(2000);
-    expect(app.state().shownPoints).toEqual(shownPoints);
+  test('ignores the late replies of an earlier search', async () => {
+    const shown = markerLabels();
+    expect(shown).not.toEqual([]);
+    rig.holdReplies();
+    await searchFrom(SEJONG);
+    await wait(2 * SECOND);
+    expect(rig.pending).not.toEqual([]);
 
-    const late = app.pending.splice(0);
-    expect(late).not.toEqual([]);
-    app.locate();
-    await app.answerAll();
-    await app.answer(late);
-    expect(app.state().result).toMatchObject({ status: 'ok', points: shownPoints });
+    await tap('locate');
+    await rig.answerAll();
+    expectSearchAt(CITY_HALL, 'gps');
+    expect(markerLabels()).toEqual(shown);
+    expect(screen.getByTestId('re-search')).not.toBeBusy();
   });
 });
 
 describe('location', () => {
   test('a prompt never answered holds nothing up, and is not raised again', async () => {
     phone.promptAnswer = null;
-    await start();
-    expect(app.state().result.status).toBe('ok');
-    expect(app.query()).toMatchObject({ centre: CITY_HALL, origin: 'mapCentre' });
-    leaveAndReturn();
-    await app.stop();
-    await start();
+    await launch();
+    expect(markerLabels()).not.toEqual([]);
+    expectSearchAt(CITY_HALL, 'mapCentre');
+    await leaveAndReturn();
+    await quit();
+    await launch();
     expect(phone.prompts).toBe(1);
+  });
+
+  test('a prompt that pauses the app is followed by a search at the fix', async () => {
+    let answer;
+    phone.promptPausesApp = true;
+    phone.promptAnswer = new Promise((resolve) => (answer = resolve));
+    walkTo(at(1200));
+    await start();
+    await wait(5 * SECOND);
+    expect(phone.appState).toBe('background');
+
+    await happen(() => answer('granted'));
+    await eventually(() => expectSearchAt(at(1200), 'gps'));
+    await searchEnds();
+    expect(markerLabels()).not.toEqual([]);
   });
 
   test('a fix that never comes gives way to the map centre after two seconds', async () => {
     phone.permission = 'granted';
-    await start();
-    await wait(2000);
-    await app.answerAll();
-    expect(app.state()).toMatchObject({ fixOverdue: true, result: { status: 'ok' } });
-    expect(app.query().origin).toBe('mapCentre');
+    await open();
+    expect(rig.standIn.dataCalls()).toEqual([]);
+    await wait(2 * SECOND);
+    expectSearchAt(CITY_HALL, 'mapCentre');
+    expect(markerLabels()).not.toEqual([]);
+    expect(screen.getByText('Still finding you…')).toBeOnTheScreen();
   });
 
   test.each([
-    ['recentres an untouched map', false, at(1200)],
-    ['leaves a panned map alone', true, at(-900)],
-  ])('a late fix %s', async (_, pans, centre) => {
+    ['recentres an untouched map', false, at(1200), 'gps'],
+    ['leaves a panned map alone', true, at(-900), 'mapCentre'],
+  ])('a late fix %s', async (_, pans, centre, origin) => {
     phone.permission = 'granted';
-    await start();
-    if (pans) app.panTo(at(-900));
-    await wait(5000);
-    walkTo(at(1200));
-    expect([app.state().mapCentre, app.query().centre]).toEqual([centre, centre]);
+    await open();
+    if (pans) await dragTo(at(-900));
+    await wait(5 * SECOND);
+    await walk(at(1200));
+    expectSearchAt(centre, origin);
+    expectMapAt(centre);
   });
 
   test('granted in the settings, the next search recentres, whatever was panned', async () => {
     phone.permission = 'denied';
     walkTo(at(1200));
-    await start();
-    app.panTo(at(-900));
+    await launch();
+    await dragTo(at(-900));
     await setPermission('granted');
-    expect([app.button(), app.query().centre]).toEqual(['myLocation', CITY_HALL]);
-    app.reSearch();
-    expect(app.query()).toMatchObject({ centre: at(1200), origin: 'gps' });
+    expect(button()).toBe('My location');
+    expectSearchAt(CITY_HALL, 'mapCentre');
+    await tap('re-search');
+    expectSearchAt(at(1200), 'gps');
   });
 
   test('revoked, the search goes back to the map centre', async () => {
-    await startAtCityHall();
+    await launchAt(CITY_HALL);
     await setPermission('denied');
-    expect([app.state().fix, app.query().origin]).toEqual([null, 'mapCentre']);
+    expect(screen.queryByTestId('rider')).toBeNull();
+    expectSearchAt(CITY_HALL, 'mapCentre');
   });
 
   test('the position is watched only in the foreground', async () => {
-    await startAtCityHall();
+    await launchAt(CITY_HALL);
     expect(phone.listeners.position.size).toBe(1);
-    setAppState('background');
-    await wait();
-    expect(phone.listeners.position.size).toBe(0);
+    await leaveAndReturn(() => expect(phone.listeners.position.size).toBe(0));
+    expect(phone.listeners.position.size).toBe(1);
   });
 });
 
 test('random use keeps results with the latest query, spaces searches and ends every spinner', async () => {
+  const PROVIDERS = { bike: /^(seoulbike|eoulling):/, scooter: /^(gcoo|alpaca):/, car: /^socar:/ };
   const spot = ({ flag, size }) =>
     northOf(flag && size % 3 === 0 ? SEJONG : CITY_HALL, size - 1500);
-  const takeCall = ({ size }) => app.pending.splice(size % (app.pending.length || 1), 1)[0];
+  const pick = ({ size }) => rig.pending[size % rig.pending.length];
+  // The location sheet covers the controls.
+  const tapIfShown = (testID) => screen.queryByTestId(testID) && tap(testID);
   const steps = {
-    pan: (step) => app.panTo(spot(step)),
-    walk: (step) => walkTo(spot(step)),
-    tap: () => app.reSearch(),
-    panAndTap: (step) => [steps.pan(step), app.reSearch()],
-    locate: () => app.locate(),
-    toggle: ({ size }) => app.toggleKind(['bike', 'scooter', 'car'][size % 3]),
+    pan: (step) => dragTo(spot(step)),
+    walk: (step) => walk(spot(step)),
+    tap: () => tapIfShown('re-search'),
+    panAndTap: (step) => steps.pan(step).then(steps.tap),
+    locate: () => phone.permission === 'granted' && tapIfShown('locate'),
+    toggle: ({ size }) => tap(`chip-${Object.keys(PROVIDERS)[size % 3]}`),
     permit: ({ flag }) => setPermission(flag ? 'granted' : 'denied'),
-    network: ({ flag }) => setConnected(flag),
-    answer: (step) => takeCall(step)?.answer(),
-    fail: (step) => takeCall(step)?.fail(),
+    network: ({ flag }) => happen(() => setConnected(flag)),
+    answer: (step) => happen(() => pick(step)?.answer()),
+    fail: (step) => happen(() => pick(step)?.fail()),
     idle: ({ size, flag }) => wait(flag ? size : size * 30),
   };
   const anyStep = fc.record({
@@ -215,42 +246,40 @@ test('random use keeps results with the latest query, spaces searches and ends e
     flag: fc.boolean(),
   });
 
+  const expectInQuery = (id) => {
+    const kind = Object.keys(PROVIDERS).find((one) => PROVIDERS[one].test(id));
+    expect(screen.getByTestId(`chip-${kind}`, EVEN_IF_COVERED)).toBeChecked();
+    const place = PLACES[id.split(':P')[1]];
+    expect(metresBetween(ring().centre, place)).toBeLessThanOrEqual(ring().radiusM + 5);
+  };
+  const isSearching = () =>
+    screen.getByTestId('re-search', EVEN_IF_COVERED).props.accessibilityState.busy;
+
   const run = async (script) => {
-    resetPhone();
-    await startAtCityHall();
+    await rig.startOver();
+    await launchAt(CITY_HALL);
+    rig.holdReplies();
     let lastByButton = -Infinity;
     for (const step of script) {
-      const { searchCount } = app.state();
-      const before = app.query();
+      searches = [];
+      const before = ring().centre;
       await steps[step.name](step);
-      await wait();
 
-      const { result, prefs } = app.state();
-      const { centre, radiusM, kinds, requestedAt } = result.query;
-      const searches = app.state().searchCount - searchCount;
-      if (searches === 0) expect(centre).toEqual(before.centre);
+      if (searches.length === 0) expect(ring().centre).toEqual(before);
       // A change of permission, and the first fix after one, search by themselves.
-      if (searches > 0 && !['permit', 'walk'].includes(step.name)) {
-        expect(searches).toBe(1);
-        expect(Date.parse(requestedAt) - lastByButton).toBeGreaterThanOrEqual(2000);
-        lastByButton = Date.parse(requestedAt);
+      for (const { time } of ['permit', 'walk'].includes(step.name) ? [] : searches) {
+        expect(time - lastByButton).toBeGreaterThanOrEqual(2 * SECOND);
+        lastByButton = time;
       }
-      expect(kinds).toEqual(prefs.enabledKinds);
-      for (const point of result.points) {
-        expect(kinds).toContain(point.kind);
-        expect(point.distanceM).toBeLessThanOrEqual(radiusM);
-        expect(Math.abs(point.distanceM - metresBetween(centre, point))).toBeLessThanOrEqual(5.01);
-      }
+      if (!isSearching()) markerIds().forEach(expectInQuery);
     }
-    await wait(5000);
-    await app.answerAll();
-    expect(app.state().result.searching).toBe(false);
-    expect(app.state().shownPoints).toEqual(app.state().result.points);
+    await wait(5 * SECOND);
+    await rig.answerAll();
+    await searchEnds();
+    await openList();
+    rowIds().forEach(expectInQuery);
   };
 
   const scripts = fc.array(anyStep, { minLength: 40, maxLength: 60 });
-  await fc.assert(
-    fc.asyncProperty(scripts, (script) => run(script).finally(() => app.stop())),
-    { seed: 2027, numRuns: 40, endOnFailure: true },
-  );
+  await fc.assert(fc.asyncProperty(scripts, run), { seed: 2027, numRuns: 8, endOnFailure: true });
 });

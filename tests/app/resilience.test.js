@@ -1,22 +1,27 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { analytics } from '../../src/device/analytics';
 import { log } from '../../src/utils/log';
-import { leaveAndReturn, passTime, phone, setConnected, standAt } from '../support/phone';
+import { passTime, shiftWallClock } from '../support/clocks';
+import { phone, setConnected, standAt } from '../support/phone';
 import { CITY_HALL, SEJONG } from '../support/places';
 import {
+  eventually,
   gone,
   happen,
   isGreyMarker,
   launch,
   launchAt,
+  leaveAndReturn,
   markerIds,
   open,
   openSettings,
   quit,
   savedFeeds,
   searchEnds,
+  seeText,
   tap,
   tapText,
+  wait,
   withServices,
 } from '../support/wholeApp';
 
@@ -28,7 +33,7 @@ const rig = withServices();
 const track = jest.spyOn(analytics, 'track');
 
 const storedPrefs = () => JSON.parse(phone.stored.get('prefs'));
-const markersBecome = (ids) => waitFor(() => expect(markerIds()).toEqual(ids));
+const markersBecome = (ids) => eventually(() => expect(markerIds()).toEqual(ids));
 
 describe('the region config', () => {
   const disableScooters = () => {
@@ -48,7 +53,7 @@ describe('the region config', () => {
   test('comes from the cache when the hosted one is invalid', async () => {
     disableScooters();
     await launchAt(SEJONG);
-    await waitFor(() => expect([...phone.stored.keys()].join()).toContain('config/'));
+    await eventually(() => expect([...phone.stored.keys()].join()).toContain('config/'));
     await quit();
     rig.standIn.tell('config', { form: 'login-page' });
     await launch();
@@ -73,7 +78,7 @@ describe('the network', () => {
   test('a wrong offline hint on a return to the app shows no banner', async () => {
     await launchAt(CITY_HALL);
     const release = rig.standIn.hold('all');
-    await happen(() => leaveAndReturn(() => setConnected(false)));
+    await leaveAndReturn(() => setConnected(false));
     expect(screen.queryByText(/^Offline/)).toBeNull();
     release();
     await searchEnds();
@@ -84,14 +89,14 @@ describe('the network', () => {
   test("a failed operator's older points stay, grey, until Retry works", async () => {
     await launchAt(SEJONG);
     rig.standIn.tell('portal-scooter', { form: 'http-500', operator: 'GBIKE' });
-    await happen(() => leaveAndReturn(() => passTime(TWO_MINUTES)));
-    await screen.findByText('Scooter data unavailable');
+    await leaveAndReturn(() => wait(TWO_MINUTES));
+    await seeText('Scooter data unavailable');
     await searchEnds();
     expect(IN_SEJONG.filter(isGreyMarker)).toEqual(['gcoo:G1']);
 
     rig.standIn.tell('all');
     await tap('notice-scooter');
-    await waitFor(() => expect(isGreyMarker('gcoo:G1')).toBe(false));
+    await eventually(() => expect(isGreyMarker('gcoo:G1')).toBe(false));
     await gone('Scooter data unavailable');
   });
 
@@ -109,17 +114,17 @@ describe('the network', () => {
 describe('storage', () => {
   test.each([
     ['two minutes pass', () => passTime(TWO_MINUTES)],
-    ['the clock is set back', () => Object.assign(phone, { clockShiftMs: -60 * TWO_MINUTES })],
+    ['the clock is set back', () => shiftWallClock(-60 * TWO_MINUTES)],
   ])('after %s, saved bikes show before any reply, grey until replaced', async (_, meanwhile) => {
     await launchAt(CITY_HALL);
-    await quit(2);
+    await quit();
     meanwhile();
     const release = rig.standIn.hold('all');
     await open();
     await markersBecome(IN_SEOUL);
     expect(isGreyMarker('seoulbike:NEAR')).toBe(true);
     release();
-    await waitFor(() => expect(isGreyMarker('seoulbike:NEAR')).toBe(false));
+    await eventually(() => expect(isGreyMarker('seoulbike:NEAR')).toBe(false));
   });
 
   test('hanging storage and fonts hold up nothing, and lose no preference', async () => {
@@ -132,7 +137,7 @@ describe('storage', () => {
     await tap('chip-car');
 
     release();
-    await waitFor(() => expect(storedPrefs().enabledKinds).toEqual(['bike', 'scooter']));
+    await eventually(() => expect(storedPrefs().enabledKinds).toEqual(['bike', 'scooter']));
     expect(storedPrefs()).toMatchObject({ radiusM: 2000, analyticsOptOut: true });
     expect(screen.getByText('List 3')).toBeOnTheScreen();
     expect(track).not.toHaveBeenCalled();
@@ -140,7 +145,7 @@ describe('storage', () => {
 
   test('corrupt values are passed over', async () => {
     await launchAt(CITY_HALL);
-    await quit(2);
+    await quit();
     phone.stored.forEach((text, key) => phone.stored.set(key, text.slice(0, 20)));
     await launch();
     expect(markerIds()).toEqual(IN_SEOUL);
@@ -148,11 +153,11 @@ describe('storage', () => {
 
   test('when it is full, saved points give way to the preferences', async () => {
     await launchAt(CITY_HALL);
-    await waitFor(() => expect(savedFeeds()).toHaveLength(2));
+    await eventually(() => expect(savedFeeds()).toHaveLength(2));
     const others = [...phone.stored].filter(([key]) => !savedFeeds().includes(key));
     phone.storageRoom = Buffer.byteLength(others.map(([, text]) => text).join(''));
     await tap('chip-car');
-    await waitFor(() => expect(storedPrefs().enabledKinds).toEqual(['bike', 'scooter']));
+    await eventually(() => expect(storedPrefs().enabledKinds).toEqual(['bike', 'scooter']));
     expect(savedFeeds()).toEqual([]);
     expect(markerIds()).toEqual(['seoulbike:EMPTY', 'seoulbike:NEAR']);
   });
@@ -175,7 +180,7 @@ describe('analytics', () => {
     await launchAt(CITY_HALL);
     await openSettings();
     await tapText('Opt out of analytics');
-    await waitFor(() => expect(storedPrefs().analyticsOptOut).toBe(true));
+    await eventually(() => expect(storedPrefs().analyticsOptOut).toBe(true));
     await quit();
     track.mockClear();
 
@@ -204,7 +209,7 @@ test('a render error offers a way to start again', async () => {
   const reactReport = jest.spyOn(console, 'error').mockImplementation(() => {});
   phone.mapFault = new Error('The map broke.');
   await tap('marker-seoulbike:NEAR');
-  await screen.findByText('Something went wrong.');
+  await seeText('Something went wrong.');
   reactReport.mockRestore();
   expect(log.error).toHaveBeenCalledWith(expect.stringContaining('The map broke.'));
 

@@ -1,15 +1,21 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, RefreshControl } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { emptyDataset } from '../../stand-in/rows';
-import { leaveAndReturn, passTime, phone } from '../support/phone';
+import { passTime } from '../support/clocks';
+import { phone } from '../support/phone';
 import { CITY_HALL, northOf, station } from '../support/places';
 import {
   dragTo,
+  eventually,
   happen,
   launchAt,
+  leaveAndReturn,
+  openList,
   rowIds,
   searchEnds,
+  see,
+  seeText,
   tap,
   tapText,
   withServices,
@@ -18,15 +24,14 @@ import {
 const rig = withServices();
 
 describe('the list', () => {
-  const openList = async () => {
+  const launchIntoList = async () => {
     await launchAt(CITY_HALL);
-    await tap('list-button');
-    await screen.findAllByTestId(/^row-/);
+    await openList();
   };
   const puller = () => screen.UNSAFE_getByType(RefreshControl).props;
 
   test('a pull spins until the new rows come', async () => {
-    await openList();
+    await launchIntoList();
     rig.standIn.dataset.seoul.push(station('NEW', 200, 5));
     const release = rig.standIn.hold('seoul-bike');
     passTime(61 * 1000);
@@ -35,13 +40,13 @@ describe('the list', () => {
     expect(rowIds()).not.toContain('seoulbike:NEW');
 
     release();
-    await screen.findByTestId('row-seoulbike:NEW');
-    await waitFor(() => expect(puller().refreshing).toBe(false));
+    await see('row-seoulbike:NEW');
+    await eventually(() => expect(puller().refreshing).toBe(false));
   });
 
   test('says which kind is missing from it, after the toast has gone', async () => {
     rig.standIn.tell('portal-car', { form: 'http-500' });
-    await openList();
+    await launchIntoList();
     await searchEnds();
     await happen(screen.UNSAFE_getByType(Snackbar).props.onDismiss);
     expect(screen.queryByTestId('toast')).toBeNull();
@@ -54,7 +59,7 @@ describe('the list', () => {
   ])('with %d points, has the notices %j', async (length, notices) => {
     const seoul = Array.from({ length }, (_, index) => station(`S${index}`, index * 4, 3));
     rig.standIn.dataset = { ...emptyDataset(), seoul };
-    await openList();
+    await launchIntoList();
     expect(screen.getByText(`${length} found within 1 km`)).toBeOnTheScreen();
     const shown = screen.queryAllByText(/^Showing the first/);
     expect(shown.map(({ props }) => props.children)).toEqual(notices);
@@ -64,13 +69,13 @@ describe('the list', () => {
 test('a screen reader hears the count after each search, even an unchanged one', async () => {
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
   await launchAt(CITY_HALL);
-  await waitFor(() => expect(announce.mock.calls).toEqual([['Search finished: 3 found']]));
+  await eventually(() => expect(announce.mock.calls).toEqual([['Search finished: 3 found']]));
 
   announce.mockClear();
   await dragTo(northOf(CITY_HALL, 300));
   await tap('re-search');
   await searchEnds();
-  await waitFor(() => expect(announce.mock.calls).toEqual([['Search finished: 3 found']]));
+  await eventually(() => expect(announce.mock.calls).toEqual([['Search finished: 3 found']]));
 });
 
 test('location switched off on the device is explained, and leads to the settings', async () => {
@@ -80,7 +85,7 @@ test('location switched off on the device is explained, and leads to the setting
   expect(screen.queryByTestId('rider')).toBeNull();
 
   await tap('locate');
-  expect(await screen.findByText('Location is switched off on this device.')).toBeOnTheScreen();
+  expect(await seeText('Location is switched off on this device.')).toBeOnTheScreen();
   await tapText('Open settings');
   expect(phone.opened).toEqual([
     Platform.select({ ios: 'app settings', android: 'android.settings.LOCATION_SOURCE_SETTINGS' }),
@@ -93,8 +98,8 @@ test('the location sheet gives the controls back once location is on', async () 
   await launchAt(CITY_HALL);
   await tap('locate');
   expect(screen.queryByTestId('list-button')).toBeNull();
-  await happen(() => leaveAndReturn(() => (phone.locationSwitchedOn = true)));
-  expect(await screen.findByTestId('list-button')).toBeOnTheScreen();
+  await leaveAndReturn(() => (phone.locationSwitchedOn = true));
+  expect(await see('list-button')).toBeOnTheScreen();
 });
 
 describe('Mapbox tiles', () => {

@@ -1,20 +1,24 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { leaveAndReturn, passTime, phone, pressBack, standAt, walkTo } from '../support/phone';
+import { phone, pressBack, standAt, walkTo } from '../support/phone';
 import { BUSAN, CITY_HALL, SEJONG, northOf, scooter } from '../support/places';
 import {
   dragTo,
+  eventually,
   gone,
   happen,
   launch,
   launchAt,
+  leaveAndReturn,
   markerIds,
   metresFromMapCentre,
   openSettings,
   quit,
   searchEnds,
+  see,
   tap,
   tapText,
+  wait,
   withServices,
 } from '../support/wholeApp';
 
@@ -23,7 +27,7 @@ const rig = withServices();
 const sheet = () => within(screen.getByTestId('point-sheet'));
 
 const returnToStaleData = async () => {
-  await happen(() => leaveAndReturn(() => passTime(61 * 1000)));
+  await leaveAndReturn(() => wait(61 * 1000));
   await searchEnds();
 };
 
@@ -99,7 +103,7 @@ describe('the map', () => {
     await launchAt(BUSAN);
     await tap('notice-scooter');
     await tapText('Go to Sejong');
-    await waitFor(() =>
+    await eventually(() =>
       expect(markerIds()).toEqual(expect.arrayContaining(['gcoo:G1', 'alpaca:A1'])),
     );
     expect(metresFromMapCentre(SEJONG)).toBeLessThan(1000);
@@ -110,7 +114,7 @@ describe('the map', () => {
     await launchAt({ lat: 35.68, lng: 139.76 });
     expect(screen.getAllByText('Not available in this area')).toHaveLength(3);
     await tapText(/Go to Seoul/);
-    expect(await screen.findByTestId('marker-seoulbike:NEAR')).toBeOnTheScreen();
+    expect(await see('marker-seoulbike:NEAR')).toBeOnTheScreen();
   });
 
   test('a pile that no zoom can part opens a short list', async () => {
@@ -128,7 +132,7 @@ describe('the map', () => {
     await launchAt(northOf(CITY_HALL, 3200));
     expect(screen.getByText('No rides nearby for the selected types.')).toBeOnTheScreen();
     await tapText('Search within 2 km');
-    expect(await screen.findByTestId('marker-seoulbike:FAR')).toBeOnTheScreen();
+    expect(await see('marker-seoulbike:FAR')).toBeOnTheScreen();
   });
 
   test('with location refused, the locate control offers the settings', async () => {
@@ -152,7 +156,7 @@ test("a list row opens the operator's app", async () => {
   phone.installed = ['socar-v2://'];
   await launchAt(CITY_HALL);
   await tap('list-button');
-  await screen.findByTestId('row-socar:SEOUL');
+  await see('row-socar:SEOUL');
   await tap('row-socar:SEOUL');
   expect(phone.opened).toEqual(['socar-v2://']);
 });
@@ -164,7 +168,7 @@ test('the radius and the chips apply at once with no call, and survive a restart
   await openSettings();
   await tapText('2 km');
   await tap('back');
-  await screen.findByTestId('marker-seoulbike:FAR');
+  await see('marker-seoulbike:FAR');
   await searchEnds();
   expect(rig.standIn.dataCalls()).toHaveLength(calls);
 
@@ -182,7 +186,7 @@ test('markers do not render for a GPS tick or an unchanged refresh, and two at m
   };
   await launchAt(CITY_HALL);
   const markersSettle = () =>
-    waitFor(() => {
+    eventually(() => {
       const tracking = screen
         .getAllByTestId(/^marker-/)
         .filter(({ props }) => props.tracksViewChanges);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import builtInFile from '../../config/regions.json';
 import { phone } from '../support/phone';
-import { isGreyMarker, launch, markerIds, tap, withServices } from '../support/wholeApp';
+import { isGreyMarker, launch, markerIds, see, tap, withServices } from '../support/wholeApp';
 
 const rig = withServices();
 
@@ -25,7 +25,7 @@ test('format 1 preferences, points and config open whole, with no network', asyn
   rig.goOffline();
 
   await launch();
-  await screen.findByTestId('marker-seoulbike:ST-1');
+  await see('marker-seoulbike:ST-1');
   expect(markerIds()).toEqual(['seoulbike:ST-1']);
   expect(isGreyMarker('seoulbike:ST-1')).toBe(true);
   expect(screen.getByTestId('chip-car')).not.toBeChecked();

@@ -1,18 +1,44 @@
-import { listenTo, passTime, phone } from './phone';
+import { listenTo, phone, setAppState } from './phone';
+
+const FIRST_FIX_MS = 20;
+export const CANCEL_MS = 2500;
 
 const permission = () => ({ status: phone.permission, canAskAgain: phone.permission !== 'denied' });
 
 export const location = {
-  Accuracy: { Balanced: 3 },
+  Accuracy: { Balanced: 3, High: 4 },
   getForegroundPermissionsAsync: async () => permission(),
   requestForegroundPermissionsAsync: async () => {
     phone.prompts += 1;
+    if (phone.promptPausesApp) setAppState('background');
     phone.permission = await (phone.promptAnswer ?? new Promise(() => {}));
+    if (phone.promptPausesApp) setAppState('active');
     return permission();
   },
   hasServicesEnabledAsync: async () => phone.locationSwitchedOn,
-  getLastKnownPositionAsync: async () => phone.position,
-  watchPositionAsync: async (_, listener) => listenTo('position', listener),
+  getLastKnownPositionAsync: async ({ maxAge = Infinity } = {}) => {
+    const known = phone.position ?? phone.cachedPosition;
+    return known && Date.now() - known.timestamp <= maxAge ? known : null;
+  },
+  watchPositionAsync: async (options, listener) => {
+    phone.watchOptions = options;
+    const watch = listenTo('position', listener);
+    const findFix = () => {
+      if (!phone.position || !phone.watchFindsFix) return;
+      phone.position = { ...phone.position, timestamp: Date.now() };
+      listener(phone.position);
+    };
+    const timers = [
+      setTimeout(() => phone.cachedPosition && listener(phone.cachedPosition)),
+      setTimeout(findFix, FIRST_FIX_MS),
+    ];
+    return {
+      remove: () => {
+        timers.forEach((timer) => clearTimeout(timer));
+        watch.remove();
+      },
+    };
+  },
 };
 
 export const netInfo = {
@@ -62,7 +88,7 @@ const follow = async (url) => {
   const isStore = url.startsWith('https:');
   // A cancelled prompt gives the same error as a missing app, only later.
   const cancelled = !isStore && phone.cancelsPrompt;
-  if (cancelled) passTime(2500);
+  if (cancelled) await new Promise((resolve) => setTimeout(resolve, CANCEL_MS));
   if (cancelled || !(isStore ? phone.storeOpens : phone.installed.includes(url))) {
     throw new Error(`Unable to open URL: ${url}`);
   }

@@ -3,8 +3,6 @@ import { readSettings } from '../../scripts/lib/settings';
 /** The state of the pretend phone. The doubles of the native modules read and write it. */
 export const phone = {};
 
-const realNow = Date.now;
-
 export const resetPhone = () =>
   Object.assign(phone, {
     settings: readSettings({ STAND_IN_URL: 'http://127.0.0.1', ANDROID_MAP_KEY: 'dummy' }),
@@ -13,8 +11,15 @@ export const resetPhone = () =>
     // Null leaves the prompt unanswered.
     promptAnswer: 'granted',
     prompts: 0,
+    // As on Android, where the dialog sends the app to the background and so stops its timers.
+    promptPausesApp: false,
     locationSwitchedOn: true,
     position: null,
+    // False leaves a new watch without a fix until the rider walks.
+    watchFindsFix: true,
+    // An old position, which a new watch delivers before any other.
+    cachedPosition: null,
+    watchOptions: null,
     connected: true,
     appState: 'active',
     stored: new Map(),
@@ -30,9 +35,6 @@ export const resetPhone = () =>
     mapFault: null,
     map: null,
     listeners: { position: new Set(), network: new Set(), appState: new Set(), back: new Set() },
-    clockShiftMs: 0,
-    // The monotonic clock moves only when told, so a slow machine never looks like a slow rider.
-    uptimeMs: 0,
   });
 
 export const listenTo = (event, listener) => {
@@ -43,18 +45,13 @@ export const listenTo = (event, listener) => {
 
 const emit = (event, value) => [...phone.listeners[event]].forEach((listener) => listener(value));
 
-export const takeOverClocks = () => {
-  Date.now = () => realNow() + phone.clockShiftMs;
-  performance.now = () => phone.uptimeMs;
-};
+export const positionAt = ({ lat, lng }, accuracy = 10) => ({
+  coords: { latitude: lat, longitude: lng, accuracy },
+  timestamp: Date.now(),
+});
 
-export const passTime = (ms) => {
-  phone.clockShiftMs += ms;
-  phone.uptimeMs += ms;
-};
-
-export const walkTo = ({ lat, lng }, accuracy = 10) => {
-  phone.position = { coords: { latitude: lat, longitude: lng, accuracy } };
+export const walkTo = (place, accuracy) => {
+  phone.position = positionAt(place, accuracy);
   emit('position', phone.position);
 };
 
@@ -71,12 +68,6 @@ export const setConnected = (isConnected) => {
 export const setAppState = (state) => {
   phone.appState = state;
   emit('appState', state);
-};
-
-export const leaveAndReturn = (meanwhile) => {
-  setAppState('background');
-  meanwhile?.();
-  setAppState('active');
 };
 
 /** Returns whether the app took the press. */

@@ -1,91 +1,178 @@
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { unstable_IdlePriority, unstable_scheduleCallback } from 'scheduler';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import builtInFile from '../../config/regions.json';
 import { readSettings } from '../../scripts/lib/settings';
 import { metresBetween } from '../../src/domain/distance';
-import { listen } from '../../stand-in/server';
 import { createStandIn } from '../../stand-in/standIn';
-import { phone, setConnected, standAt, takeOverClocks } from './phone';
+import { SECOND, msToNextTimer, passTime, resetClocks } from './clocks';
+import { phone, resetPhone, setAppState, setConnected, standAt } from './phone';
 import { smallDataset } from './places';
+import { quiet, serve } from './traffic';
 
-const EVEN_IF_COVERED = { includeHiddenElements: true };
+export const EVEN_IF_COVERED = { includeHiddenElements: true };
 
-configure({ asyncUtilTimeout: 20000 });
+/** How long each act of the rider's takes: enough for a few frames, and for replies to be read. */
+export const MOMENT_MS = 50;
 
-/** Gives each test of the file a new stand-in on loopback, and points the phone at it. */
+const PATIENCE_MS = 20 * SECOND;
+
+/**
+ * Lets time pass. Timers fire in order, and the traffic that one starts settles before the next.
+ * In the background no timer fires.
+ */
+export const wait = async (ms = MOMENT_MS) => {
+  let left = ms;
+  await quiet();
+  while (phone.appState !== 'background') {
+    const step = Math.min(msToNextTimer(), left);
+    jest.advanceTimersByTime(step);
+    left -= step;
+    await quiet();
+    if (left === 0 && msToNextTimer() > 0) return;
+  }
+  passTime(left);
+};
+
+/** Lets time pass until `check` stops throwing. It is `waitFor` on the fake clocks. */
+export const eventually = async (check) => {
+  for (let waited = 0; ;) {
+    try {
+      return check();
+    } catch (error) {
+      if (waited >= PATIENCE_MS) throw error;
+    }
+    const step = Math.min(waited + MOMENT_MS, SECOND);
+    await wait(step);
+    waited += step;
+  }
+};
+
+/** Lets something happen to the phone, and the app answer it. */
+export const happen = async (event) => {
+  await act(async () => {
+    event();
+  });
+  await wait();
+};
+
+/** Closes the app, once it has had time to save. */
+export const quit = async () => {
+  await wait();
+  cleanup();
+  await wait();
+};
+
+/** Gives each test of the file fake clocks and a new stand-in on loopback for the phone to call. */
 export const withServices = (makeDataset = smallDataset) => {
+  let server;
   const rig = {
     goOffline: () => {
       rig.standIn.tell('all', { drop: true });
       setConnected(false);
     },
+    /** From now on, each reply waits in `pending` until the test answers or fails it. */
+    holdReplies: () => (rig.holding = true),
+    /** Answers all that is pending, and holds no more. */
+    answerAll: () => {
+      rig.holding = false;
+      return happen(() => rig.pending.forEach((reply) => reply.answer()));
+    },
+    callsTo: (source) => rig.standIn.calls.filter((call) => call.source === source).length,
+    /** For a test that plays many runs, each on a fresh install. */
+    startOver: async () => {
+      await tearDown();
+      resetPhone();
+      await setUp();
+    },
   };
-  let server;
 
-  beforeEach(async () => {
+  const setUp = async () => {
     // Replies arrive over real HTTP, at moments that no `act` can enclose.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-    takeOverClocks();
+    resetClocks();
     const config = JSON.parse(JSON.stringify(builtInFile));
-    rig.standIn = createStandIn({ dataset: makeDataset(), config });
-    server = await listen(rig.standIn.handle);
+    const standIn = createStandIn({ dataset: makeDataset(), config });
+    Object.assign(rig, { standIn, holding: false, pending: [] });
+    server = await serve(rig);
     phone.settings = readSettings({ STAND_IN_URL: server.url, ANDROID_MAP_KEY: 'dummy' });
-  });
-  afterEach(() => server.close());
+  };
+
+  const tearDown = async () => {
+    cleanup();
+    phone.appState = 'active';
+    // Whatever the app left running ends here, and not in the next test.
+    await wait(PATIENCE_MS);
+    await server.close();
+  };
+
+  beforeEach(setUp);
+  afterEach(tearDown);
   return rig;
 };
 
-/** Lets something happen to the phone, and the app answer it. */
-export const happen = (event) =>
-  act(async () => {
-    event();
-  });
+export const see = (testID) => eventually(() => screen.getByTestId(testID));
 
-export const tap = (testID) => happen(() => fireEvent.press(screen.getByTestId(testID)));
+export const seeText = (text) => eventually(() => screen.getByText(text));
 
-export const tapText = async (text) => {
-  const target = await screen.findByText(text);
-  await happen(() => fireEvent.press(target));
-};
+export const gone = (text) => eventually(() => expect(screen.queryAllByText(text).length).toBe(0));
+
+const press = (element) => happen(() => fireEvent.press(element));
+
+export const tap = (testID) => press(screen.getByTestId(testID));
+
+export const tapText = async (text) => press(await seeText(text));
 
 export const dragTo = (place) => happen(() => phone.map.dragTo(place));
 
-/** The markers follow the controls in a deferred render, so this also waits until React is idle. */
-export const searchEnds = async () => {
-  await waitFor(() => expect(screen.getByTestId('re-search', EVEN_IF_COVERED)).not.toBeBusy());
-  await new Promise((resolve) => unstable_scheduleCallback(unstable_IdlePriority, resolve));
+/** `meanwhile` may `wait`, which runs no timers, or `shiftWallClock`, which is a deep sleep. */
+export const leaveAndReturn = async (meanwhile) => {
+  await happen(() => setAppState('background'));
+  await meanwhile?.();
+  await happen(() => setAppState('active'));
 };
 
-export const gone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+export const searchEnds = () =>
+  eventually(() => expect(screen.getByTestId('re-search', EVEN_IF_COVERED)).not.toBeBusy());
 
-export const open = async () => {
-  render(<App />);
-  await screen.findByTestId('map');
+export const start = (options) => {
+  render(<App />, options);
+  return wait();
 };
 
-export const launch = async () => {
-  await open();
+/** Starts the app, and waits for the map but not for its points. */
+export const open = async (options) => {
+  await start(options);
+  await see('map');
+};
+
+export const launch = async (options) => {
+  await open(options);
   await searchEnds();
 };
 
-export const launchAt = (place) => {
+export const launchAt = (place, options) => {
   standAt(place);
-  return launch();
+  return launch(options);
 };
 
 export const savedFeeds = () => [...phone.stored.keys()].filter((key) => key.startsWith('points/'));
 
-/** Closes the app, once that many feeds have been saved. */
-export const quit = async (feedCount = 0) => {
-  await waitFor(() => expect(savedFeeds().length).toBeGreaterThanOrEqual(feedCount));
-  screen.unmount();
-};
-
 export const openSettings = async () => {
   await tap('menu');
-  await happen(() => fireEvent.press(screen.getByTestId('menu-settings', EVEN_IF_COVERED)));
-  await screen.findByText('Search radius');
+  await press(screen.getByTestId('menu-settings', EVEN_IF_COVERED));
+  await seeText('Search radius');
+};
+
+/** Leaves the rider back on the map. */
+export const chooseRadius = async (label) => {
+  await openSettings();
+  await tapText(label);
+  await tap('back');
+};
+
+export const openList = async () => {
+  await tap('list-button');
+  await see('list');
 };
 
 const idsAfter = (prefix) =>
@@ -103,5 +190,12 @@ export const markerLabels = () =>
 export const isGreyMarker = (id) =>
   screen.getByTestId(`marker-${id}`).props.accessibilityLabel.includes('Old data');
 
-export const metresFromMapCentre = (place) =>
-  metresBetween(place, { lat: phone.map.region.latitude, lng: phone.map.region.longitude });
+const placeOf = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
+
+export const metresFromMapCentre = (place) => metresBetween(place, placeOf(phone.map.region));
+
+/** The circle that marks the search. */
+export const ring = () => {
+  const { center, radius } = screen.getAllByTestId('circle', EVEN_IF_COVERED)[0].props;
+  return { centre: placeOf(center), radiusM: radius };
+};
