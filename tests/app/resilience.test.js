@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { analytics } from '../../src/device/analytics';
 import { log } from '../../src/utils/log';
-import { passTime, shiftWallClock } from '../support/clocks';
+import { HOUR, MINUTE, shiftWallClock } from '../support/clocks';
 import { phone, setConnected, standAt } from '../support/phone';
 import { CITY_HALL, SEJONG } from '../support/places';
 import {
@@ -27,7 +27,6 @@ import {
 
 const IN_SEOUL = ['seoulbike:EMPTY', 'seoulbike:NEAR', 'socar:SEOUL'];
 const IN_SEJONG = ['alpaca:A1', 'eoulling:SJ', 'gcoo:G1', 'socar:SEJONG'];
-const TWO_MINUTES = 2 * 60 * 1000;
 
 const rig = withServices();
 const track = jest.spyOn(analytics, 'track');
@@ -89,7 +88,7 @@ describe('the network', () => {
   test("a failed operator's older points stay, grey, until Retry works", async () => {
     await launchAt(SEJONG);
     rig.standIn.tell('portal-scooter', { form: 'http-500', operator: 'GBIKE' });
-    await leaveAndReturn(() => wait(TWO_MINUTES));
+    await leaveAndReturn(() => wait(2 * MINUTE));
     await seeText('Scooter data unavailable');
     await searchEnds();
     expect(IN_SEJONG.filter(isGreyMarker)).toEqual(['gcoo:G1']);
@@ -113,12 +112,12 @@ describe('the network', () => {
 
 describe('storage', () => {
   test.each([
-    ['two minutes pass', () => passTime(TWO_MINUTES)],
-    ['the clock is set back', () => shiftWallClock(-60 * TWO_MINUTES)],
+    ['six minutes pass', () => wait(6 * MINUTE)],
+    ['the clock is set back', () => shiftWallClock(-2 * HOUR)],
   ])('after %s, saved bikes show before any reply, grey until replaced', async (_, meanwhile) => {
     await launchAt(CITY_HALL);
     await quit();
-    meanwhile();
+    await meanwhile();
     const release = rig.standIn.hold('all');
     await open();
     await markersBecome(IN_SEOUL);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, RefreshControl } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { emptyDataset } from '../../stand-in/rows';
@@ -56,13 +56,22 @@ describe('the list', () => {
   test.each([
     [200, []],
     [201, ['Showing the first 200 of 201.']],
-  ])('with %d points, has the notices %j', async (length, notices) => {
+  ])('with %d points, ends at row 200 and has the notices %j', async (length, notices) => {
     const seoul = Array.from({ length }, (_, index) => station(`S${index}`, index * 4, 3));
     rig.standIn.dataset = { ...emptyDataset(), seoul };
     await launchIntoList();
     expect(screen.getByText(`${length} found within 1 km`)).toBeOnTheScreen();
     const shown = screen.queryAllByText(/^Showing the first/);
     expect(shown.map(({ props }) => props.children)).toEqual(notices);
+
+    const nativeEvent = {
+      contentOffset: { x: 0, y: 200 * 72 - 400 },
+      contentSize: { width: 400, height: length * 72 },
+      layoutMeasurement: { width: 400, height: 800 },
+    };
+    await happen(() => fireEvent.scroll(screen.getByTestId('list'), { nativeEvent }));
+    await see('row-seoulbike:S199');
+    expect(rowIds()).not.toContain('seoulbike:S200');
   });
 });
 

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { phone, pressBack, standAt, walkTo } from '../support/phone';
 import { BUSAN, CITY_HALL, SEJONG, northOf, scooter } from '../support/places';
 import {
+  chooseRadius,
   dragTo,
   eventually,
   gone,
@@ -12,7 +13,6 @@ import {
   leaveAndReturn,
   markerIds,
   metresFromMapCentre,
-  openSettings,
   quit,
   searchEnds,
   see,
@@ -20,6 +20,7 @@ import {
   tapText,
   wait,
   withServices,
+  zoomOut,
 } from '../support/wholeApp';
 
 const rig = withServices();
@@ -165,9 +166,8 @@ test('the radius and the chips apply at once with no call, and survive a restart
   await launchAt(CITY_HALL);
   const calls = rig.standIn.dataCalls().length;
   await tap('chip-car');
-  await openSettings();
-  await tapText('2 km');
-  await tap('back');
+  await chooseRadius('2 km');
+  await zoomOut();
   await see('marker-seoulbike:FAR');
   await searchEnds();
   expect(rig.standIn.dataCalls()).toHaveLength(calls);
@@ -175,6 +175,7 @@ test('the radius and the chips apply at once with no call, and survive a restart
   await quit();
   await launch();
   expect(screen.getByTestId('chip-car')).not.toBeChecked();
+  await zoomOut();
   expect(markerIds()).toContain('seoulbike:FAR');
 });
 

@@ -122,7 +122,18 @@ export const tap = (testID) => press(screen.getByTestId(testID));
 
 export const tapText = async (text) => press(await seeText(text));
 
+export const tapLabel = (label) => press(screen.getByLabelText(label));
+
+const placeOf = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
+
 export const dragTo = (place) => happen(() => phone.map.dragTo(place));
+
+/** Pinches the map until it shows about 3 km each way, whatever zoom it opened at. */
+export const zoomOut = () => {
+  const { map } = phone;
+  map.region = { ...map.region, latitudeDelta: 0.08, longitudeDelta: 0.06 };
+  return dragTo(placeOf(map.region));
+};
 
 /** `meanwhile` may `wait`, which runs no timers, or `shiftWallClock`, which is a deep sleep. */
 export const leaveAndReturn = async (meanwhile) => {
@@ -187,10 +198,18 @@ export const rowIds = () => idsAfter('row-');
 export const markerLabels = () =>
   screen.queryAllByTestId(/^(marker|cluster)-/).map(({ props }) => props.accessibilityLabel);
 
-export const isGreyMarker = (id) =>
-  screen.getByTestId(`marker-${id}`).props.accessibilityLabel.includes('Old data');
+export const isGrey = (testID) =>
+  screen.getByTestId(testID).props.accessibilityLabel.includes('Old data');
 
-const placeOf = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
+export const isGreyMarker = (id) => isGrey(`marker-${id}`);
+
+const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+
+/** What the screen in front says of the data's age, or null. */
+export const ageText = () => {
+  const element = screen.queryByTestId('data-age');
+  return element && textOf(element);
+};
 
 export const metresFromMapCentre = (place) => metresBetween(place, placeOf(phone.map.region));
 
