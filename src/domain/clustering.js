@@ -1,158 +1,90 @@
-import { claimOrder } from './claimOrder';
-import { MAX_ZOOM, worldSize, worldX, worldY } from './projection';
+import { metresBetween } from './distance';
+import { clustersInView, holderOf, layOut, plot, withMarkerFor } from './markerLayout';
+import { ZOOM_STEP } from './markerSpacing';
+import { MAX_ZOOM } from './projection';
 
-/** Markers stand at least this far apart on screen, across or down, so their boxes never overlap. */
-export const MARKER_SPACING = 44;
+export { MARKER_SPACING } from './markerSpacing';
 
-// With the rider's dot, 100 markers.
-const MOST_CLUSTERS = 99;
-
-const ZOOM_STEP = 0.25;
 const SEARCH_STEP = 0.5;
-const TAP_ZOOM_GAIN = 1.5;
+const LEAST_TAP_GAIN = 1.5;
+const MOST_TAP_GAIN = 3;
 
-// The slack keeps a native map's wobble round a whole zoom from regrouping the markers.
-const stepOf = (zoom) => Math.floor((zoom + 0.02) / ZOOM_STEP) * ZOOM_STEP;
+// A cluster that spreads further is a district, which is better seen on the map than as a list.
+const WIDEST_PILE_M = 200;
+
+// Keeps a native map's wobble round a whole zoom from regrouping the markers.
+const WOBBLE = 0.02;
+
+const stepOf = (zoom) => Math.floor((zoom + WOBBLE) / ZOOM_STEP) * ZOOM_STEP;
 
 const nextZoom = (zoom) => (Math.floor(zoom / SEARCH_STEP) + 1) * SEARCH_STEP;
 
-/**
- * Each point joins a marker that it would overlap, or else stands as a new one at its own place.
- * Positions are in spacings on a grid fixed to the world, so a cell holds at most one marker.
- */
-const groupAtZoom = (points, { xs, ys, origin, height, order }, zoom) => {
-  const scale = worldSize(zoom) / MARKER_SPACING;
-  // Cells are numbered from the points' own corner, since small integers are quick to look up.
-  const rows = Math.ceil(height * scale) + 3;
-  const [firstColumn, firstRow] = [(origin.x * scale) | 0, (origin.y * scale) | 0];
-  const neighbours = [-1, 1, -rows, rows, -rows - 1, -rows + 1, rows - 1, rows + 1];
-  const cells = new Map();
-  const clusters = [];
-  for (let turn = 0; turn < order.length; turn += 1) {
-    const index = order[turn];
-    const x = xs[index] * scale;
-    const y = ys[index] * scale;
-    const cell = ((x | 0) - firstColumn) * rows + (y | 0) - firstRow;
-    let home = cells.get(cell);
-    for (let side = 0; home === undefined && side < 8; side += 1) {
-      const other = cells.get(cell + neighbours[side]);
-      if (other === undefined) continue;
-      const across = other.x - x;
-      const down = other.y - y;
-      if (across < 1 && across > -1 && down < 1 && down > -1) home = other;
-    }
-    const point = points[index];
-    if (home) {
-      home.points.push(point);
-    } else {
-      const cluster = { key: point.id, lat: point.lat, lng: point.lng, x, y, points: [point] };
-      cells.set(cell, cluster);
-      clusters.push(cluster);
-    }
-  }
-  return { clusters, scale };
-};
-
-const projectAll = (points) => {
-  const xs = new Float64Array(points.length);
-  const ys = new Float64Array(points.length);
-  let [top, bottom] = [1, 0];
-  for (let index = 0; index < points.length; index += 1) {
-    xs[index] = worldX(points[index].lng);
-    const y = worldY(points[index].lat);
-    ys[index] = y;
-    if (y < top) top = y;
-    if (y > bottom) bottom = y;
-  }
-  return { xs, ys, origin: { x: xs[0], y: top }, height: bottom - top };
-};
-
-/** Whether any window of this size, wherever the rider pans it, would hold too many markers. */
-const isCrowded = (clusters, width, height) => {
-  if (clusters.length <= MOST_CLUSTERS) return false;
-  const columns = new Map();
-  for (let index = 0; index < clusters.length; index += 1) {
-    const { x, y } = clusters[index];
-    if (columns.get(x | 0)?.push(y) === undefined) columns.set(x | 0, [y]);
-  }
-  const lefts = Array.from(columns.keys()).sort((a, b) => a - b);
-  const inOrder = lefts.map((left) => columns.get(left));
-  let end = 0;
-  return lefts.some((left, start) => {
-    while (lefts[end] <= left + 1 + width) end += 1;
-    const strip = [].concat(...inOrder.slice(start, end));
-    if (strip.length <= MOST_CLUSTERS) return false;
-    const ys = new Float64Array(strip).sort();
-    for (let last = MOST_CLUSTERS; last < ys.length; last += 1) {
-      if (ys[last] - ys[last - MOST_CLUSTERS] <= height) return true;
-    }
-    return false;
-  });
-};
-
-// One spacing wider on each side, since a point in view can belong to a marker just outside.
-const windowOf = ({ width, height }, zoom, scale) => ({
-  width: (width / worldSize(zoom)) * scale + 2,
-  height: (height / worldSize(zoom)) * scale + 2,
-});
-
-const middleOf = (values) =>
-  (values.reduce((a, b) => Math.min(a, b)) + values.reduce((a, b) => Math.max(a, b))) / 2;
+/** Whether a cluster is drawn as the point that it stands on, rather than as a group. */
+export const showsAsPoint = ({ key, points, isLead }, selectedId) =>
+  Boolean(isLead) ||
+  key === selectedId ||
+  points.length === 1 ||
+  (points[0].usable && !points[1].usable);
 
 /**
- * Groups points into markers. A cluster is { key, lat, lng, points } and stands on its first
- * point. The grouping depends on zoom and screen size, never on where the view is.
+ * Groups ranked points into markers. `leads`, at most one of each kind, always get their own.
+ * A cluster is { key, lat, lng, points, isLead }: `points[0]` is the point that it stands on, `key`
+ * is that point's id, and `lat` and `lng` are where it is drawn. The grouping depends on zoom and
+ * screen size, never on where the view is, and is worked out only when asked for.
  */
-export const createClusterer = (points) => {
-  const world = { ...projectAll(points), order: claimOrder(points) };
+export const createClusterer = (points, leads = []) => {
   const layouts = new Map();
+  let plotted;
 
-  const layoutFor = (size, zoom) => {
+  const layoutFor = ({ width, height, zoom }, selected) => {
     const step = stepOf(zoom);
-    const key = `${step}/${size.width}/${size.height}`;
-    for (let level = step; !layouts.has(key); level -= SEARCH_STEP) {
-      const layout = groupAtZoom(points, world, level);
-      const { width, height } = windowOf(size, step - 0.02, layout.scale);
-      if (!isCrowded(layout.clusters, width, height)) layouts.set(key, layout);
+    const key = `${step}/${width}/${height}`;
+    if (!layouts.has(key)) {
+      plotted ??= plot(points, leads);
+      layouts.set(key, layOut(plotted, step, { width, height, zoom: step - WOBBLE }));
     }
-    return layouts.get(key);
+    return selected ? withMarkerFor(layouts.get(key), selected) : layouts.get(key);
   };
 
-  const clustersIn = (view) => {
-    const { clusters, scale } = layoutFor(view, view.zoom);
-    const { width, height } = windowOf(view, view.zoom, scale);
-    const left = worldX(view.centre.lng) * scale - width / 2;
-    const top = worldY(view.centre.lat) * scale - height / 2;
-    return clusters.filter(
-      ({ x, y }) => x >= left && x <= left + width && y >= top && y <= top + height,
-    );
-  };
+  const clustersIn = (view, selected) => clustersInView(layoutFor(view, selected), view);
 
-  /** The centre and zoom at which a cluster comes apart, or null if it never does. */
-  const cameraToSplit = (cluster, view) => {
-    const members = new Set(cluster.points);
-    const first = Math.min(stepOf(view.zoom) + TAP_ZOOM_GAIN, MAX_ZOOM);
-    for (let zoom = first; zoom > view.zoom && zoom <= MAX_ZOOM; zoom = nextZoom(zoom)) {
-      const holders = layoutFor(view, zoom).clusters.filter((other) =>
-        other.points.some((point) => members.has(point)),
-      );
-      if (holders.length > 1) {
-        const lat = middleOf(cluster.points.map((point) => point.lat));
-        const lng = middleOf(cluster.points.map((point) => point.lng));
-        return { centre: { lat, lng }, zoom };
-      }
+  /** The first zoom in a range at which a point's marker shows as that point, or null. */
+  const firstZoomShowing = (point, view, from, to) => {
+    for (let zoom = from; zoom <= Math.min(to, MAX_ZOOM); zoom = nextZoom(zoom)) {
+      const { leads: seated, others } = layoutFor({ ...view, zoom });
+      const own = seated.concat(others).find(({ key }) => key === point.id);
+      if (own && showsAsPoint(own)) return zoom;
     }
     return null;
   };
 
-  /** The first zoom, from the view's on, at which a point has its own marker; else the view's. */
-  const zoomToSingleOut = (point, view) => {
-    for (let zoom = view.zoom; zoom <= MAX_ZOOM; zoom = nextZoom(zoom)) {
-      const own = layoutFor(view, zoom).clusters.find(({ key }) => key === point.id);
-      if (own?.points.length === 1) return zoom;
-    }
-    return view.zoom;
+  /** `{ type: 'point', point, pile }`, `{ type: 'zoom', centre, zoom }`, `{ type: 'choices', points }` or null. */
+  const outcomeOfTap = (key, view, selected) => {
+    const cluster = clustersIn(view, selected).find((candidate) => candidate.key === key);
+    if (!cluster) return null;
+    const [point] = cluster.points;
+    if (showsAsPoint(cluster, selected?.id)) return { type: 'point', point, pile: cluster.points };
+
+    const step = stepOf(view.zoom);
+    const least = Math.min(step + LEAST_TAP_GAIN, MAX_ZOOM);
+    const apart = firstZoomShowing(point, view, least, step + 2 * MOST_TAP_GAIN);
+    const zoom = Math.min(apart ?? MAX_ZOOM, step + MOST_TAP_GAIN);
+    const isPile =
+      apart === null &&
+      cluster.points.every((other) => metresBetween(point, other) <= WIDEST_PILE_M);
+    return isPile || zoom <= step
+      ? { type: 'choices', points: cluster.points }
+      : { type: 'zoom', centre: { lat: point.lat, lng: point.lng }, zoom };
   };
 
-  return { isEmpty: points.length === 0, clustersIn, cameraToSplit, zoomToSingleOut };
+  return {
+    isEmpty: points.length + leads.length === 0,
+    clustersIn,
+    outcomeOfTap,
+    /** All the points of the marker that holds this one. */
+    pileOf: (point, view) => holderOf(layoutFor(view), point)?.points ?? [point],
+    /** The first zoom, from the view's on, at which a point shows as itself; else the view's. */
+    zoomToSingleOut: (point, view) =>
+      firstZoomShowing(point, view, view.zoom, MAX_ZOOM) ?? view.zoom,
+  };
 };

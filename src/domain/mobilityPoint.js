@@ -7,26 +7,25 @@ const LOWEST_USABLE_BATTERY = 10;
 const text = z.string().check(z.minLength(1), z.maxLength(300));
 const count = z.int().check(z.gte(0));
 
+/** The fields of a MobilityPoint, as a source gives it and as it is saved. */
+export const POINT_FIELDS = {
+  id: text,
+  providerId: text,
+  kind: z.enum(KINDS),
+  lat: z.number(),
+  lng: z.number(),
+  name: z.nullable(text),
+  availableCount: z.nullable(count),
+  dockCount: z.nullable(count),
+  batteryPct: z.nullable(z.number().check(z.gte(0), z.lte(100))),
+  address: z.nullable(text),
+  updatedAt: z.iso.datetime({ offset: true }),
+  frozen: z.optional(z.literal(true)),
+};
+
 // Compiled, because without a JIT the plain schema costs fifteen times the JSON parse.
 // Where an engine cannot compile it, zod keeps the plain one.
-const pointSchema = z.compile(
-  z
-    .object({
-      id: text,
-      providerId: text,
-      kind: z.enum(KINDS),
-      lat: z.number(),
-      lng: z.number(),
-      name: z.nullable(text),
-      availableCount: z.nullable(count),
-      dockCount: z.nullable(count),
-      batteryPct: z.nullable(z.number().check(z.gte(0), z.lte(100))),
-      address: z.nullable(text),
-      updatedAt: z.iso.datetime({ offset: true }),
-      frozen: z.optional(z.literal(true)),
-    })
-    .check(z.refine(isInKorea)),
-);
+const pointSchema = z.compile(z.object(POINT_FIELDS).check(z.refine(isInKorea)));
 
 export const isValidPoint = (candidate) => z.validate(pointSchema, candidate);
 

@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, RADIANS, nearestTo, roundedMetresBetween } from './distance';
+import { METRES_PER_DEGREE, RADIANS, roundedMetresBetween } from './distance';
 import { isUsable } from './mobilityPoint';
 
 export const LIST_ROW_LIMIT = 200;
@@ -18,8 +18,12 @@ const appendTied = (ranked, tied) => {
   ranked.push(...named.sort(byName));
 };
 
-// Written out, because without a JIT a spread costs more than all the rest of the search.
-const measured = (point, distanceM, stale) => ({
+/**
+ * A ranked point: a MobilityPoint with `distanceM` from the place `measuredFrom`, `usable`, and the
+ * `feedKey` of the feed that it came in. The fields are written out, because without a JIT a spread
+ * costs more than all the rest of the search; a test holds them to the schema.
+ */
+const measured = (point, distanceM, measuredFrom, feedKey) => ({
   id: point.id,
   providerId: point.providerId,
   kind: point.kind,
@@ -33,9 +37,14 @@ const measured = (point, distanceM, stale) => ({
   updatedAt: point.updatedAt,
   frozen: point.frozen,
   distanceM,
+  measuredFrom,
   usable: isUsable(point),
-  stale,
+  feedKey,
 });
+
+/** One point in the ranked shape, at any distance. */
+export const measurePoint = (point, centre, feedKey) =>
+  measured(point, roundedMetresBetween(centre, point), centre, feedKey);
 
 /** One operator can report a vehicle in two neighbouring regions. Its best rank stays. */
 const withoutRepeats = (ranked, batches) => {
@@ -49,7 +58,7 @@ const withoutRepeats = (ranked, batches) => {
 
 /**
  * The points within the radius: usable first, then nearest first, then by name.
- * `batches` are `{ points, stale }`, one for each feed.
+ * `batches` are `{ key, points }`, one for each feed.
  */
 export const rankPoints = (batches, { centre, radiusM }) => {
   const latReach = (radiusM + BOX_SLACK_M) / METRES_PER_DEGREE;
@@ -60,14 +69,14 @@ export const rankPoints = (batches, { centre, radiusM }) => {
   // Distances come in steps of 10 m, so each point can go straight to its rank.
   const steps = Math.floor(radiusM / 10) + 1;
   const ranks = new Array(2 * steps);
-  for (const { points, stale } of batches) {
+  for (const { key, points } of batches) {
     for (let index = 0; index < points.length; index += 1) {
       const point = points[index];
       const { lat, lng } = point;
       if (lat < south || lat > north || lng < west || lng > east) continue;
       const distanceM = roundedMetresBetween(centre, point);
       if (distanceM > radiusM) continue;
-      const found = measured(point, distanceM, stale);
+      const found = measured(point, distanceM, centre, key);
       (ranks[distanceM / 10 + (found.usable ? 0 : steps)] ??= []).push(found);
     }
   }
@@ -75,10 +84,3 @@ export const rankPoints = (batches, { centre, radiusM }) => {
   ranks.forEach((tied) => appendTied(ranked, tied));
   return withoutRepeats(ranked, batches);
 };
-
-/** What to offer a rider who has picked an empty station or a flat scooter. */
-export const nearestUsableAlternative = (picked, points, centre) =>
-  nearestTo(
-    centre,
-    points.filter(({ id, kind, usable }) => usable && kind === picked.kind && id !== picked.id),
-  );

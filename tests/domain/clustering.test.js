@@ -1,16 +1,10 @@
 import fc from 'fast-check';
-import { MARKER_SPACING, createClusterer } from '../../src/domain/clustering';
+import { MARKER_SPACING, createClusterer, showsAsPoint } from '../../src/domain/clustering';
 import { offsetInView, placeAtOffset } from '../../src/domain/projection';
-import { rankPoints } from '../../src/domain/ranking';
-import { createSeededPlaces } from '../../stand-in/seededPlaces';
+import { measurePoint } from '../../src/domain/ranking';
+import { CENTRE, PHONE, at, leadsOf, rank, scatter } from '../support/scatteredPoints';
 
-const CENTRE = { lat: 36.5, lng: 127.25 };
-const PHONE = { width: 390, height: 844 };
-
-const scatter = (seed, length, km) => {
-  const places = createSeededPlaces(seed);
-  return Array.from({ length }, (_, index) => ({ id: `p${index}`, ...places.within(CENTRE, km) }));
-};
+const WALKING = { centre: CENTRE, zoom: 16, ...PHONE };
 
 const scenes = fc.record({
   seed: fc.nat(),
@@ -22,21 +16,28 @@ const scenes = fc.record({
     x: fc.integer({ min: -200, max: 200 }),
     y: fc.integer({ min: -200, max: 200 }),
   }),
+  selects: fc.boolean(),
 });
+
+const clustererOf = (points) => createClusterer(points, leadsOf(points));
 
 const forEveryScene = (check) =>
   fc.assert(
-    fc.property(scenes, ({ seed, count, km, zoom, size, pan }) => {
+    fc.property(scenes, ({ seed, count, km, zoom, size, pan, selects }) => {
       const points = scatter(seed, count, km);
       const view = { centre: CENTRE, zoom, ...size };
       const panned = { ...view, centre: placeAtOffset(view, pan) };
-      const clusterer = createClusterer(points);
-      check({ points, view, panned, clusterer, clusters: clusterer.clustersIn(view) });
+      const clusterer = clustererOf(points);
+      const selected = selects ? points[seed % Math.min(points.length, 40)] : undefined;
+      const clusters = clusterer.clustersIn(view, selected);
+      check({ points, view, panned, clusterer, selected, clusters });
     }),
     { seed: 2, numRuns: 120 },
   );
 
-const idsIn = (clusters) => clusters.flatMap(({ points }) => points.map(({ id }) => id));
+const idsOf = (points) => points.map(({ id }) => id);
+const idsIn = (clusters) => clusters.flatMap(({ points }) => idsOf(points));
+const described = (clusters) => clusters.map((one) => `${one.lat} ${one.lng} ${idsIn([one])}`);
 const isInView = (view, place) => {
   const { x, y } = offsetInView(view, place);
   return Math.abs(x) <= view.width / 2 && Math.abs(y) <= view.height / 2;
@@ -62,66 +63,142 @@ test('markers do not overlap', () => {
 });
 
 test('a pan changes no cluster that stays in view', () => {
-  forEveryScene(({ points, view, panned, clusters }) => {
+  forEveryScene(({ points, view, panned, selected, clusters }) => {
     const inBoth = (list) =>
-      list
-        .filter((one) => isInView(view, one) && isInView(panned, one))
-        .map((one) => `${one.lat} ${one.lng} ${idsIn([one])}`);
-    expect(inBoth(createClusterer(points).clustersIn(panned))).toEqual(inBoth(clusters));
+      described(list.filter((one) => isInView(view, one) && isInView(panned, one)));
+    expect(inBoth(clustererOf(points).clustersIn(panned, selected))).toEqual(inBoth(clusters));
   });
 });
 
-describe('markers stay standing', () => {
-  const view = { centre: CENTRE, zoom: 14, ...PHONE };
-  const keysOf = (points) =>
-    createClusterer(points)
-      .clustersIn(view)
-      .map(({ key }) => key);
-
-  test.each([1, 2, 3])('for the most part, when a search moves 300 m (seed %d)', (seed) => {
-    const points = scatter(seed, 3000, 2.5);
-    const search = (centre) =>
-      rankPoints([{ points: points.map((point) => ({ ...point, name: null })) }], {
-        centre,
-        radiusM: 2000,
-      });
-    const before = keysOf(search(CENTRE));
-    const after = keysOf(search({ ...CENTRE, lat: CENTRE.lat + 0.0027 }));
-    expect(after.filter((key) => before.includes(key)).length).toBeGreaterThan(after.length / 2);
-  });
-
-  test('on every station, when scooters join them', () => {
-    const points = scatter(4, 1500, 2).map((point, index) => ({
-      ...point,
-      kind: index % 20 === 19 ? 'bike' : 'scooter',
-    }));
-    const stations = keysOf(points.filter(({ kind }) => kind === 'bike'));
-    expect(stations.length).toBeGreaterThan(10);
-    expect(keysOf(points)).toEqual(expect.arrayContaining(stations));
+test('a marker stands on the best ranked of its points', () => {
+  forEveryScene(({ points, view, clusterer }) => {
+    const ranks = new Map(points.map(({ id }, index) => [id, index]));
+    for (const cluster of clusterer.clustersIn(view).filter(({ isLead }) => !isLead)) {
+      const best = points[Math.min(...cluster.points.map(({ id }) => ranks.get(id)))];
+      expect([cluster.key, cluster.lat, cluster.lng]).toEqual([best.id, best.lat, best.lng]);
+    }
   });
 });
 
-test('the camera for a tapped cluster is closer, and parts it', () => {
-  let splits = 0;
-  forEveryScene(({ view, clusterer, clusters }) => {
-    const cluster = clusters.find(({ points }) => points.length > 1);
-    const camera = cluster && clusterer.cameraToSplit(cluster, view);
-    if (!camera) return;
-    splits += 1;
-    const members = new Set(cluster.points);
-    const holders = clusterer
-      .clustersIn({ ...view, ...camera })
-      .filter(({ points }) => points.some((point) => members.has(point)));
-    expect(camera.zoom).toBeGreaterThan(view.zoom);
-    expect(holders.length).toBeGreaterThan(1);
+describe('leads', () => {
+  test('and the selected point always show as themselves', () => {
+    forEveryScene(({ points, view, clusterer, selected }) => {
+      const inView = selected && isInView(view, selected) ? [selected] : [];
+      for (const point of [...leadsOf(points), ...inView]) {
+        expect(clusterer.outcomeOfTap(point.id, view, selected)).toMatchObject({
+          type: 'point',
+          point: { id: point.id },
+        });
+      }
+    });
   });
-  expect(splits).toBeGreaterThan(10);
+
+  test('on one spot are nudged apart, each over the rest of its own kind', () => {
+    const points = rank([
+      at('bike', 'b', 100),
+      at('scooter', 's1', 110),
+      at('scooter', 's2', 120),
+      at('car', 'c', 130),
+    ]);
+    const clusters = clustererOf(points).clustersIn(WALKING);
+    expect(clusters.map((one) => idsIn([one]))).toEqual([['b'], ['s1', 's2'], ['c']]);
+    expect(clusters[0]).toMatchObject({ lat: points[0].lat, lng: points[0].lng });
+  });
+
+  test('may be any usable point, a copy of one, or one outside the result', () => {
+    const points = rank([at('bike', 'near', 100), at('bike', 'next', 120)]);
+    const leads = [{ ...points[1] }, measurePoint(at('car', 'far', 3000), CENTRE)];
+    const clusters = createClusterer(points, leads).clustersIn(WALKING);
+    expect(clusters.map((one) => idsIn([one]))).toEqual([['next', 'near'], ['far']]);
+  });
 });
 
-test('25 scooters on one corner never split', () => {
-  const clusterer = createClusterer(scatter(1, 25, 0.0025));
-  const view = { centre: CENTRE, zoom: 15, ...PHONE };
-  const [pile] = clusterer.clustersIn(view);
-  expect(pile.points).toHaveLength(25);
-  expect(clusterer.cameraToSplit(pile, view)).toBeNull();
+describe('selecting', () => {
+  const points = scatter(7, 400, 1);
+  const clusterer = clustererOf(points);
+  const before = clusterer.clustersIn(WALKING);
+
+  test('a point that a marker stands on moves nothing', () => {
+    for (const { points: held } of before) {
+      expect(clusterer.clustersIn(WALKING, { ...held[0] })).toEqual(before);
+    }
+  });
+
+  test('a point under a marker draws it at its own place, and changes only what is by it', () => {
+    const hidden = before.flatMap((cluster) => cluster.points.slice(1));
+    const stranger = measurePoint(at('bike', 'stranger', 200), CENTRE);
+    expect(hidden.length).toBeGreaterThan(20);
+    for (const point of [...hidden, stranger]) {
+      const after = clusterer.clustersIn(WALKING, point);
+      const own = after.find(({ key }) => key === point.id);
+      const kept = new Set(described(after));
+      expect([own.lat, own.lng]).toEqual([point.lat, point.lng]);
+      expect(described(before).filter((one) => !kept.has(one)).length).toBeLessThanOrEqual(6);
+    }
+    expect(described(clusterer.clustersIn(WALKING))).toEqual(
+      described(clustererOf(points).clustersIn(WALKING)),
+    );
+  });
+});
+
+describe('a tap', () => {
+  const lead = at('scooter', 'lead', -300);
+  const tap = (others, view = WALKING) =>
+    clustererOf(rank([lead, ...others])).outcomeOfTap(others[0].id, view);
+
+  test('on a marker that has gone does nothing', () => {
+    expect(clustererOf(rank([lead])).outcomeOfTap('gone', WALKING)).toBeNull();
+  });
+
+  test('on one usable point among unusable ones opens it, with the rest as its pile', () => {
+    const outcome = tap([at('bike', 'full', 420), at('bike', 'empty', 400, { availableCount: 0 })]);
+    expect([outcome.point.id, idsOf(outcome.pile)]).toEqual(['full', ['full', 'empty']]);
+  });
+
+  test('on a cluster zooms to its nearest usable point', () => {
+    const pair = [at('scooter', 'a', 400), at('scooter', 'b', 450)];
+    const { lat, lng } = pair[0];
+    expect(tap(pair)).toEqual({ type: 'zoom', centre: { lat, lng }, zoom: 17.5 });
+  });
+
+  test.each([14, 16, 19])('on a pile that never parts offers it at once (zoom %d)', (zoom) => {
+    const pile = [0, 1, 2].map((step) => at('scooter', `s${step}`, 400 + step));
+    const outcome = tap(pile, { ...WALKING, centre: pile[0], zoom });
+    expect([outcome.type, idsOf(outcome.points)]).toEqual(['choices', ['s0', 's1', 's2']]);
+  });
+
+  test('on a district zooms, even if its nearest point is in a pile', () => {
+    const district = [1500, 1501, 1900].map((metres) => at('scooter', `s${metres}`, metres));
+    expect(tap(district, { ...WALKING, zoom: 13 }).type).toBe('zoom');
+  });
+
+  test('reaches the point or the chooser within two zooms, from zoom 13 in', () => {
+    let zooms = 0;
+    forEveryScene(({ view, clusterer }) => {
+      const group = clusterer.clustersIn(view).findLast((cluster) => !showsAsPoint(cluster));
+      if (!group?.points[0].usable || view.zoom < 13) return;
+      const follow = (from, left) => {
+        const [{ id }] = clusterer.pileOf(group.points[0], from);
+        const outcome = clusterer.outcomeOfTap(id, from);
+        if (outcome.type !== 'zoom') return;
+        zooms += 1;
+        expect(left).toBeGreaterThan(0);
+        expect(outcome.zoom).toBeGreaterThan(from.zoom);
+        follow({ ...from, centre: outcome.centre, zoom: outcome.zoom }, left - 1);
+      };
+      follow(view, 2);
+    });
+    expect(zooms).toBeGreaterThan(5);
+  });
+});
+
+test('a point is singled out at the first zoom that shows it, or where the view is', () => {
+  const points = rank([100, 150, 151].map((metres) => at('bike', `b${metres}`, metres)));
+  const [first, second] = points;
+  const stranger = measurePoint(at('bike', 'stranger', 900), CENTRE);
+  expect(clustererOf(points).zoomToSingleOut(first, WALKING)).toBe(16);
+  expect(clustererOf(points).zoomToSingleOut(second, WALKING)).toBe(16);
+  expect(clustererOf([first, second]).zoomToSingleOut(second, WALKING)).toBe(17);
+  expect(clustererOf(points).pileOf(second, WALKING)).toEqual(points);
+  expect(clustererOf(points).pileOf(stranger, WALKING)).toEqual([stranger]);
 });

@@ -1,18 +1,36 @@
 import { StyleSheet, View } from 'react-native';
+import { CORNER } from '../../theme/metrics';
 import { PALETTES } from '../../theme/palette';
 
-export const RIDER_DOT_SIZE = 14;
+/** With its halo, which is wider than a marker so that the rider can be found under one. */
+export const RIDER_DOT_SIZE = 72;
 
-const RiderDot = () => <View collapsable={false} style={styles.dot} />;
+const RiderDot = () => (
+  <View collapsable={false} style={styles.halo}>
+    <View style={styles.dot} />
+  </View>
+);
+
+const { markerEdge, rider, riderHalo, riderHaloEdge } = PALETTES.light;
 
 const styles = StyleSheet.create({
-  dot: {
+  halo: {
     width: RIDER_DOT_SIZE,
     height: RIDER_DOT_SIZE,
-    borderRadius: RIDER_DOT_SIZE / 2,
-    borderWidth: 2,
-    borderColor: PALETTES.light.markerEdge,
-    backgroundColor: PALETTES.light.rider,
+    borderRadius: CORNER.pill,
+    borderWidth: 1,
+    borderColor: riderHaloEdge,
+    backgroundColor: riderHalo,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  dot: {
+    width: 18,
+    height: 18,
+    borderRadius: CORNER.pill,
+    borderWidth: 3,
+    borderColor: markerEdge,
+    backgroundColor: rider,
   },
 });
 

@@ -1,10 +1,13 @@
-import { MARKER_SPACING } from '../../domain/clustering';
+import { showsAsPoint } from '../../domain/clustering';
 import { KINDS } from '../../domain/kinds';
+import { MARKER_SPACING } from '../../domain/markerSpacing';
 import { t } from '../../i18n';
-import { batteryFigure, isGrey, spokenPoint } from '../common/pointText';
-import { serviceLook } from '../common/serviceLook';
+import { operatorLook } from '../common/operatorLook';
+import { batteryFigure, spokenPoint } from '../common/pointText';
 
 export const MARKER_SIZE = MARKER_SPACING;
+
+const COUNTED_AS = { bike: 'bikes', scooter: 'scooters', car: 'garages' };
 
 const figureOf = (point) => {
   if (point.kind === 'bike') return String(point.availableCount ?? '?');
@@ -12,51 +15,89 @@ const figureOf = (point) => {
   return '';
 };
 
-const pointMarker = (point, provider, selected) => ({
-  testID: `marker-${point.id}`,
-  label: spokenPoint(point, provider),
-  face: {
-    ...serviceLook(provider),
-    figure: figureOf(point),
-    usable: point.usable,
-    grey: isGrey(point),
-    selected,
-  },
+const spoken = (...parts) => parts.filter(Boolean).join(', ');
+
+const pointMarker = ({ points, isLead = false }, { providerOf, selectedId, isGrey }) => {
+  const [point] = points;
+  const { id, kind, usable } = point;
+  const provider = providerOf(point);
+  const grey = isGrey(point);
+  const selected = id === selectedId;
+  const more = points.filter((other) => other.usable && other !== point).length;
+  return {
+    testID: `marker-${id}`,
+    label: spoken(spokenPoint(point, provider, grey), more > 0 && t('more_here', { count: more })),
+    face:
+      usable || selected
+        ? {
+            shape: 'tag',
+            ...operatorLook(provider),
+            figure: figureOf(point),
+            usable,
+            grey,
+            nearest: isLead,
+            selected,
+            more,
+          }
+        : { shape: 'speck', kind, grey, several: false },
+  };
+};
+
+const unusableGroup = (points, { isGrey }) => ({
+  label: spoken(
+    t('group_unusable', { count: points.length }),
+    points.some(isGrey) && t('old_data'),
+  ),
+  face: { shape: 'speck', kind: points[0].kind, grey: points.some(isGrey), several: true },
 });
 
-const clusterMarker = ({ key, points }) => {
-  const kinds = KINDS.filter((kind) => points.some((point) => point.kind === kind));
-  const count = points.length;
+const usableGroup = (points, { providerOf, isGrey }) => {
+  const counts = { bike: 0, scooter: 0, car: 0 };
+  let old = 0;
+  for (const point of points) {
+    counts[point.kind] += point.kind === 'bike' ? point.availableCount : 1;
+    if (isGrey(point)) old += 1;
+  }
+  const contents = KINDS.filter((kind) => counts[kind] > 0)
+    .map((kind) => t(COUNTED_AS[kind], { count: counts[kind] }))
+    .join(', ');
+  const isOneOperator = points.every(({ providerId }) => providerId === points[0].providerId);
+  const { colour = null, ink = null } = isOneOperator ? operatorLook(providerOf(points[0])) : {};
   return {
-    testID: `cluster-${key}`,
-    label: t('cluster_label', { count, kinds: kinds.map((kind) => t(`kind_${kind}`)).join(', ') }),
+    label: spoken(t('group_of', { contents }), old > 0 && t('old_data')),
     face: {
-      kinds: kinds.join(),
-      figure: t('cluster_count', { count }),
-      usable: points.some(({ usable }) => usable),
-      grey: points.every(isGrey),
+      shape: 'group',
+      ...counts,
+      colour,
+      ink,
+      grey: old > 0,
+      partlyFresh: old < points.length,
     },
   };
 };
 
+const groupMarker = ({ key, points }, context) => {
+  const usable = points.filter((point) => point.usable);
+  return {
+    testID: `cluster-${key}`,
+    ...(usable.length > 0 ? usableGroup(usable, context) : unusableGroup(points, context)),
+  };
+};
+
 /**
- * Clusters as plain data for the map surface, ordered by id. A face holds only primitives, so an
- * unchanged marker does not render again. A cluster that holds the selected point shows as it.
+ * Clusters as `{ id, lat, lng, label, testID, face }` for the map surface, ordered by id. A face
+ * holds only primitives, so an unchanged marker does not render again. Its `shape` is 'tag' for one
+ * point, 'group' for several usable ones, and 'speck' for what cannot be used.
  */
-export const toMarkers = (clusters, providers, selectedId) =>
-  clusters
-    .map((cluster) => {
-      const { key, lat, lng, points } = cluster;
-      const selected = points.find(({ id }) => id === selectedId);
-      const point = selected ?? (points.length === 1 ? points[0] : null);
-      const marker = point
-        ? pointMarker(
-            point,
-            providers.find(({ id }) => id === point.providerId),
-            point === selected,
-          )
-        : clusterMarker(cluster);
-      if (point) marker.face.others = points.length - 1;
-      return { id: key, lat, lng, ...marker };
-    })
+export const toMarkers = (clusters, { providers, selectedId, isGrey }) => {
+  const providerOf = ({ providerId }) => providers.find(({ id }) => id === providerId);
+  const context = { providerOf, selectedId, isGrey };
+  return clusters
+    .map((cluster) => ({
+      id: cluster.key,
+      lat: cluster.lat,
+      lng: cluster.lng,
+      ...(showsAsPoint(cluster, selectedId) ? pointMarker : groupMarker)(cluster, context),
+    }))
     .sort((a, b) => (a.id < b.id ? -1 : 1));
+};

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import { CORNER, TYPE } from '../../theme/metrics';
+import { edged, filled } from '../../theme/tints';
+import Glyph from '../common/Glyph';
+import FaceText from './FaceText';
+import { MARKER_SIZE } from './markers';
+
+const MOST_MORE = 99;
+
+// By the figure's length, so that "100%" fits beside its glyph as "7" does.
+const FIGURE_SIZES = [0, 16, 15, 11.5, 9.5];
+const GLYPH_SIZES = [18, 15, 14, 11, 10];
+
+const coloursOf = ({ colour, ink, usable, grey, nearest, selected, palette }) => {
+  const live = usable && !grey;
+  const [head, onHead] = live ? [colour, ink] : [palette.staleFill, palette.markerEdge];
+  const plain = { head, onHead, plate: head, onPlate: onHead, edge: palette.markerEdge };
+  if (selected) {
+    return { ...plain, plate: palette.chipOn, onPlate: palette.onChipOn, edge: palette.accent };
+  }
+  if (!nearest) return plain;
+  return { ...plain, plate: live ? palette.accent : palette.markerEdge, onPlate: palette.onAccent };
+};
+
+/** One point: its operator's name over its glyph and figure. The nearest is larger, and gold. */
+const TagFace = (face) => {
+  const { kind, mark, markSize, figure, nearest, selected, more, palette } = face;
+  const { head, onHead, plate, onPlate, edge } = coloursOf(face);
+  const large = nearest || selected;
+  const length = Math.min(figure.length, FIGURE_SIZES.length - 1);
+  const growth = large ? 1.1 : 1;
+  return (
+    <>
+      <View style={[styles.tag, large ? styles.large : styles.small, filled(head), edged(edge)]}>
+        <FaceText size={large ? markSize : markSize - 0.5} colour={onHead} style={styles.mark}>
+          {mark}
+        </FaceText>
+        <View style={[styles.plate, filled(plate)]}>
+          <Glyph name={kind} size={GLYPH_SIZES[length]} color={onPlate} />
+          {figure ? (
+            <FaceText size={FIGURE_SIZES[length] * growth} colour={onPlate} style={styles.figure}>
+              {figure}
+            </FaceText>
+          ) : null}
+        </View>
+      </View>
+      {more > 0 ? (
+        <FaceText
+          size={TYPE.mark}
+          colour={palette.onChipOn}
+          style={[styles.more, filled(palette.chipOn)]}
+        >
+          {`+${Math.min(more, MOST_MORE)}`}
+        </FaceText>
+      ) : null}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  tag: { overflow: 'hidden', boxShadow: '0 1px 2px rgba(0, 0, 0, 0.3)' },
+  small: { width: 40, height: 32, borderRadius: 9, borderWidth: 1 },
+  large: { width: MARKER_SIZE, height: 40, flexShrink: 1, borderRadius: 11, borderWidth: 1.5 },
+  mark: { lineHeight: 12, marginTop: 1 },
+  plate: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 1 },
+  figure: { lineHeight: 18 },
+  more: {
+    lineHeight: 12,
+    marginTop: -4,
+    paddingHorizontal: 4,
+    borderRadius: CORNER.tag / 2,
+    overflow: 'hidden',
+  },
+});
+
+export default TagFace;
