@@ -21,10 +21,7 @@ const nextZoom = (zoom) => (Math.floor(zoom / SEARCH_STEP) + 1) * SEARCH_STEP;
 
 /** Whether a cluster is drawn as the point that it stands on, rather than as a group. */
 export const showsAsPoint = ({ key, points, isLead }, selectedId) =>
-  Boolean(isLead) ||
-  key === selectedId ||
-  points.length === 1 ||
-  (points[0].usable && !points[1].usable);
+  isLead || key === selectedId || points.length === 1 || (points[0].usable && !points[1].usable);
 
 /**
  * Groups ranked points into markers. `leads`, at most one of each kind, always get their own.

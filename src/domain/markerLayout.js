@@ -1,102 +1,90 @@
-import { isWithin, scaleAt, seatLeads, seatOf, spotOf } from './markerSpacing';
-import { worldSize, worldX, worldY } from './projection';
 import { KINDS } from './kinds';
+import { createMarkerGrid } from './markerGrid';
+import {
+  WORLD_UNITS,
+  isWithin,
+  seatLeads,
+  seatOf,
+  spacingAt,
+  spotOf,
+  unitsPerPoint,
+} from './markerSpacing';
+import { worldX, worldY } from './projection';
 
-// A layout is { leads, others, scale, reach }: the clusters of the whole result at one zoom, and
-// how many spacings a point may lie from the marker that holds it.
+// A layout is { leads, others, spacing, reach }: the clusters of the whole result at one zoom, each
+// with its spot, and how far a point may lie from the marker that holds it.
 
 // With the leads, the selected point and the rider's dot, 100 markers.
 const MOST_OTHERS = 100 - KINDS.length - 2;
 
-const WIDER_REACH = 1.25;
-
-// Cells are numbered down each column, and Korea is less tall than this at any zoom.
-const ROWS = 2 ** 17;
-const NEIGHBOURS = [-1, 1, -ROWS, ROWS, -ROWS - 1, -ROWS + 1, ROWS - 1, ROWS + 1];
+const WIDER_REACH = 1.4;
+const COLUMNS_IN_WINDOW = 8;
 
 /** The points other than the leads, with their places in the world, worked out once for all zooms. */
 export const plot = (points, leads) => {
   const leadIds = new Set(leads.map(({ id }) => id));
   const rest = [];
-  const xs = new Float64Array(points.length);
-  const ys = new Float64Array(points.length);
+  const xs = new Int32Array(points.length);
+  const ys = new Int32Array(points.length);
   for (let index = 0, count = 0; index < points.length; index += 1) {
     const point = points[index];
     if (leadIds.has(point.id)) continue;
-    xs[count] = worldX(point.lng);
-    ys[count] = worldY(point.lat);
+    xs[count] = worldX(point.lng) * WORLD_UNITS;
+    ys[count] = worldY(point.lat) * WORLD_UNITS;
     rest[count++] = point;
   }
   return { leads, points: rest, xs, ys };
 };
 
-/** The lead that a spot lies under. A point goes with its own kind's, if it stands by that too. */
-const leadOver = (spot, kind, leads, scale, reach) => {
-  const over = leads.find((lead) => isWithin(reach, lead, spot));
-  if (!over || over.points[0].kind === kind) return over;
-  const own = leads.find((lead) => lead.points[0].kind === kind);
-  const isBy =
-    own && (isWithin(reach, own, spot) || isWithin(reach, spotOf(own.points[0], scale), spot));
-  return isBy ? own : over;
-};
-
-/**
- * In rank order, each point joins a marker within reach, or else stands as a new one at its own
- * place. Cells are one reach wide, so each holds at most one marker.
- */
-const group = ({ points, xs, ys }, seats, scale, reach) => {
-  const leads = seats.map((seat) => ({ ...seat, points: [...seat.points] }));
-  const others = [];
-  const perCell = scale / reach;
-  // Counted from the points' own corner of the world, since small integers are quick to look up.
-  const firstColumn = (xs[0] * perCell) | 0;
-  const firstRow = (ys[0] * perCell) | 0;
-  const cellAt = (x, y) => (((x / reach) | 0) - firstColumn) * ROWS + ((y / reach) | 0) - firstRow;
-  const byLeads = new Set(
-    leads.flatMap(({ x, y }) => [0, ...NEIGHBOURS].map((side) => cellAt(x, y) + side)),
+/** In rank order, each point joins the first marker within reach, or else stands as a new one. */
+const group = ({ points, xs, ys }, seats, reach) => {
+  const { add, firstInReach } = createMarkerGrid(reach, seats.length + points.length);
+  const leads = seats.map((seat) => add({ ...seat, points: [...seat.points] }));
+  // Under one lead, a point goes with its own kind's instead if that is, or was nudged from, here.
+  const ownKinds = new Map(
+    leads.map((lead) => [lead.points[0].kind, { lead, place: spotOf(lead.points[0]) }]),
   );
-  const cells = new Map();
+  const ownLeadBy = (kind, spot) => {
+    const own = ownKinds.get(kind);
+    const isBy = own && (isWithin(reach, own.lead, spot) || isWithin(reach, own.place, spot));
+    return isBy ? own.lead : null;
+  };
+
+  const others = [];
   for (let index = 0; index < points.length; index += 1) {
     const point = points[index];
-    const x = xs[index] * scale;
-    const y = ys[index] * scale;
-    const cell = cellAt(x, y);
-    let home = byLeads.has(cell) ? leadOver({ x, y }, point.kind, leads, scale, reach) : undefined;
-    home ??= cells.get(cell);
-    for (let side = 0; home === undefined && side < 8; side += 1) {
-      const other = cells.get(cell + NEIGHBOURS[side]);
-      if (other === undefined) continue;
-      const across = other.x - x;
-      const down = other.y - y;
-      if (across < reach && across > -reach && down < reach && down > -reach) home = other;
-    }
-    if (home) {
-      home.points.push(point);
+    const x = xs[index];
+    const y = ys[index];
+    let home = firstInReach(x, y);
+    if (home === null) {
+      const { id: key, lat, lng } = point;
+      others.push(add({ key, x, y, lat, lng, points: [point], isLead: false }));
     } else {
-      const cluster = { key: point.id, x, y, lat: point.lat, lng: point.lng, points: [point] };
-      cells.set(cell, cluster);
-      others.push(cluster);
+      if (home.isLead) home = ownLeadBy(point.kind, { x, y }) ?? home;
+      home.points.push(point);
     }
   }
-  return { leads, others, scale, reach };
+  return { leads, others };
 };
 
 /** Whether any window of this size, wherever the rider pans it, would hold too many markers. */
 const isCrowded = (clusters, { width, height }) => {
   if (clusters.length <= MOST_OTHERS) return false;
+  // A window lies across at most this many columns and one more.
+  const columnWidth = Math.ceil(width / COLUMNS_IN_WINDOW);
   const columns = new Map();
   for (let index = 0; index < clusters.length; index += 1) {
     const { x, y } = clusters[index];
-    if (columns.get(x | 0)?.push(y) === undefined) columns.set(x | 0, [y]);
+    const column = (x / columnWidth) | 0;
+    if (columns.get(column)?.push(y) === undefined) columns.set(column, [y]);
   }
-  const lefts = Array.from(columns.keys()).sort((a, b) => a - b);
-  const inOrder = lefts.map((left) => columns.get(left));
-  let end = 0;
-  return lefts.some((left, start) => {
-    while (lefts[end] <= left + 1 + width) end += 1;
-    const strip = [].concat(...inOrder.slice(start, end));
+  return Array.from(columns.keys()).some((left) => {
+    const across = [];
+    for (let step = 0; step <= COLUMNS_IN_WINDOW; step += 1)
+      across.push(columns.get(left + step) ?? []);
+    const strip = [].concat(...across);
     if (strip.length <= MOST_OTHERS) return false;
-    const ys = new Float64Array(strip).sort();
+    const ys = new Int32Array(strip).sort();
     for (let last = MOST_OTHERS; last < ys.length; last += 1) {
       if (ys[last] - ys[last - MOST_OTHERS] <= height) return true;
     }
@@ -105,25 +93,25 @@ const isCrowded = (clusters, { width, height }) => {
 };
 
 // One reach wider on each side, since a point in view can belong to a marker just outside.
-const windowOf = ({ width, height, zoom }, { scale, reach }) => ({
-  width: (width / worldSize(zoom)) * scale + 2 * reach,
-  height: (height / worldSize(zoom)) * scale + 2 * reach,
+const windowOf = ({ width, height, zoom }, reach) => ({
+  width: Math.ceil(width * unitsPerPoint(zoom)) + 2 * reach,
+  height: Math.ceil(height * unitsPerPoint(zoom)) + 2 * reach,
 });
 
 /** The layout at a zoom, with the least reach at which no pan of `widestView` shows too many. */
 export const layOut = (plotted, zoom, widestView) => {
-  const scale = scaleAt(zoom);
-  const seats = seatLeads(plotted.leads, scale);
-  for (let reach = 1; ; reach *= WIDER_REACH) {
-    const layout = group(plotted, seats, scale, reach);
-    if (!isCrowded(layout.others, windowOf(widestView, layout))) return layout;
+  const spacing = spacingAt(zoom);
+  const seats = seatLeads(plotted.leads, spacing);
+  for (let reach = spacing; ; reach = Math.ceil(reach * WIDER_REACH)) {
+    const { leads, others } = group(plotted, seats, reach);
+    if (!isCrowded(others, windowOf(widestView, reach))) return { leads, others, spacing, reach };
   }
 };
 
 /** The leads wherever they are, and the other clusters that can hold a point in view. */
 export const clustersInView = (layout, view) => {
-  const { width, height } = windowOf(view, layout);
-  const middle = spotOf(view.centre, layout.scale);
+  const { width, height } = windowOf(view, layout.reach);
+  const middle = spotOf(view.centre);
   const [left, top] = [middle.x - width / 2, middle.y - height / 2];
   return layout.leads.concat(
     layout.others.filter(
@@ -149,16 +137,21 @@ export const withMarkerFor = (layout, point) => {
       ? { ...cluster, points: cluster.points.filter(({ id }) => id !== point.id) }
       : cluster;
 
-  const own = { key: point.id, ...seatOf(point, layout.scale, []), points: [point] };
-  const isInTheWay = (lead) => isWithin(1, lead, own);
+  const own = {
+    key: point.id,
+    ...seatOf(point, layout.spacing, []),
+    points: [point],
+    isLead: false,
+  };
+  const isInTheWay = (lead) => isWithin(layout.spacing, lead, own);
   const staying = layout.leads.filter((lead) => !isInTheWay(lead)).map(released);
   const moved = [own];
   for (const lead of layout.leads.filter(isInTheWay).map(released)) {
-    moved.push({ ...lead, ...seatOf(lead.points[0], layout.scale, [...moved, ...staying]) });
+    moved.push({ ...lead, ...seatOf(lead.points[0], layout.spacing, [...moved, ...staying]) });
   }
 
   const others = layout.others.map(released).filter((cluster) => {
-    const over = moved.find((seat) => isWithin(1, seat, cluster));
+    const over = moved.find((seat) => isWithin(layout.spacing, seat, cluster));
     if (!over) return true;
     const [first, ...under] = over.points;
     over.points = [first, ...under.concat(cluster.points).sort(byRank)];

@@ -1,6 +1,8 @@
 import { placeInWorld, worldSize, worldX, worldY } from './projection';
 
-// A spot is { x, y } on the world, counted in marker spacings at some zoom.
+// A spot is { x, y } in whole units of about 3 cm, the same at every zoom. Whole numbers, because
+// without a JIT their arithmetic is much the quickest.
+export const WORLD_UNITS = 2 ** 30;
 
 /** Markers stand at least this far apart on screen, across or down, so their boxes never overlap. */
 export const MARKER_SPACING = 44;
@@ -8,13 +10,18 @@ export const MARKER_SPACING = 44;
 /** Markers are laid out afresh only at multiples of this zoom. */
 export const ZOOM_STEP = 0.25;
 
-// Where a nudged marker may stand beside another. The ends are a hair over 1, against rounding.
-const BESIDE = [-1.001, -0.5, 0, 0.5, 1.001];
+// Where a nudged marker may stand beside another, in spacings.
+const BESIDE = [-1, -0.5, 0, 0.5, 1];
 
-/** The world's width in spacings. */
-export const scaleAt = (zoom) => worldSize(zoom) / MARKER_SPACING;
+export const unitsPerPoint = (zoom) => WORLD_UNITS / worldSize(zoom);
 
-export const spotOf = ({ lat, lng }, scale) => ({ x: worldX(lng) * scale, y: worldY(lat) * scale });
+/** The marker spacing in units, with one to spare for the rounding of spots. */
+export const spacingAt = (zoom) => Math.ceil(MARKER_SPACING * unitsPerPoint(zoom)) + 1;
+
+export const spotOf = ({ lat, lng }) => ({
+  x: (worldX(lng) * WORLD_UNITS) | 0,
+  y: (worldY(lat) * WORLD_UNITS) | 0,
+});
 
 export const isWithin = (reach, a, b) => Math.abs(a.x - b.x) < reach && Math.abs(a.y - b.y) < reach;
 
@@ -24,11 +31,11 @@ const gap = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
  * The free spot closest to `own` that is no further from the rider, so that a nudge never makes
  * another marker look nearer. Failing that, the free spot closest to the rider.
  */
-const freeSpot = (own, rider, taken) => {
+const freeSpot = (own, rider, spacing, taken) => {
   const along = (axis) => [
     own[axis],
     rider[axis],
-    ...taken.flatMap((other) => BESIDE.map((step) => other[axis] + step)),
+    ...taken.flatMap((other) => BESIDE.map((step) => (other[axis] + step * spacing) | 0)),
   ];
   const [xs, ys] = [along('x'), along('y')];
   const reach = gap(own, rider);
@@ -40,27 +47,27 @@ const freeSpot = (own, rider, taken) => {
       if (excess > best.excess) continue;
       const moved = gap(spot, own);
       if (excess === best.excess && moved >= best.moved) continue;
-      if (!taken.some((other) => isWithin(1, spot, other))) best = { spot, excess, moved };
+      if (!taken.some((other) => isWithin(spacing, spot, other))) best = { spot, excess, moved };
     }
   }
   return best.spot;
 };
 
 /** Where a ranked point is drawn, as `{ x, y, lat, lng }`: at its place, or beside what is there. */
-export const seatOf = (point, scale, taken) => {
-  const own = spotOf(point, scale);
-  if (!taken.some((other) => isWithin(1, own, other))) {
+export const seatOf = (point, spacing, taken) => {
+  const own = spotOf(point);
+  if (!taken.some((other) => isWithin(spacing, own, other))) {
     return { ...own, lat: point.lat, lng: point.lng };
   }
-  const spot = freeSpot(own, spotOf(point.measuredFrom, scale), taken);
-  return { ...spot, ...placeInWorld(spot.x / scale, spot.y / scale) };
+  const spot = freeSpot(own, spotOf(point.measuredFrom), spacing, taken);
+  return { ...spot, ...placeInWorld(spot.x / WORLD_UNITS, spot.y / WORLD_UNITS) };
 };
 
 /** A cluster for each lead. The nearest keeps its place, and any that overlap it are nudged. */
-export const seatLeads = (leads, scale) => {
+export const seatLeads = (leads, spacing) => {
   const seated = [];
   for (const lead of [...leads].sort((a, b) => a.distanceM - b.distanceM)) {
-    seated.push({ key: lead.id, ...seatOf(lead, scale, seated), points: [lead], isLead: true });
+    seated.push({ key: lead.id, ...seatOf(lead, spacing, seated), points: [lead], isLead: true });
   }
   return seated;
 };

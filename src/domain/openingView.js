@@ -1,4 +1,4 @@
-import { MARKER_SPACING, ZOOM_STEP, scaleAt, seatLeads } from './markerSpacing';
+import { MARKER_SPACING, ZOOM_STEP, spacingAt, seatLeads } from './markerSpacing';
 import { MIN_ZOOM, offsetInView, placeAtOffset } from './projection';
 
 // `covers` is { top, bottom }: the heights of the bands that controls or a sheet hide.
@@ -52,7 +52,7 @@ export const openingCamera = ({ centre, leads, size, covers }) => {
   const mayShift = size.height / 2 - Math.max(covers.top, covers.bottom) < LEAST_CENTRED_ROOM;
   for (let zoom = WALKING_ZOOM; zoom > MIN_ZOOM; zoom -= ZOOM_STEP) {
     const camera = { centre, zoom };
-    const { excess, shift } = fit([centre, ...seatLeads(leads, scaleAt(zoom))], camera, ranges);
+    const { excess, shift } = fit([centre, ...seatLeads(leads, spacingAt(zoom))], camera, ranges);
     if (excess > 1) continue;
     if (isStill(shift)) return camera;
     if (mayShift) return { centre: placeAtOffset(camera, shift), zoom };

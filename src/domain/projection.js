@@ -5,13 +5,15 @@ import { RADIANS } from './distance';
 export const MIN_ZOOM = 5;
 export const MAX_ZOOM = 19;
 
+const { PI, atanh, sin } = Math;
+
 export const worldSize = (zoom) => 256 * 2 ** zoom;
 
 export const worldX = (lng) => lng / 360 + 0.5;
-export const worldY = (lat) => 0.5 - Math.atanh(Math.sin(lat * RADIANS)) / (2 * Math.PI);
+export const worldY = (lat) => 0.5 - atanh(sin(lat * RADIANS)) / (2 * PI);
 
 export const placeInWorld = (x, y) => ({
-  lat: Math.asin(Math.tanh((0.5 - y) * 2 * Math.PI)) / RADIANS,
+  lat: Math.asin(Math.tanh((0.5 - y) * 2 * PI)) / RADIANS,
   lng: (x - 0.5) * 360,
 });
 

@@ -3,20 +3,16 @@ import { isUsable } from './mobilityPoint';
 
 export const LIST_ROW_LIMIT = 200;
 
-// Covers the rounding to 10 m and the curve of the Earth across the box.
-const BOX_SLACK_M = 20;
+const STEP_M = 10;
+
+// Within any radius on offer, a flat map gives the haversine to a millimetre at a fraction of its
+// cost. The haversine itself decides within this share of a step of where the rounding turns.
+const DOUBT = 0.002;
+
+const { sqrt } = Math;
 
 // Hangul's code points are in dictionary order, and a collator is slow on phones.
 const byName = (a, b) => (a.name === b.name ? (a.id < b.id ? -1 : 1) : a.name < b.name ? -1 : 1);
-
-/** Points of one rank. Those with no name, as scooters are, come first and need no sorting. */
-const appendTied = (ranked, tied) => {
-  const named = [];
-  for (let index = 0; index < tied.length; index += 1) {
-    (tied[index].name === null ? ranked : named).push(tied[index]);
-  }
-  ranked.push(...named.sort(byName));
-};
 
 /**
  * A ranked point: a MobilityPoint with `distanceM` from the place `measuredFrom`, `usable`, and the
@@ -57,30 +53,47 @@ const withoutRepeats = (ranked, batches) => {
 };
 
 /**
- * The points within the radius: usable first, then nearest first, then by name.
- * `batches` are `{ key, points }`, one for each feed.
+ * The points within the radius: usable first, then nearest first, then by name. Those with no name,
+ * as scooters are, come first in their rank. `batches` are `{ key, points }`, one for each feed.
  */
 export const rankPoints = (batches, { centre, radiusM }) => {
-  const latReach = (radiusM + BOX_SLACK_M) / METRES_PER_DEGREE;
-  const lngReach = latReach / Math.cos(centre.lat * RADIANS);
-  const [south, north] = [centre.lat - latReach, centre.lat + latReach];
-  const [west, east] = [centre.lng - lngReach, centre.lng + lngReach];
+  const { lat: centreLat, lng: centreLng } = centre;
+  const lastStep = Math.floor(radiusM / STEP_M);
+  const stepsPerDegree = METRES_PER_DEGREE / STEP_M;
+  const reach = lastStep + 1;
+  // A degree of longitude at the centre, and how it shrinks halfway to each step further north.
+  const eastScale = stepsPerDegree * Math.cos(centreLat * RADIANS);
+  const shrink = (Math.sin(centreLat * RADIANS) * RADIANS) / 2;
 
-  // Distances come in steps of 10 m, so each point can go straight to its rank.
-  const steps = Math.floor(radiusM / 10) + 1;
-  const ranks = new Array(2 * steps);
+  // Distances come in steps, so each point can go straight to its rank.
+  const nameless = new Array(2 * reach);
+  const named = new Array(2 * reach);
   for (const { key, points } of batches) {
     for (let index = 0; index < points.length; index += 1) {
       const point = points[index];
-      const { lat, lng } = point;
-      if (lat < south || lat > north || lng < west || lng > east) continue;
-      const distanceM = roundedMetresBetween(centre, point);
-      if (distanceM > radiusM) continue;
-      const found = measured(point, distanceM, centre, key);
-      (ranks[distanceM / 10 + (found.usable ? 0 : steps)] ??= []).push(found);
+      const north = (point.lat - centreLat) * stepsPerDegree;
+      if (north > reach || north < -reach) continue;
+      const east = (point.lng - centreLng) * (eastScale - north * shrink);
+      const squared = north * north + east * east;
+      if (squared > reach * reach) continue;
+
+      const halfUp = sqrt(squared) + 0.5;
+      let step = halfUp | 0;
+      if (halfUp - step < DOUBT || halfUp - step > 1 - DOUBT) {
+        step = roundedMetresBetween(centre, point) / STEP_M;
+      }
+      if (step > lastStep) continue;
+      const found = measured(point, step * STEP_M, centre, key);
+      ((found.name === null ? nameless : named)[found.usable ? step : step + reach] ??= []).push(
+        found,
+      );
     }
   }
+
   const ranked = [];
-  ranks.forEach((tied) => appendTied(ranked, tied));
+  for (let rank = 0; rank < 2 * reach; rank += 1) {
+    if (nameless[rank]) ranked.push(...nameless[rank]);
+    if (named[rank]) ranked.push(...named[rank].sort(byName));
+  }
   return withoutRepeats(ranked, batches);
 };

@@ -32,7 +32,7 @@ export const PALETTES = {
     onNotice: '#92400E',
     good: '#10B981',
     bad: '#EF4444',
-    cluster: '#1A1A2E',
+    cluster: '#33335C',
     speckEdge: '#B4BAC4',
     mapGround: '#F1F2F4',
     mapGrid: '#E5E7EB',

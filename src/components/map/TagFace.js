@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { CORNER, TYPE } from '../../theme/metrics';
 import { edged, filled } from '../../theme/tints';
 import Glyph from '../common/Glyph';
@@ -7,16 +7,22 @@ import { MARKER_SIZE } from './markers';
 
 const MOST_MORE = 99;
 
-// By the figure's length, so that "100%" fits beside its glyph as "7" does.
-const FIGURE_SIZES = [0, 16, 15, 11.5, 9.5];
-const GLYPH_SIZES = [18, 15, 14, 11, 10];
+// By the room that a figure takes, in digits, so that "100%" fits beside its glyph as "7" does.
+const SIZES = [
+  { glyph: 17 },
+  { glyph: 15, figure: 16 },
+  { glyph: 14, figure: 15 },
+  { glyph: 11, figure: 13 },
+  { glyph: 9, figure: 10.5 },
+];
+const LARGER = 1.1;
 
 const coloursOf = ({ colour, ink, usable, grey, nearest, selected, palette }) => {
   const live = usable && !grey;
   const [head, onHead] = live ? [colour, ink] : [palette.staleFill, palette.markerEdge];
   const plain = { head, onHead, plate: head, onPlate: onHead, edge: palette.markerEdge };
   if (selected) {
-    return { ...plain, plate: palette.chipOn, onPlate: palette.onChipOn, edge: palette.accent };
+    return { ...plain, plate: palette.onAccent, onPlate: palette.accent, edge: palette.accent };
   }
   if (!nearest) return plain;
   return { ...plain, plate: live ? palette.accent : palette.markerEdge, onPlate: palette.onAccent };
@@ -27,8 +33,9 @@ const TagFace = (face) => {
   const { kind, mark, markSize, figure, nearest, selected, more, palette } = face;
   const { head, onHead, plate, onPlate, edge } = coloursOf(face);
   const large = nearest || selected;
-  const length = Math.min(figure.length, FIGURE_SIZES.length - 1);
-  const growth = large ? 1.1 : 1;
+  const sizes = SIZES[Math.min(figure.length, SIZES.length - 1)];
+  const growth = large ? LARGER : 1;
+  const digits = figure.replace('%', '');
   return (
     <>
       <View style={[styles.tag, large ? styles.large : styles.small, filled(head), edged(edge)]}>
@@ -36,10 +43,11 @@ const TagFace = (face) => {
           {mark}
         </FaceText>
         <View style={[styles.plate, filled(plate)]}>
-          <Glyph name={kind} size={GLYPH_SIZES[length]} color={onPlate} />
+          <Glyph name={kind} size={sizes.glyph * growth} color={onPlate} />
           {figure ? (
-            <FaceText size={FIGURE_SIZES[length] * growth} colour={onPlate} style={styles.figure}>
-              {figure}
+            <FaceText size={sizes.figure * growth} colour={onPlate} style={styles.figure}>
+              {digits}
+              {digits === figure ? null : <Text style={styles.unit}>%</Text>}
             </FaceText>
           ) : null}
         </View>
@@ -64,6 +72,7 @@ const styles = StyleSheet.create({
   mark: { lineHeight: 12, marginTop: 1 },
   plate: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 1 },
   figure: { lineHeight: 18 },
+  unit: { fontSize: 8 },
   more: {
     lineHeight: 12,
     marginTop: -4,

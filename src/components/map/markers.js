@@ -17,7 +17,7 @@ const figureOf = (point) => {
 
 const spoken = (...parts) => parts.filter(Boolean).join(', ');
 
-const pointMarker = ({ points, isLead = false }, { providerOf, selectedId, isGrey }) => {
+const pointMarker = ({ points, isLead }, { providerOf, selectedId, isGrey }) => {
   const [point] = points;
   const { id, kind, usable } = point;
   const provider = providerOf(point);
@@ -51,28 +51,29 @@ const unusableGroup = (points, { isGrey }) => ({
   face: { shape: 'speck', kind: points[0].kind, grey: points.some(isGrey), several: true },
 });
 
-const usableGroup = (points, { providerOf, isGrey }) => {
-  const counts = { bike: 0, scooter: 0, car: 0 };
-  let old = 0;
-  for (const point of points) {
-    counts[point.kind] += point.kind === 'bike' ? point.availableCount : 1;
-    if (isGrey(point)) old += 1;
-  }
-  const contents = KINDS.filter((kind) => counts[kind] > 0)
-    .map((kind) => t(COUNTED_AS[kind], { count: counts[kind] }))
-    .join(', ');
-  const isOneOperator = points.every(({ providerId }) => providerId === points[0].providerId);
-  const { colour = null, ink = null } = isOneOperator ? operatorLook(providerOf(points[0])) : {};
+/** One kind's part of a group. It has a colour only while all of it is one operator's. */
+const bandOf = (points, { providerOf, isGrey }) => {
+  const [first] = points;
+  const isOneOperator = points.every(({ providerId }) => providerId === first.providerId);
   return {
-    label: spoken(t('group_of', { contents }), old > 0 && t('old_data')),
-    face: {
-      shape: 'group',
-      ...counts,
-      colour,
-      ink,
-      grey: old > 0,
-      partlyFresh: old < points.length,
-    },
+    kind: first.kind,
+    count: points.reduce(
+      (sum, { kind, availableCount }) => sum + (kind === 'bike' ? availableCount : 1),
+      0,
+    ),
+    colour: isOneOperator ? operatorLook(providerOf(first)).colour : null,
+    grey: points.some(isGrey),
+  };
+};
+
+const usableGroup = (points, context) => {
+  const bands = KINDS.map((kind) => points.filter((point) => point.kind === kind))
+    .filter(({ length }) => length > 0)
+    .map((ofKind) => bandOf(ofKind, context));
+  const contents = bands.map(({ kind, count }) => t(COUNTED_AS[kind], { count })).join(', ');
+  return {
+    label: spoken(t('group_of', { contents }), bands.some(({ grey }) => grey) && t('old_data')),
+    face: { shape: 'group', bands: JSON.stringify(bands) },
   };
 };
 
