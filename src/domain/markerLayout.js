@@ -1,15 +1,14 @@
 import { KINDS } from './kinds';
 import { createMarkerGrid } from './markerGrid';
 import {
-  WORLD_UNITS,
   isWithin,
   seatLeads,
   seatOf,
   spacingAt,
   spotOf,
+  spotsOf,
   unitsPerPoint,
 } from './markerSpacing';
-import { worldX, worldY } from './projection';
 
 // A layout is { leads, others, spacing, reach }: the clusters of the whole result at one zoom, each
 // with its spot, and how far a point may lie from the marker that holds it.
@@ -20,20 +19,14 @@ const MOST_OTHERS = 100 - KINDS.length - 2;
 const WIDER_REACH = 1.4;
 const COLUMNS_IN_WINDOW = 8;
 
-/** The points other than the leads, with their places in the world, worked out once for all zooms. */
+/** The points other than the leads, with their spots, worked out once for all zooms. */
 export const plot = (points, leads) => {
-  const leadIds = new Set(leads.map(({ id }) => id));
-  const rest = [];
-  const xs = new Int32Array(points.length);
-  const ys = new Int32Array(points.length);
-  for (let index = 0, count = 0; index < points.length; index += 1) {
-    const point = points[index];
-    if (leadIds.has(point.id)) continue;
-    xs[count] = worldX(point.lng) * WORLD_UNITS;
-    ys[count] = worldY(point.lat) * WORLD_UNITS;
-    rest[count++] = point;
+  const rest = points.slice();
+  for (const lead of leads) {
+    const index = rest.findIndex(({ id }) => id === lead.id);
+    if (index >= 0) rest.splice(index, 1);
   }
-  return { leads, points: rest, xs, ys };
+  return { leads, points: rest, ...spotsOf(rest) };
 };
 
 /** In rank order, each point joins the first marker within reach, or else stands as a new one. */

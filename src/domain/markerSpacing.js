@@ -2,13 +2,15 @@ import { placeInWorld, worldSize, worldX, worldY } from './projection';
 
 // A spot is { x, y } in whole units of about 3 cm, the same at every zoom. Whole numbers, because
 // without a JIT their arithmetic is much the quickest.
-export const WORLD_UNITS = 2 ** 30;
+const WORLD_UNITS = 2 ** 30;
 
 /** Markers stand at least this far apart on screen, across or down, so their boxes never overlap. */
 export const MARKER_SPACING = 44;
 
 /** Markers are laid out afresh only at multiples of this zoom. */
 export const ZOOM_STEP = 0.25;
+
+const NEAR_DEGREES = 0.05;
 
 // Where a nudged marker may stand beside another, in spacings.
 const BESIDE = [-1, -0.5, 0, 0.5, 1];
@@ -23,7 +25,34 @@ export const spotOf = ({ lat, lng }) => ({
   y: (worldY(lat) * WORLD_UNITS) | 0,
 });
 
-export const isWithin = (reach, a, b) => Math.abs(a.x - b.x) < reach && Math.abs(a.y - b.y) < reach;
+/**
+ * `spotOf` for many places, as `{ xs, ys }`. Near the first place, a parabola through three
+ * latitudes follows the projection to well under a unit, and costs far less.
+ */
+export const spotsOf = (places) => {
+  const xs = new Int32Array(places.length);
+  const ys = new Int32Array(places.length);
+  const middleLat = places[0]?.lat ?? 0;
+  const [south, middle, north] = [-NEAR_DEGREES, 0, NEAR_DEGREES].map(
+    (offset) => worldY(middleLat + offset) * WORLD_UNITS,
+  );
+  const slope = (north - south) / (2 * NEAR_DEGREES);
+  const bend = (north + south - 2 * middle) / (2 * NEAR_DEGREES ** 2);
+  const meridian = worldX(0) * WORLD_UNITS;
+  const perDegree = worldX(1) * WORLD_UNITS - meridian;
+  for (let index = 0; index < places.length; index += 1) {
+    const place = places[index];
+    const offset = place.lat - middleLat;
+    const isNear = offset < NEAR_DEGREES && offset > -NEAR_DEGREES;
+    xs[index] = meridian + place.lng * perDegree;
+    ys[index] = isNear ? middle + offset * (slope + offset * bend) : spotOf(place).y;
+  }
+  return { xs, ys };
+};
+
+const { abs } = Math;
+
+export const isWithin = (reach, a, b) => abs(a.x - b.x) < reach && abs(a.y - b.y) < reach;
 
 const gap = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 

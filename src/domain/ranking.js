@@ -8,6 +8,7 @@ const STEP_M = 10;
 // Within any radius on offer, a flat map gives the haversine to a millimetre at a fraction of its
 // cost. The haversine itself decides within this share of a step of where the rounding turns.
 const DOUBT = 0.002;
+const SURE = 1 - DOUBT;
 
 const { sqrt } = Math;
 
@@ -61,6 +62,8 @@ export const rankPoints = (batches, { centre, radiusM }) => {
   const lastStep = Math.floor(radiusM / STEP_M);
   const stepsPerDegree = METRES_PER_DEGREE / STEP_M;
   const reach = lastStep + 1;
+  const southLat = centreLat - reach / stepsPerDegree;
+  const northLat = centreLat + reach / stepsPerDegree;
   // A degree of longitude at the centre, and how it shrinks halfway to each step further north.
   const eastScale = stepsPerDegree * Math.cos(centreLat * RADIANS);
   const shrink = (Math.sin(centreLat * RADIANS) * RADIANS) / 2;
@@ -71,15 +74,17 @@ export const rankPoints = (batches, { centre, radiusM }) => {
   for (const { key, points } of batches) {
     for (let index = 0; index < points.length; index += 1) {
       const point = points[index];
-      const north = (point.lat - centreLat) * stepsPerDegree;
-      if (north > reach || north < -reach) continue;
+      const { lat } = point;
+      if (lat < southLat || lat > northLat) continue;
+      const north = (lat - centreLat) * stepsPerDegree;
       const east = (point.lng - centreLng) * (eastScale - north * shrink);
       const squared = north * north + east * east;
       if (squared > reach * reach) continue;
 
       const halfUp = sqrt(squared) + 0.5;
       let step = halfUp | 0;
-      if (halfUp - step < DOUBT || halfUp - step > 1 - DOUBT) {
+      const past = halfUp - step;
+      if (past < DOUBT || past > SURE) {
         step = roundedMetresBetween(centre, point) / STEP_M;
       }
       if (step > lastStep) continue;

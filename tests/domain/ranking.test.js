@@ -1,8 +1,11 @@
 import fc from 'fast-check';
-import { formatDistance, metresBetween } from '../../src/domain/distance';
+import { formatDistance, metresBetween, roundedMetresBetween } from '../../src/domain/distance';
 import { KINDS } from '../../src/domain/kinds';
-import { isUsable } from '../../src/domain/mobilityPoint';
-import { rankPoints } from '../../src/domain/ranking';
+import { POINT_FIELDS, isUsable } from '../../src/domain/mobilityPoint';
+import { measurePoint, rankPoints } from '../../src/domain/ranking';
+import { createSeededPlaces } from '../../stand-in/seededPlaces';
+import { northOf } from '../support/places';
+import { CENTRE, at, rank } from '../support/scatteredPoints';
 
 test.each([
   [0, '0 m'],
@@ -77,4 +80,35 @@ test('ranking agrees with measuring and sorting every point', () => {
     ),
     { seed: 2, numRuns: 100 },
   );
+});
+
+test('every distance is the rounded haversine, also a hair from where the rounding turns', () => {
+  const places = createSeededPlaces(3);
+  const points = Array.from({ length: 20000 }, (_, index) =>
+    at('scooter', `p${index}`, 0, places.within(CENTRE, 2.05)),
+  );
+  const edges = [4.9999, 5.0001, 1994.9999, 2004.9999, 2005.0001];
+  points.push(...edges.map((metres) => at('bike', `edge${metres}`, metres)));
+  const inRadius = points.filter((point) => roundedMetresBetween(CENTRE, point) <= 2000);
+  const ranked = rank(points);
+  expect(ranked).toHaveLength(inRadius.length);
+  expect(ranked.filter((point) => point.distanceM !== roundedMetresBetween(CENTRE, point))).toEqual(
+    [],
+  );
+});
+
+test('a ranked point keeps every field of the schema, and names its feed', () => {
+  const point = {
+    ...Object.fromEntries(Object.keys(POINT_FIELDS).map((field) => [field, `the ${field}`])),
+    ...northOf(CENTRE, 120),
+  };
+  const expected = {
+    ...point,
+    distanceM: 120,
+    measuredFrom: CENTRE,
+    usable: false,
+    feedKey: 'feed',
+  };
+  expect(rank([point])).toEqual([expected]);
+  expect(measurePoint(point, CENTRE, 'feed')).toEqual(expected);
 });

@@ -22,7 +22,7 @@ const coloursOf = ({ colour, ink, usable, grey, nearest, selected, palette }) =>
   const [head, onHead] = live ? [colour, ink] : [palette.staleFill, palette.markerEdge];
   const plain = { head, onHead, plate: head, onPlate: onHead, edge: palette.markerEdge };
   if (selected) {
-    return { ...plain, plate: palette.onAccent, onPlate: palette.accent, edge: palette.accent };
+    return { ...plain, plate: palette.chipOn, onPlate: palette.onChipOn, edge: palette.accent };
   }
   if (!nearest) return plain;
   return { ...plain, plate: live ? palette.accent : palette.markerEdge, onPlate: palette.onAccent };
@@ -32,14 +32,15 @@ const coloursOf = ({ colour, ink, usable, grey, nearest, selected, palette }) =>
 const TagFace = (face) => {
   const { kind, mark, markSize, figure, nearest, selected, more, palette } = face;
   const { head, onHead, plate, onPlate, edge } = coloursOf(face);
-  const large = nearest || selected;
+  const frame = selected ? styles.selected : nearest ? styles.large : styles.small;
+  const isRoomy = frame === styles.large;
   const sizes = SIZES[Math.min(figure.length, SIZES.length - 1)];
-  const growth = large ? LARGER : 1;
+  const growth = isRoomy ? LARGER : 1;
   const digits = figure.replace('%', '');
   return (
     <>
-      <View style={[styles.tag, large ? styles.large : styles.small, filled(head), edged(edge)]}>
-        <FaceText size={large ? markSize : markSize - 0.5} colour={onHead} style={styles.mark}>
+      <View style={[styles.tag, frame, filled(head), edged(edge)]}>
+        <FaceText size={isRoomy ? markSize : markSize - 0.5} colour={onHead} style={styles.mark}>
           {mark}
         </FaceText>
         <View style={[styles.plate, filled(plate)]}>
@@ -69,6 +70,13 @@ const styles = StyleSheet.create({
   tag: { overflow: 'hidden', boxShadow: '0 1px 2px rgba(0, 0, 0, 0.3)' },
   small: { width: 40, height: 32, borderRadius: 9, borderWidth: 1 },
   large: { width: MARKER_SIZE, height: 40, flexShrink: 1, borderRadius: 11, borderWidth: 1.5 },
+  selected: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    flexShrink: 1,
+    borderRadius: 12,
+    borderWidth: 3,
+  },
   mark: { lineHeight: 12, marginTop: 1 },
   plate: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 1 },
   figure: { lineHeight: 18 },
