@@ -1,5 +1,8 @@
 import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
+import { LogBox, Platform } from 'react-native';
+
+// gesture-handler still calls it, which StrictMode reports in a development build.
+LogBox.ignoreLogs(['findNodeHandle is deprecated in StrictMode']);
 
 const register = () => registerRootComponent(require('./App').default);
 

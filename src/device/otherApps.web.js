@@ -1,4 +1,4 @@
-export const launchPlatform = () =>
+export const handOffPlatform = () =>
   /iPhone|iPad|iPod/.test(navigator.userAgent) ? 'web-ios' : 'web';
 
 // Linking.openURL resolves even when the tab is blocked, and "noopener" would hide that too.

@@ -25,6 +25,12 @@ const overflowOf = (entries, room) => {
   return entries.filter(({ bytes }) => (used += bytes) > room);
 };
 
+/** Screens look up each point's operator, so one that the feed does not have would crash them. */
+const belongsTo = ({ kind, providers }) => {
+  const operators = new Set(providers.map(({ id }) => id));
+  return (point) => isValidPoint(point) && point.kind === kind && operators.has(point.providerId);
+};
+
 const removeEntries = (entries) =>
   Promise.all(entries.map(({ key }) => AsyncStorage.removeItem(key)));
 
@@ -36,16 +42,18 @@ export const createSavedPoints = () => {
   const readIndex = async () => {
     index = newestFirst((await savedPointKeys()).map(entryAt));
   };
-  const ready = readIndex().catch(() => log.warn('Saved points could not be listed.'));
+  let listed;
+  const list = () =>
+    (listed ??= readIndex().catch(() => log.warn('Saved points could not be listed.')));
   const find = (name) => index.find((entry) => entry.name === name);
 
-  const load = async (name) => {
-    await ready;
+  const load = async (name, feed) => {
+    await list();
     const entry = find(name);
     const stored = entry && (await readStored(entry.key).catch(() => null));
     if (stored?.format !== ENTRY_FORMAT || !Array.isArray(stored.payload)) return null;
     const savedAt = Date.parse(stored.savedAt);
-    const sound = Number.isFinite(savedAt) && stored.payload.every(isValidPoint);
+    const sound = Number.isFinite(savedAt) && stored.payload.every(belongsTo(feed));
     return sound ? { points: stored.payload, savedAt } : null;
   };
 
@@ -77,5 +85,5 @@ export const createSavedPoints = () => {
     );
   };
 
-  return { ready, load, save, savedAtOf: (name) => find(name)?.savedAt };
+  return { list, load, save, savedAtOf: (name) => find(name)?.savedAt };
 };

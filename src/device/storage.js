@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 export const POINTS_PREFIX = 'points/';
+export const CONFIG_PREFIX = 'config/';
 
 /** Null for a missing or damaged value. Rejects only if storage itself fails. */
 export const readStored = async (key) => {
@@ -12,8 +13,14 @@ export const readStored = async (key) => {
   }
 };
 
-export const savedPointKeys = async () =>
-  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(POINTS_PREFIX));
+const keysUnder = async (...prefixes) =>
+  (await AsyncStorage.getAllKeys()).filter((key) => prefixes.some((one) => key.startsWith(one)));
+
+export const savedPointKeys = () => keysUnder(POINTS_PREFIX);
+
+/** Removes all that can be fetched again. The preferences stay. */
+export const forgetFetchedData = async () =>
+  AsyncStorage.multiRemove(await keysUnder(POINTS_PREFIX, CONFIG_PREFIX));
 
 /** For the preferences and the config. If storage is full, the saved points give way. */
 export const writeStored = async (key, value) => {

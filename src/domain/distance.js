@@ -1,5 +1,6 @@
 const EARTH_RADIUS_M = 6371008.8;
 const WALKING_M_PER_MINUTE = 67;
+const ARRIVED_M = 15;
 
 export const RADIANS = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
@@ -16,10 +17,12 @@ export const metresBetween = (from, to) => {
 /** The distance that riders see, and that the radius and the sort use. */
 export const roundedMetresBetween = (from, to) => round(metresBetween(from, to) / 10) * 10;
 
-export const formatDistance = (metres) =>
-  metres < 1000 ? `${metres} m` : `${(round(metres / 100) / 10).toFixed(1)} km`;
+/** `gap` stands before the unit. Korean has none. */
+export const formatDistance = (metres, gap = ' ') =>
+  metres < 1000 ? `${metres}${gap}m` : `${(round(metres / 100) / 10).toFixed(1)}${gap}km`;
 
-export const formatRadius = (metres) => formatDistance(metres).replace('.0', '');
+export const hasArrived = (fix, place) =>
+  !fix.approximate && metresBetween(fix, place) <= ARRIVED_M;
 
 export const walkingMinutes = (metres) => Math.max(1, round(metres / WALKING_M_PER_MINUTE));
 

@@ -26,24 +26,24 @@ export const regionFeeds = (config, region) =>
     feedOf(region.sourceKey, region.kind, region, [provider]),
   );
 
-const garageFeeds = (config, query, holding) => {
+const garageFeeds = (config, query, keptCopyOf) => {
   const providers = garageProviders(config);
   if (providers.length === 0 || !isInKorea(query.centre)) return [];
 
   const choices = cellsCovering(query).map((cell) =>
     feedOf(GARAGE_SOURCE_KEY, 'car', cell, providers),
   );
-  const held = (state) => choices.find((feed) => holding(feed) === state);
+  const held = (state) => choices.find((feed) => keptCopyOf(feed) === state);
   return [held('fresh') ?? held('stale') ?? choices[0]];
 };
 
 /**
  * The feeds that a search needs. A kind with none has no coverage there.
- * `holding(feed)` says 'fresh', 'stale' or null, so that a kept garage reply is used again.
+ * `keptCopyOf(feed)` says 'fresh', 'stale' or null, so that a kept garage reply is used again.
  */
-export const planFeeds = (config, query, holding = () => null) =>
+export const planFeeds = (config, query, keptCopyOf = () => null) =>
   query.kinds.flatMap((kind) =>
     kind === 'car'
-      ? garageFeeds(config, query, holding)
+      ? garageFeeds(config, query, keptCopyOf)
       : regionsInReach(config, kind, query).flatMap((region) => regionFeeds(config, region)),
   );

@@ -5,23 +5,22 @@ const MOVE_THRESHOLD_M = 200;
 // Once past the threshold, a fix must come back this close before it counts as near again.
 const FIX_RETURN_M = 160;
 
+const LIST_DRIFT_M = 50;
+
 export const TAP_WINDOW_MS = 2000;
 
-const hasMoved = (from, to) => metresBetween(from, to) > MOVE_THRESHOLD_M;
+export const hasMoved = (from, to) => metresBetween(from, to) > MOVE_THRESHOLD_M;
 
 export const isFixAway = (fix, queryCentre, wasAway) =>
-  Boolean(fix && queryCentre) &&
-  metresBetween(fix, queryCentre) > (wasAway ? FIX_RETURN_M : MOVE_THRESHOLD_M);
+  Boolean(fix) && metresBetween(fix, queryCentre) > (wasAway ? FIX_RETURN_M : MOVE_THRESHOLD_M);
 
 /** What a tap on the re-search button means: 'myLocation', 'searchHere', or null while it is off. */
 export const reSearchMeaning = ({ grantedSinceSearch, fix, fixAway, mapCentre, queryCentre }) => {
-  if (!queryCentre) return null;
   if (grantedSinceSearch && fix) return 'myLocation';
   if (hasMoved(queryCentre, mapCentre)) return 'searchHere';
   return fixAway ? 'myLocation' : null;
 };
 
-/** Whether the map centre or the fix has itself moved since the tap that opened the window. */
-export const movedSinceTap = (then, now) =>
-  hasMoved(then.mapCentre, now.mapCentre) ||
-  Boolean(then.fix && now.fix && hasMoved(then.fix, now.fix));
+/** Whether the list's distances, which are from the searched spot, still hold for the rider. */
+export const isFromRider = ({ centre, origin }, fix) =>
+  origin === 'gps' && Boolean(fix) && metresBetween(centre, fix) <= LIST_DRIFT_M;

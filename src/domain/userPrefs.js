@@ -31,5 +31,3 @@ export const readPrefs = (stored) =>
       schema.safeParse(stored?.[name]).data ?? DEFAULT_PREFS[name],
     ]),
   );
-
-export const widerRadius = (radiusM) => RADIUS_CHOICES_M.find((choice) => choice > radiusM) ?? null;

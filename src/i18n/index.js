@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { I18n } from 'i18n-js';
 import { deviceLanguages } from './deviceLanguages';
@@ -33,7 +34,8 @@ const inLanguage = (korean, english) => (i18n.locale === 'ko' ? korean : (englis
 export const localName = ({ name, nameEn, displayName, displayNameEn }) =>
   inLanguage(name ?? displayName, nameEn ?? displayNameEn);
 
-export const formatDate = (time) => format(time, t('format_date'));
+export const formatDate = (time) =>
+  format(time, t(isThisYear(time) ? 'format_day' : 'format_date'));
 
 /** The clock time, with the day when that is not today. */
 export const formatTime = (time) => format(time, isToday(time) ? 'HH:mm' : t('format_day_time'));

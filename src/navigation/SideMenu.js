@@ -7,21 +7,31 @@ import GoldHeader from '../components/common/GoldHeader';
 import Tappable from '../components/common/Tappable';
 import { appVersion } from '../device/settings';
 import { t } from '../i18n';
-import { EDGE } from '../theme/metrics';
+import { useApp } from '../state/AppStateProvider';
+import { CORNER, EDGE, SPACE, TYPE } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
 
 const ITEMS = [
-  { route: 'Map', icon: 'map-outline', label: 'map' },
-  { route: 'Settings', icon: 'settings-outline', label: 'settings' },
+  { testID: 'menu-map', route: 'Map', icon: 'map-outline', label: 'map' },
+  {
+    testID: 'choose-city',
+    route: 'Map',
+    icon: 'business-outline',
+    label: 'choose_city',
+    sheet: 'cities',
+  },
+  { testID: 'menu-settings', route: 'Settings', icon: 'settings-outline', label: 'settings' },
 ];
 
 const SideMenu = ({ navigation }) => {
+  const { map } = useApp();
   const palette = usePalette();
   // A browser would otherwise reach the closed drawer by keyboard and screen reader.
   const closed = useDrawerStatus() === 'closed';
-  const go = (route) => {
+  const go = (route, sheet) => {
     navigation.closeDrawer();
     navigation.navigate(route);
+    if (sheet) map.openSheet({ type: sheet });
   };
   return (
     <View aria-hidden={closed}>
@@ -31,29 +41,30 @@ const SideMenu = ({ navigation }) => {
           style={[styles.logo, { backgroundColor: palette.launchGround }]}
         />
         <View style={styles.names}>
-          <AppText size={18} bold tone="onAccent">
+          <AppText size={TYPE.heading} bold tone="onAccent">
             {t('app_name')}
           </AppText>
-          <AppText size={12} tone="onAccent">
+          <AppText size={TYPE.small} tone="onAccent">
             {t('tagline')}
           </AppText>
         </View>
       </GoldHeader>
-      {ITEMS.map(({ route, icon, label }) => (
+      {ITEMS.map(({ testID, route, icon, label, sheet }) => (
         <Tappable
-          key={route}
-          testID={`menu-${label}`}
+          key={label}
+          // The map has a control with the same id.
+          testID={closed && sheet ? undefined : testID}
           tabIndex={closed ? -1 : 0}
-          onPress={() => go(route)}
+          onPress={() => go(route, sheet)}
           style={styles.item}
         >
           <Glyph name={icon} size={24} color={palette.text} />
-          <AppText size={16} bold>
+          <AppText size={TYPE.lead} bold>
             {t(label)}
           </AppText>
         </Tappable>
       ))}
-      <AppText size={12} tone="secondary" style={styles.item}>
+      <AppText size={TYPE.small} tone="secondary" style={styles.item}>
         {t('version', { version: appVersion() })}
       </AppText>
     </View>
@@ -63,14 +74,14 @@ const SideMenu = ({ navigation }) => {
 const styles = StyleSheet.create({
   header: {
     paddingHorizontal: EDGE,
-    paddingBottom: 24,
-    gap: 12,
-    borderBottomRightRadius: 24,
-    marginBottom: 8,
+    paddingBottom: SPACE.wide,
+    gap: SPACE.cosy,
+    borderBottomRightRadius: CORNER.sheet,
+    marginBottom: SPACE.snug,
   },
-  logo: { width: 56, height: 56, borderRadius: 28, marginTop: 12 },
-  names: { flex: 1, marginTop: 12 },
-  item: { flexDirection: 'row', alignItems: 'center', gap: 16, padding: EDGE },
+  logo: { width: 56, height: 56, borderRadius: CORNER.pill, marginTop: SPACE.cosy },
+  names: { flex: 1, marginTop: SPACE.cosy },
+  item: { flexDirection: 'row', alignItems: 'center', gap: SPACE.roomy, padding: EDGE },
 });
 
 export default memo(SideMenu);

@@ -1,15 +1,16 @@
 import { StyleSheet } from 'react-native';
 import AppText from '../components/common/AppText';
 import { t } from '../i18n';
-import { useModel } from '../state/AppModelProvider';
+import { useApp } from '../state/AppStateProvider';
+import { CORNER, SPACE, TYPE } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
 
 const SampleLabel = () => {
   const palette = usePalette();
-  const sample = useModel((state) => state.sample);
+  const { sample } = useApp().services;
   return sample ? (
     <AppText
-      size={12}
+      size={TYPE.small}
       tone="onChipOff"
       maxFontSizeMultiplier={1.2}
       style={[styles.label, { backgroundColor: palette.chipOff }]}
@@ -20,7 +21,12 @@ const SampleLabel = () => {
 };
 
 const styles = StyleSheet.create({
-  label: { paddingHorizontal: 8, paddingVertical: 2, borderRadius: 10, overflow: 'hidden' },
+  label: {
+    paddingHorizontal: SPACE.snug,
+    paddingVertical: SPACE.hair,
+    borderRadius: CORNER.pill,
+    overflow: 'hidden',
+  },
 });
 
 export default SampleLabel;

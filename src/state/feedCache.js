@@ -1,113 +1,116 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueriesObserver, QueryClient, queryOptions } from '@tanstack/react-query';
 import { fetchFeed } from '../api/fetchFeed';
 import { sourceFor } from '../api/sources';
-import { ageAt, isDue, isFresh } from '../domain/freshness';
+import { createSavedPoints } from '../device/savedPoints';
+import { ageAt, freshForMs, isFresh } from '../domain/freshness';
+import { startStopwatch } from '../utils/stopwatch';
 import { waitAtMost } from '../utils/timing';
 
 const RESTORE_WAIT_MS = 1000;
 
-// NetInfo is only a hint, and a page retries by itself.
-const QUERY_DEFAULTS = {
+// NetInfo is only a hint, a page retries by itself, and only the rider's acts spend a call.
+const DEFAULTS = {
   networkMode: 'always',
   retry: false,
+  enabled: false,
   gcTime: Infinity,
   structuralSharing: false,
 };
 
-// Age is also kept on the monotonic clock, so that setting the time back cannot make data young.
-const snapshotOf = ({ points, savedAt }) => ({
+const withAge = ({ points, savedAt }) => ({
   points,
   savedAt,
-  tick: performance.now() - ageAt(Date.now(), savedAt),
+  age: startStopwatch(ageAt(Date.now(), savedAt)),
 });
 
-const ageOf = (snapshot) =>
-  snapshot
-    ? Math.max(ageAt(Date.now(), snapshot.savedAt), performance.now() - snapshot.tick)
-    : Infinity;
+/** Each feed's points, fetched or saved, in react-query's cache. */
+export const createFeedCache = ({ services, connection }) => {
+  const client = new QueryClient({ defaultOptions: { queries: DEFAULTS } });
+  const savedPoints = createSavedPoints();
+  const keptPages = new Map();
+  let requests = new AbortController();
 
-/** Each feed's points: from react-query once fetched, and from storage until then. */
-export const createFeedCache = ({ services, savedPoints, reachability, onChange }) => {
-  const client = new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } });
-  const restored = new Map();
-  const restorations = new Map();
-  const awaitingStorage = new Set();
-
-  const queryKeyOf = (feed) => ['points', feed.key];
   // Filed under the origin, so that sample and real points never mix.
   const nameOf = (feed) => `${feed.key}@${services[sourceFor(feed.sourceKey).service.name].origin}`;
 
+  /**
+   * A feed's state: the feed, its `points` and their `savedAt` if it has any, their `ageMs`, the
+   * `fault` of the last fetch if that failed, and whether it is `fetching` or was ever `asked`.
+   */
   const stateOf = (feed) => {
-    const query = client.getQueryState(queryKeyOf(feed));
-    const snapshot = query?.data ?? restored.get(feed.key);
-    const fetching = query?.fetchStatus === 'fetching';
+    const query = client.getQueryState(['points', feed.key]);
     return {
       ...feed,
-      points: snapshot?.points,
-      savedAt: snapshot?.savedAt,
-      ageMs: ageOf(snapshot),
-      restoredStale: snapshot?.restoredStale === true,
-      requested: query !== undefined,
-      fetching,
-      loading: fetching || awaitingStorage.has(feed.key),
+      points: query?.data?.points,
+      savedAt: query?.data?.savedAt,
+      ageMs: query?.data?.age() ?? Infinity,
       fault: query?.error ?? null,
       faultAt: query?.errorUpdatedAt,
+      fetching: query?.fetchStatus === 'fetching',
+      asked: query?.dataUpdateCount + query?.errorUpdateCount > 0,
     };
   };
 
-  const holding = (feed) => {
-    const { points, ageMs, loading } = stateOf(feed);
-    const savedAt = savedPoints.savedAtOf(nameOf(feed));
-    if (!points && savedAt === undefined) return loading ? 'fresh' : null;
-    return isFresh(feed.kind, points ? ageMs : ageAt(Date.now(), savedAt)) ? 'fresh' : 'stale';
-  };
+  const pointsQuery = (feed) =>
+    queryOptions({
+      queryKey: ['points', feed.key],
+      staleTime: ({ state }) => freshForMs({ ...feed, points: state.data?.points }),
+      queryFn: async ({ queryKey }) => {
+        const { replies } = connection.getState();
+        const previous = client.getQueryData(queryKey);
+        const options = { signal: requests.signal, onReply: connection.noteReply, keptPages };
+        try {
+          const fetched = await fetchFeed(feed, services, { ...options, previous });
+          savedPoints.save(nameOf(feed), feed, fetched);
+          return withAge(fetched);
+        } catch (fault) {
+          connection.noteFault(fault, replies);
+          throw fault;
+        }
+      },
+    });
 
-  const readSaved = async (feed) => {
-    const saved = await savedPoints.load(nameOf(feed));
-    if (!saved) return;
-    const snapshot = snapshotOf(saved);
-    restored.set(feed.key, { ...snapshot, restoredStale: !isFresh(feed.kind, ageOf(snapshot)) });
-    onChange();
-  };
+  const savedQuery = (feed) =>
+    queryOptions({
+      queryKey: ['saved', feed.key],
+      staleTime: Infinity,
+      queryFn: async () => {
+        const saved = await savedPoints.load(nameOf(feed), feed);
+        const query = client.getQueryCache().build(client, pointsQuery(feed));
+        // Unlike setQueryData, this keeps the fault of a fetch that failed while storage was read.
+        if (saved && !query.state.data) {
+          query.setState({ data: withAge(saved), dataUpdatedAt: saved.savedAt });
+        }
+        return null;
+      },
+    });
 
-  const restore = (feed) => {
-    if (!restorations.has(feed.key)) restorations.set(feed.key, readSaved(feed));
-    return restorations.get(feed.key);
-  };
-
-  const request = async (feed) => {
-    const queryKey = queryKeyOf(feed);
-    const queryFn = async ({ signal }) => {
-      const { onReply, onFault } = reachability.followRequest();
-      try {
-        const snapshot = snapshotOf(await fetchFeed(feed, services, { signal, onReply }));
-        savedPoints.save(nameOf(feed), feed, snapshot);
-        return snapshot;
-      } catch (fault) {
-        onFault(fault);
-        throw fault;
+  return {
+    stateOf,
+    listSaved: savedPoints.list,
+    restore: (feed) => waitAtMost(RESTORE_WAIT_MS, client.query(savedQuery(feed))),
+    /** Fetches a feed if it is stale or failed, or if `forced`. A fault stays in its state. */
+    fetch: (feed, forced) => {
+      const options = pointsQuery(feed);
+      // react-query reads only the wall clock, which can be set back.
+      if (forced || !isFresh(stateOf(feed))) {
+        client.invalidateQueries({ queryKey: options.queryKey, refetchType: 'none' });
       }
-    };
-    client.invalidateQueries({ queryKey, refetchType: 'none' });
-    // A failure stays in the query's state, where `stateOf` reads it.
-    await client.query({ queryKey, queryFn }).catch(() => {});
-    onChange();
+      return client.query(options).catch(() => {});
+    },
+    /** 'fresh', 'stale' or null, without reading storage. One that is on its way counts as fresh. */
+    keptCopyOf: (feed) => {
+      const state = stateOf(feed);
+      const savedAt = state.savedAt ?? savedPoints.savedAtOf(nameOf(feed));
+      if (savedAt === undefined) return state.fetching ? 'fresh' : null;
+      return isFresh({ ...state, ageMs: ageAt(Date.now(), savedAt) }) ? 'fresh' : 'stale';
+    },
+    observe: (feeds, listener) =>
+      new QueriesObserver(client, feeds.map(pointsQuery)).subscribe(listener),
+    cancelRequests: () => {
+      client.cancelQueries({ queryKey: ['points'] });
+      requests.abort();
+      requests = new AbortController();
+    },
   };
-
-  /** Brings a feed up to date. A fresh saved copy spares the call. */
-  const freshen = async (feed) => {
-    const restoring = restore(feed);
-    const before = stateOf(feed);
-    const waited = !before.points && !before.requested && holding(feed) === 'fresh';
-    if (waited) {
-      awaitingStorage.add(feed.key);
-      await waitAtMost(RESTORE_WAIT_MS, restoring);
-      awaitingStorage.delete(feed.key);
-    }
-    const done = isDue(stateOf(feed)) ? request(feed) : null;
-    if (waited) onChange();
-    await done;
-  };
-
-  return { stateOf, holding, restore, request, freshen, stop: () => client.clear() };
 };

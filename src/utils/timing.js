@@ -1,5 +1,11 @@
 export const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
+/** `setTimeout`, returning its own clean-up as an effect does. */
+export const after = (ms, work) => {
+  const timer = setTimeout(work, ms);
+  return () => clearTimeout(timer);
+};
+
 /** Waits for a promise, but no longer than `ms`. The work itself goes on. */
 export const waitAtMost = (ms, promise) =>
   new Promise((resolve) => {

@@ -5,7 +5,7 @@ import { readRegionConfig } from '../../src/api/regionConfigReader';
 import { SourceFault } from '../../src/api/sourceFault';
 import { planFeeds } from '../../src/domain/feeds';
 import { KINDS } from '../../src/domain/kinds';
-import { launchSteps } from '../../src/domain/launchSteps';
+import { handOffSteps } from '../../src/domain/handOffSteps';
 import { emptyDataset } from '../../stand-in/rows';
 import { seedDataset } from '../../stand-in/seededData';
 import { FEEDS, withStandIn } from '../support/services';
@@ -121,7 +121,7 @@ test('a mangled config is refused with a reason, or is safe to search and launch
         planFeeds(config, { centre, radiusM: 1000, kinds: KINDS }),
       );
       expect(feeds.filter(({ sourceKey, kind }) => FEEDS[sourceKey].kind !== kind)).toEqual([]);
-      const stores = config.providers.flatMap((provider) => launchSteps(provider, 'web'));
+      const stores = config.providers.flatMap((provider) => handOffSteps(provider, 'web'));
       expect(stores.filter(({ target }) => !target.startsWith('https://play.google.com/'))).toEqual(
         [],
       );

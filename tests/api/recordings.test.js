@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { BUILT_IN_CONFIG as config } from '../../src/api/builtInConfig';
 import { readFeed } from '../../src/api/fetchFeed';
-import { landingPoint } from '../../src/domain/coverage';
+import { landingPoint } from '../../src/domain/cities';
 import { planFeeds, regionFeeds } from '../../src/domain/feeds';
 import { KINDS } from '../../src/domain/kinds';
 import { SEOUL_CITY_HALL } from '../../src/domain/korea';

@@ -153,7 +153,8 @@ describe('old points stay old until new ones have come', () => {
   test('after "Search within 2 km"', async () => {
     await launchAt(northOf(CITY_HALL, 3200));
     await skip(3 * HOUR);
-    expectNoAge();
+    // The card names a station beyond the radius, so its age shows too.
+    expect([isGrey('nearest-bike'), ageText()]).toEqual([true, expect.stringContaining('3 h ago')]);
     rig.holdReplies();
     await tapText('Search within 2 km');
     await expectOldUntilAnswered('seoulbike:FAR', '3 h ago');
@@ -271,9 +272,9 @@ describe('which feeds set the age', () => {
     expectNoAge();
   });
 
-  test('not one with no station inside the radius, which is not refreshed either', async () => {
+  test('not one with no station on screen, which is not refreshed either', async () => {
     const [row] = rig.standIn.dataset.bikes[3611000000];
-    row.lat = northOf(SEJONG, 5000).lat.toFixed(6);
+    Object.assign(row, { lat: northOf(SEJONG, 5000).lat.toFixed(6), bcyclTpkctNocs: '0' });
     await launchAt(SEJONG);
     const calls = rig.callsTo('portal-bike');
     await leaveAndReturn(() => wait(10 * MINUTE));

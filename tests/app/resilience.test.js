@@ -89,14 +89,14 @@ describe('the network', () => {
     await launchAt(SEJONG);
     rig.standIn.tell('portal-scooter', { form: 'http-500', operator: 'GBIKE' });
     await leaveAndReturn(() => wait(2 * MINUTE));
-    await seeText('Scooter data unavailable');
+    await seeText('GCOO data unavailable');
     await searchEnds();
     expect(IN_SEJONG.filter(isGreyMarker)).toEqual(['gcoo:G1']);
 
     rig.standIn.tell('all');
     await tap('notice-scooter');
     await eventually(() => expect(isGreyMarker('gcoo:G1')).toBe(false));
-    await gone('Scooter data unavailable');
+    await gone('GCOO data unavailable');
   });
 
   test('a slow source holds up no other', async () => {

@@ -34,6 +34,6 @@ test('format 1 preferences, points and config open whole, with no network', asyn
 
   await tap('marker-seoulbike:ST-1');
   expect(screen.getByTestId('point-sheet')).toHaveTextContent(
-    /Cached name.*논현역.*4 bikes · 10 docks/,
+    /논현역.*Cached name.*4 bikes · 10 docks/,
   );
 });

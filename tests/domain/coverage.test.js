@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { BUILT_IN_CONFIG as config } from '../../src/api/builtInConfig';
-import { landingPoint, regionsByNearness } from '../../src/domain/coverage';
+import { citiesWith, landingPoint } from '../../src/domain/cities';
 import { METRES_PER_DEGREE, metresBetween } from '../../src/domain/distance';
 import { planFeeds } from '../../src/domain/feeds';
 import { cellsCovering } from '../../src/domain/garageCells';
@@ -37,7 +37,7 @@ test('a region is in reach up to its bounds plus the radius, if enabled', () => 
 });
 
 test('the nearest region is offered first, and an empty one has no landing point', () => {
-  expect(regionsByNearness(config, 'bike', { lat: 35.18, lng: 129.08 })[0].id).toBe('gijang');
+  expect(citiesWith(config, ['bike'], { lat: 35.18, lng: 129.08 })[0].id).toBe('gijang');
   expect(landingPoint(seoul, [])).toBeNull();
 });
 
@@ -62,8 +62,12 @@ describe('garage cells', () => {
     );
   });
 
-  const feedAt = (lat, holding) =>
-    planFeeds(config, { centre: { lat, lng: 126.978 }, radiusM: 1000, kinds: ['car'] }, holding)[0];
+  const feedAt = (lat, keptCopyOf) =>
+    planFeeds(
+      config,
+      { centre: { lat, lng: 126.978 }, radiusM: 1000, kinds: ['car'] },
+      keptCopyOf,
+    )[0];
 
   test('riders near each other make the same request', () => {
     expect(feedAt(37.5665)).toEqual(feedAt(37.57));
@@ -71,9 +75,9 @@ describe('garage cells', () => {
 
   test('a kept reply that covers the search is used again', () => {
     const kept = feedAt(37.5665).key;
-    const holding = ({ key }) => (key === kept ? 'fresh' : null);
+    const keptCopyOf = ({ key }) => (key === kept ? 'fresh' : null);
     expect(feedAt(37.61).key).not.toBe(kept);
-    expect(feedAt(37.61, holding).key).toBe(kept);
-    expect(feedAt(37.67, holding).key).not.toBe(kept);
+    expect(feedAt(37.61, keptCopyOf).key).toBe(kept);
+    expect(feedAt(37.67, keptCopyOf).key).not.toBe(kept);
   });
 });

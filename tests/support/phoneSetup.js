@@ -42,6 +42,11 @@ Object.assign(Linking, linking);
 
 for (const level of ['info', 'warn', 'error']) jest.spyOn(log, level).mockImplementation(() => {});
 
+// gesture-handler still calls it, which StrictMode reports.
+const report = console.error;
+console.error = (message, ...rest) =>
+  message?.includes?.('is deprecated in StrictMode') || report(message, ...rest);
+
 resetPhone();
 beforeEach(() => {
   resetPhone();

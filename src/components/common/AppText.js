@@ -1,10 +1,11 @@
 import { Platform, StyleSheet, Text } from 'react-native';
 import { BOLD, REGULAR } from '../../theme/fonts';
+import { TYPE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 import { inked, sized } from '../../theme/tints';
 
 /** `tone` names a palette colour. */
-const AppText = ({ size = 14, bold = false, tone = 'text', style, ...rest }) => {
+const AppText = ({ size = TYPE.body, bold = false, tone = 'text', style, ...rest }) => {
   const palette = usePalette();
   return (
     <Text

@@ -1,7 +1,10 @@
 import { Component } from 'react';
 import { t } from '../../i18n';
 import { log, quoted } from '../../utils/log';
+import { waitAtMost } from '../../utils/timing';
 import NothingHere from './NothingHere';
+
+const CLEARING_WAIT_MS = 1000;
 
 // A class, because React has no hook for catching a render error.
 class CrashBoundary extends Component {
@@ -15,9 +18,15 @@ class CrashBoundary extends Component {
     log.error(`A screen failed: ${quoted(error?.message)}`);
   }
 
+  // Stored data may be what crashed the app, but storage that hangs must not hold up the restart.
+  startAgain = async () => {
+    await waitAtMost(CLEARING_WAIT_MS, this.props.beforeStartingAgain());
+    this.setState({ crashed: false });
+  };
+
   render() {
     if (!this.state.crashed) return this.props.children;
-    const action = { label: t('start_again'), run: () => this.setState({ crashed: false }) };
+    const action = { label: t('start_again'), run: this.startAgain };
     return <NothingHere icon="alert-circle-outline" title={t('crash_title')} action={action} />;
   }
 }

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 
 const GoldHeader = ({ style, children }) => {
@@ -17,7 +18,7 @@ const GoldHeader = ({ style, children }) => {
 };
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 12 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.snug, padding: SPACE.cosy },
 });
 
 export default GoldHeader;

@@ -1,30 +1,30 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner } from 'react-native-paper';
+import { CORNER, TYPE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
+import { filled } from '../../theme/tints';
 import AppText from './AppText';
-import Tappable from './Tappable';
 
-const NoticeBanner = ({ text, onPress }) => {
+/** Amber is for what has gone wrong; any other notice is `quiet`. */
+const NoticeBanner = ({ text, quiet = false }) => {
   const palette = usePalette();
-  const Holder = onPress ? Tappable : View;
+  const [ground, tone] = quiet ? ['hairline', 'text'] : ['notice', 'onNotice'];
   return (
-    <Holder onPress={onPress}>
-      <Banner
-        visible
-        elevation={0}
-        style={[styles.banner, { backgroundColor: palette.notice }]}
-        contentStyle={styles.content}
-      >
-        <AppText bold={Boolean(onPress)} size={13} tone="onNotice" maxFontSizeMultiplier={1.5}>
-          {text}
-        </AppText>
-      </Banner>
-    </Holder>
+    <Banner
+      visible
+      elevation={0}
+      style={[styles.banner, filled(palette[ground])]}
+      contentStyle={styles.content}
+    >
+      <AppText size={TYPE.chip} tone={tone} maxFontSizeMultiplier={1.5}>
+        {text}
+      </AppText>
+    </Banner>
   );
 };
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: 16, overflow: 'hidden' },
+  banner: { borderRadius: CORNER.card, overflow: 'hidden' },
   // Paper leaves room for a row of actions, which would cost the rider map.
   content: { marginTop: -11, marginBottom: -3 },
 });

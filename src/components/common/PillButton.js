@@ -1,28 +1,57 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { SPACE, TYPE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
+import { filled } from '../../theme/tints';
 import AppText from './AppText';
 import Glyph from './Glyph';
 import Tappable from './Tappable';
 
-const PillButton = ({ label, icon, busy = false, quiet = false, disabled, style, ...rest }) => {
+export const PILL_HEIGHT = 52;
+
+// The ground and the ink of each look.
+const LOOKS = {
+  gold: ['accent', 'onAccent'],
+  card: ['card', 'text'],
+  quiet: ['chipOff', 'text'],
+  off: ['chipOff', 'onChipOff'],
+};
+
+const PillButton = ({
+  label,
+  detail,
+  icon,
+  look = 'gold',
+  busy = false,
+  lines,
+  style,
+  ...rest
+}) => {
   const palette = usePalette();
-  const [ground, tone] = disabled
-    ? ['chipOff', 'onChipOff']
-    : quiet
-      ? ['card', 'text']
-      : ['accent', 'onAccent'];
+  const [ground, tone] = LOOKS[rest.disabled ? 'off' : look];
   return (
     <Tappable
       aria-label={label}
       aria-busy={busy}
-      disabled={disabled}
-      style={[styles.pill, { backgroundColor: palette[ground] }, style]}
+      style={[styles.pill, filled(palette[ground]), style]}
       {...rest}
     >
       {busy ? <ActivityIndicator size={20} color={palette[tone]} /> : null}
       {icon && !busy ? <Glyph name={icon} size={20} color={palette[tone]} /> : null}
-      <AppText size={16} bold tone={tone} maxFontSizeMultiplier={1.5} style={styles.label}>
+      <AppText
+        size={TYPE.lead}
+        bold
+        tone={tone}
+        numberOfLines={detail ? 3 : lines}
+        adjustsFontSizeToFit={lines === 1}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
+        {detail ? (
+          <AppText size={TYPE.small} tone={tone}>
+            {`\n${detail}`}
+          </AppText>
+        ) : null}
       </AppText>
     </Tappable>
   );
@@ -30,13 +59,14 @@ const PillButton = ({ label, icon, busy = false, quiet = false, disabled, style,
 
 const styles = StyleSheet.create({
   pill: {
-    minHeight: 52,
-    borderRadius: 26,
-    paddingHorizontal: 16,
+    minHeight: PILL_HEIGHT,
+    borderRadius: PILL_HEIGHT / 2,
+    paddingVertical: SPACE.tight,
+    paddingHorizontal: SPACE.roomy,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 8,
+    gap: SPACE.snug,
   },
   label: { flexShrink: 1, textAlign: 'center' },
 });

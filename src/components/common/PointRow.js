@@ -1,54 +1,96 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDistance } from '../../domain/distance';
-import { localName } from '../../i18n';
-import { EDGE } from '../../theme/metrics';
+import { localName, t } from '../../i18n';
+import { EDGE, SPACE, TOUCH, TYPE } from '../../theme/metrics';
+import { usePalette } from '../../theme/palette';
 import AppText from './AppText';
-import { availabilityText, dataTimeText, isGrey, pointTitle, spokenPoint } from './pointText';
-import ServiceIcon from './ServiceIcon';
+import BatteryGauge from './BatteryGauge';
+import Glyph from './Glyph';
+import OperatorIcon from './OperatorIcon';
+import {
+  dataTimeText,
+  detailText,
+  dotted,
+  figureText,
+  pointTitle,
+  spoken,
+  spokenPoint,
+} from './pointText';
 import Tappable from './Tappable';
 
-const PointRow = ({ point, provider, onPress, testID }) => {
-  const distance = formatDistance(point.distanceM);
-  const tone = point.usable && !isGrey(point) ? 'text' : 'secondary';
-  const detail = [availabilityText(point), point.name && localName(provider)].filter(Boolean);
+/** `hint` stands under the distance. With `onShow`, the row has a pin that shows it on the map. */
+const PointRow = ({ point, provider, grey, distance, hint, onPress, onShow, ...rest }) => {
+  const palette = usePalette();
+  const tone = point.usable && !grey ? 'text' : 'secondary';
+  const title = pointTitle(point, provider);
+  const figure = figureText(point);
+  const detail = point.frozen
+    ? dataTimeText(point)
+    : dotted(detailText(point), point.name && localName(provider));
   return (
-    <Tappable
-      testID={testID}
-      aria-label={`${spokenPoint(point, provider)}, ${distance}`}
-      onPress={() => onPress(point, provider)}
-      style={styles.row}
-    >
-      <ServiceIcon provider={provider} grey={tone !== 'text'} />
-      <View style={styles.lines}>
-        <AppText size={16} bold tone={tone} numberOfLines={2}>
-          {pointTitle(point, provider)}
-        </AppText>
-        <AppText tone="secondary" numberOfLines={2}>
-          {detail.join(' · ')}
-        </AppText>
-        {point.frozen ? (
-          <AppText size={12} tone="secondary">
-            {dataTimeText(point)}
+    <View style={styles.row}>
+      <Tappable
+        aria-label={spoken(spokenPoint(point, provider, grey), distance, hint)}
+        meaning={point.id}
+        onPress={() => onPress(point, provider)}
+        style={[styles.row, styles.main, onShow ? styles.beforePin : null]}
+        {...rest}
+      >
+        <OperatorIcon provider={provider} grey={tone !== 'text'} />
+        <View style={styles.lines}>
+          <AppText size={TYPE.lead} bold tone={tone} numberOfLines={2}>
+            {title}
           </AppText>
-        ) : null}
-      </View>
-      <AppText size={16} bold tone={tone}>
-        {distance}
-      </AppText>
-    </Tappable>
+          <AppText tone="secondary" numberOfLines={2}>
+            {figure ? (
+              <AppText bold tone={tone}>
+                {figure}
+              </AppText>
+            ) : null}
+            {figure && detail ? ` · ${detail}` : detail}
+          </AppText>
+          {point.batteryPct === null ? null : (
+            <BatteryGauge point={point} grey={grey} style={styles.gauge} />
+          )}
+        </View>
+        <View style={styles.end}>
+          <AppText tone={tone}>{distance}</AppText>
+          {hint ? (
+            <AppText size={TYPE.small} tone="secondary">
+              {hint}
+            </AppText>
+          ) : null}
+        </View>
+      </Tappable>
+      {onShow ? (
+        <Tappable
+          testID={`show-${point.id}`}
+          aria-label={t('show_on_map', { name: title })}
+          meaning={point.id}
+          onPress={() => onShow(point)}
+          style={styles.pin}
+        >
+          <Glyph name="location-outline" size={22} color={palette.text} />
+        </Tappable>
+      ) : null}
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: EDGE,
-    paddingVertical: 12,
-  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: { flex: 1, gap: SPACE.cosy, paddingHorizontal: EDGE, paddingVertical: SPACE.cosy },
+  beforePin: { paddingRight: SPACE.tight },
   lines: { flex: 1 },
+  gauge: { width: 96, marginTop: SPACE.tight },
+  end: { alignItems: 'flex-end' },
+  pin: {
+    width: TOUCH,
+    height: TOUCH,
+    marginRight: SPACE.tight,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });
 
 export default memo(PointRow);

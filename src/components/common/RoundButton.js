@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { FLOATING } from '../../theme/metrics';
+import { CORNER, FLOATING } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 import Glyph from './Glyph';
 import Tappable from './Tappable';
@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
   round: {
     width: 48,
     height: 48,
-    borderRadius: 24,
+    borderRadius: CORNER.pill,
     alignItems: 'center',
     justifyContent: 'center',
   },

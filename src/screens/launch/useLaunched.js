@@ -1,17 +1,23 @@
-import { useEffect, useState } from 'react';
-import { useModel } from '../../state/AppModelProvider';
+import { useEffect } from 'react';
+import { askForLocationOnce } from '../../state/acts/locating';
+import { useApp, useFrom } from '../../state/AppStateProvider';
 import { useFontsSettled } from '../../theme/fonts';
+import { useLasted } from '../useLasted';
 
 const FONT_WAIT_MS = 2000;
 
-/** The model starts within 1.25 s whatever storage and location do, and fonts get 2 s. */
+/** The state starts within 1.25 s whatever storage and location do, and fonts get 2 s. */
 export const useLaunched = () => {
-  const started = useModel((state) => state.started);
+  const app = useApp();
+  const started = useFrom('search', (search) => search.started);
   const fontsSettled = useFontsSettled();
-  const [overdue, setOverdue] = useState(false);
+  const fontsOverdue = useLasted(!fontsSettled, FONT_WAIT_MS);
+  const launched = started && (fontsSettled || fontsOverdue);
+
+  // Android pauses timers behind the prompt, so it waits until no timer holds the launch screen.
+  const unasked = useFrom('location', ({ access }) => access === 'unasked');
   useEffect(() => {
-    const timer = fontsSettled ? null : setTimeout(() => setOverdue(true), FONT_WAIT_MS);
-    return () => clearTimeout(timer);
-  }, [fontsSettled]);
-  return started && (fontsSettled || overdue);
+    if (launched && unasked) askForLocationOnce(app);
+  }, [app, launched, unasked]);
+  return launched;
 };

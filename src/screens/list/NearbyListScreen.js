@@ -1,44 +1,42 @@
-import { useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import NothingHere from '../../components/common/NothingHere';
-import { t } from '../../i18n';
-import { useActions, useModel } from '../../state/AppModelProvider';
+import { repeatSearch } from '../../state/acts/locating';
+import { showPoint } from '../../state/acts/picking';
+import { useApp } from '../../state/AppStateProvider';
 import { EDGE, SEE_THROUGH } from '../../theme/metrics';
-import { resultSummary, widenAction } from '../resultText';
 import Toast from '../Toast';
-import ListHeader from './ListHeader';
+import NoRides from './NoRides';
+import ResultHeading from './ResultHeading';
 import RideRows from './RideRows';
 
-const NearbyListScreen = ({ navigation }) => {
+const NearbyListScreen = ({ navigation: { goBack } }) => {
+  const app = useApp();
   const { top, bottom } = useSafeAreaInsets();
-  const result = useModel((state) => state.result);
-  const { repeatSearch, setRadius } = useActions();
 
   // Measuring the rows would hold up the screen's slide, so they follow its first frame.
   const opened = useDeferredValue(true, false);
 
   const [pulled, setPulled] = useState(false);
-  if (pulled && !result.searching) setPulled(false);
-  const pull = () => {
-    repeatSearch();
+  const pull = useCallback(async () => {
     setPulled(true);
-  };
-
-  const retry = result.searching ? null : { label: t('retry'), run: pull };
-  const empty = (
-    <NothingHere
-      icon={['ok', 'loading'].includes(result.status) ? 'search' : 'cloud-offline-outline'}
-      title={resultSummary(result)}
-      action={result.status === 'ok' ? widenAction(result, setRadius) : retry}
-    />
+    await repeatSearch(app);
+    setPulled(false);
+  }, [app]);
+  const show = useCallback(
+    (point) => {
+      goBack();
+      showPoint(app, point);
+    },
+    [app, goBack],
   );
 
+  const empty = <NoRides onRetry={pull} onBack={goBack} />;
   return (
     <View style={[styles.page, { paddingTop: top }]}>
-      <ListHeader result={result} onBack={navigation.goBack} onRefresh={pull} />
+      <ResultHeading onBack={goBack} onRefresh={pull} />
       {opened ? (
-        <RideRows points={result.points} empty={empty} refreshing={pulled} onRefresh={pull} />
+        <RideRows empty={empty} refreshing={pulled} onRefresh={pull} onShow={show} />
       ) : null}
       <View style={[styles.toast, { bottom: bottom + EDGE }]}>
         <Toast />

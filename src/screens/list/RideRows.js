@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import PointRow from '../../components/common/PointRow';
 import { LIST_ROW_LIMIT } from '../../domain/ranking';
-import { useActions } from '../../state/AppModelProvider';
-import { useProviders } from '../../state/useProviders';
+import { useFrom } from '../../state/AppStateProvider';
 import { EDGE } from '../../theme/metrics';
+import { usePointLook } from '../usePointLook';
+import BeyondRadius from './BeyondRadius';
+import RideRow from './RideRow';
 
 const DRAW_AHEAD = 250;
 
@@ -17,22 +18,14 @@ const NO_SCROLL_ANCHOR = { disabled: true };
 
 const idOf = ({ id }) => id;
 
-const RideRows = ({ points, empty, refreshing, onRefresh }) => {
+const RideRows = ({ empty, refreshing, onRefresh, onShow }) => {
   const { bottom } = useSafeAreaInsets();
-  const providers = useProviders();
-  const { openOperator } = useActions();
+  const lookOf = usePointLook();
+  const points = useFrom('result', (result) => result.points);
   const rows = useMemo(() => points.slice(0, LIST_ROW_LIMIT), [points]);
-  const open = useCallback((_, provider) => openOperator(provider), [openOperator]);
   const renderRow = useCallback(
-    ({ item }) => (
-      <PointRow
-        testID={`row-${item.id}`}
-        point={item}
-        provider={providers.get(item.providerId)}
-        onPress={open}
-      />
-    ),
-    [providers, open],
+    ({ item }) => <RideRow point={item} {...lookOf(item)} onShow={onShow} />,
+    [lookOf, onShow],
   );
 
   // Rows below the screen wait until those on it are drawn.
@@ -50,6 +43,7 @@ const RideRows = ({ points, empty, refreshing, onRefresh }) => {
       refreshing={refreshing}
       onRefresh={onRefresh}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      ListHeaderComponent={<BeyondRadius onShow={onShow} />}
       ListEmptyComponent={empty}
       contentContainerStyle={{ paddingBottom: bottom + EDGE }}
     />

@@ -1,32 +1,28 @@
-import AppText from '../../components/common/AppText';
-import PointRow from '../../components/common/PointRow';
+import { useDeferredValue, useMemo } from 'react';
 import SlideUpSheet from '../../components/common/SlideUpSheet';
 import { LIST_ROW_LIMIT } from '../../domain/ranking';
 import { t } from '../../i18n';
-import { useActions, useModel } from '../../state/AppModelProvider';
-import { useProviders } from '../../state/useProviders';
+import { useFrom } from '../../state/AppStateProvider';
+import ChoiceRow from './ChoiceRow';
+import SheetTitle from './SheetTitle';
 
-/** The points of a cluster that no zoom can part. */
-const ChoicesSheet = ({ ids }) => {
-  const members = new Set(ids);
-  const points = useModel((state) => state.shownPoints).filter(({ id }) => members.has(id));
-  const providers = useProviders();
-  const { closeSheet, showPoint } = useActions();
-  const header = (
-    <AppText size={18} bold role="heading">
-      {t('choices_title', { count: points.length })}
-    </AppText>
-  );
+// Half a row is cut off, which shows that the list scrolls.
+const BODY_HEIGHT = 3.5 * 74;
+const FIRST_ROWS = 4;
+
+/** The points under one marker. */
+const ChoicesSheet = ({ sheet, frame }) => {
+  const found = useFrom('result', ({ points }) => points);
+  const points = useMemo(() => {
+    const pile = new Set(sheet.pile);
+    return found.filter(({ id }) => pile.has(id));
+  }, [found, sheet]);
+  const rows = useDeferredValue(LIST_ROW_LIMIT, FIRST_ROWS);
+  const header = <SheetTitle>{t('choices_title', { count: points.length })}</SheetTitle>;
   return (
-    <SlideUpSheet testID="choices-sheet" header={header} onClose={closeSheet}>
-      {points.slice(0, LIST_ROW_LIMIT).map((point) => (
-        <PointRow
-          key={point.id}
-          testID={`choice-${point.id}`}
-          point={point}
-          provider={providers.get(point.providerId)}
-          onPress={showPoint}
-        />
+    <SlideUpSheet testID="choices-sheet" header={header} bodyHeight={BODY_HEIGHT} {...frame}>
+      {points.slice(0, rows).map((point) => (
+        <ChoiceRow key={point.id} point={point} sheet={sheet} />
       ))}
     </SlideUpSheet>
   );

@@ -1,22 +1,22 @@
 import { memo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
+import { spoken } from '../../components/common/pointText';
 import Tappable from '../../components/common/Tappable';
 import { t } from '../../i18n';
-import { TOUCH } from '../../theme/metrics';
+import { CORNER, TOUCH, TYPE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 import KindPill from './KindPill';
 
 const spokenState = (kind, state, usableCount) =>
-  [
+  spoken(
     t(`kind_${kind}`),
-    usableCount !== null && t('chip_usable', { count: usableCount }),
+    usableCount !== null && t(`usable_${kind}`, { count: usableCount }),
     state === 'loading' && t('searching'),
     state === 'failed' && t(`failed_${kind}`),
     state === 'uncovered' && t('uncovered'),
-  ]
-    .filter(Boolean)
-    .join(', ');
+    state === 'noData' && t('no_data'),
+  );
 
 /** `state` is undefined while the kind is off. */
 const KindChip = ({ kind, state, usableCount = null, onToggle }) => {
@@ -42,7 +42,7 @@ const KindChip = ({ kind, state, usableCount = null, onToggle }) => {
           {state === 'loading' ? (
             <ActivityIndicator size="small" color={palette.onAccent} style={styles.spinner} />
           ) : (
-            <AppText size={12} bold tone="onAccent" allowFontScaling={false}>
+            <AppText size={TYPE.small} bold tone="onAccent" allowFontScaling={false}>
               {failed ? [usableCount, '!'].join('') : usableCount}
             </AppText>
           )}
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     right: -2,
     minWidth: 20,
     height: 20,
-    borderRadius: 10,
+    borderRadius: CORNER.pill,
     paddingHorizontal: 5,
     alignItems: 'center',
     justifyContent: 'center',

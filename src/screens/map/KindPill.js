@@ -4,7 +4,7 @@ import { Chip } from 'react-native-paper';
 import Glyph from '../../components/common/Glyph';
 import { t } from '../../i18n';
 import { BOLD } from '../../theme/fonts';
-import { FLOATING } from '../../theme/metrics';
+import { CORNER, FLOATING, NARROW_UNDER, SPACE, TYPE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 
 /** Paper's own touch area is under 44 and tells a browser no state, so its chip only draws. */
@@ -15,7 +15,7 @@ const KindPill = ({ kind, on }) => {
     : [palette.chipOff, palette.onChipOff];
   // On a narrow screen, or with large system text, the icon gives its room to the label.
   const { width, fontScale } = useWindowDimensions();
-  const roomForIcon = width >= 360 && fontScale <= 1.1;
+  const roomForIcon = width >= NARROW_UNDER && fontScale <= 1.1;
   const icon = () => <Glyph name={kind} size={16} color={ink} />;
   return (
     <View aria-hidden style={styles.drawing}>
@@ -36,15 +36,15 @@ const KindPill = ({ kind, on }) => {
 
 const styles = StyleSheet.create({
   drawing: { pointerEvents: 'none' },
-  chip: { ...FLOATING, borderRadius: 20, borderWidth: 0 },
+  chip: { ...FLOATING, borderRadius: CORNER.pill, borderWidth: 0 },
   label: {
     fontFamily: BOLD,
-    fontSize: 13,
+    fontSize: TYPE.chip,
     flex: 1,
     textAlign: 'center',
     marginVertical: 9,
-    marginLeft: 2,
-    marginRight: 8,
+    marginLeft: SPACE.hair,
+    marginRight: SPACE.snug,
   },
 });
 

@@ -1,57 +1,60 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import MapCredits from '../../components/map/MapCredits';
-import { useModel } from '../../state/AppModelProvider';
-import { CONTENT_WIDTH, EDGE, SEE_THROUGH } from '../../theme/metrics';
+import { useApp, useFrom } from '../../state/AppStateProvider';
+import { EDGE, SEE_THROUGH, SPACE } from '../../theme/metrics';
 import Toast from '../Toast';
-import MapControls from './MapControls';
+import { CREDITS_HEIGHT, useCardSlot } from './footLayout';
+import ListButton from './ListButton';
+import MinorControls from './MinorControls';
 import NothingFoundCard from './NothingFoundCard';
-import OpenSheet from './OpenSheet';
+import ReSearchButton from './ReSearchButton';
+import { useCover } from './useCover';
 
-// Keeps the controls clear of the credits, and of a native map's own logo.
-const CREDITS_HEIGHT = 20;
-
-/** The controls at the bottom of the map, and the sheet that covers them. */
-const MapFoot = ({ topCover }) => {
+/** The controls at the bottom of the map. A sheet takes their place. */
+const MapFoot = () => {
+  const { settings } = useApp();
   const { bottom } = useSafeAreaInsets();
-  const sheet = useModel((state) => state.sheet);
-  const credits = useModel(({ mapbox }) => mapbox.token) ? <MapCredits /> : null;
+  const covered = useFrom('map', ({ sheet }) => sheet !== null);
+  const cards = useCardSlot();
+  const onLayout = useCover('bottom');
   return (
-    <>
-      <View
-        aria-hidden={Boolean(sheet)}
-        style={[styles.foot, styles.stack, { paddingBottom: bottom + 4 }]}
-      >
-        {sheet ? null : <Toast />}
-        {sheet ? null : <NothingFoundCard />}
-        <MapControls />
-        <View style={styles.credits}>{sheet ? null : credits}</View>
-      </View>
-      {sheet ? (
-        <View style={styles.foot}>
-          <View style={[styles.stack, styles.aboveSheet]}>
-            <Toast />
-            {credits}
-          </View>
-          <OpenSheet sheet={sheet} topCover={topCover} />
+    <View style={[styles.foot, styles.stack, covered ? styles.covered : null]}>
+      {covered ? null : <Toast />}
+      <View testID="map-foot" style={[styles.stack, { paddingBottom: bottom }]} onLayout={onLayout}>
+        <MinorControls />
+        <NothingFoundCard />
+        {cards.kinds.length > 0 ? <View style={[styles.slot, { height: cards.height }]} /> : null}
+        <View style={styles.buttons}>
+          <ListButton />
+          <ReSearchButton />
         </View>
-      ) : null}
-    </>
+        <View style={styles.credits}>
+          {settings.mapbox.token && !covered ? <MapCredits /> : null}
+        </View>
+      </View>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  foot: {
+  foot: { position: 'absolute', bottom: 0, left: EDGE, right: EDGE },
+  stack: { ...SEE_THROUGH, gap: SPACE.snug },
+  covered: { display: 'none' },
+  slot: { pointerEvents: 'none' },
+  buttons: {
     ...SEE_THROUGH,
-    position: 'absolute',
-    bottom: 0,
-    width: '100%',
-    maxWidth: CONTENT_WIDTH,
-    alignSelf: 'center',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACE.snug,
   },
-  stack: { ...SEE_THROUGH, paddingHorizontal: EDGE, gap: 12 },
-  aboveSheet: { paddingBottom: 8 },
-  credits: { ...SEE_THROUGH, height: CREDITS_HEIGHT, marginTop: -8 },
+  credits: {
+    ...SEE_THROUGH,
+    height: CREDITS_HEIGHT,
+    marginTop: -SPACE.snug,
+    justifyContent: 'center',
+  },
 });
 
-export default MapFoot;
+export default memo(MapFoot);

@@ -1,40 +1,39 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import RoundButton from '../../components/common/RoundButton';
-import { t } from '../../i18n';
-import { CONTENT_WIDTH, EDGE, SEE_THROUGH } from '../../theme/metrics';
-import SampleLabel from '../SampleLabel';
+import { CONTENT_WIDTH, EDGE, SEE_THROUGH, SPACE, TOUCH } from '../../theme/metrics';
 import KindFilterBar from './KindFilterBar';
 import MapFoot from './MapFoot';
-import MapNotices from './MapNotices';
+import MapHead from './MapHead';
+import NearestCards from './NearestCards';
+import OpenSheet from './OpenSheet';
 import ResultAnnouncer from './ResultAnnouncer';
 import ResultMap from './ResultMap';
+import { useCover } from './useCover';
 
-const NearbyMapScreen = ({ navigation }) => {
-  const { top } = useSafeAreaInsets();
-  const [topCover, setTopCover] = useState(0);
-  // In a browser a covered screen has no size.
-  const measureTop = ({ nativeEvent: { layout } }) =>
-    layout.height > 0 && setTopCover(layout.height);
-  const below = {
-    bike: (
-      <RoundButton testID="menu" icon="menu" label={t('menu')} onPress={navigation.openDrawer} />
-    ),
-    car: (
-      <View style={styles.label}>
-        <SampleLabel />
-      </View>
-    ),
-  };
+/** The layers are in a screen reader's order, and `zIndex` puts the map beneath them. */
+const NearbyMapScreen = () => {
+  const chipsTop = useSafeAreaInsets().top + SPACE.cosy;
+  const onTopLayout = useCover('top');
   return (
     <View style={styles.page}>
-      <ResultMap />
-      <View style={[styles.top, { paddingTop: top + 12 }]} onLayout={measureTop}>
-        <KindFilterBar below={below} />
-        <MapNotices />
+      <View collapsable={false} style={styles.layer}>
+        <View style={[styles.band, { paddingTop: chipsTop }]}>
+          <KindFilterBar />
+        </View>
+        <NearestCards />
       </View>
-      <MapFoot topCover={topCover} />
+      <View collapsable={false} style={styles.layer}>
+        <View
+          testID="map-head"
+          style={[styles.band, { paddingTop: chipsTop + TOUCH + SPACE.tight }]}
+          onLayout={onTopLayout}
+        >
+          <MapHead />
+        </View>
+        <MapFoot />
+        <OpenSheet />
+      </View>
+      <ResultMap />
       <ResultAnnouncer />
     </View>
   );
@@ -42,15 +41,16 @@ const NearbyMapScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   page: { flex: 1, overflow: 'hidden' },
-  top: {
+  layer: {
     ...SEE_THROUGH,
+    position: 'absolute',
+    zIndex: 1,
+    height: '100%',
     width: '100%',
     maxWidth: CONTENT_WIDTH,
     alignSelf: 'center',
-    paddingHorizontal: EDGE,
-    gap: 8,
   },
-  label: { alignSelf: 'flex-end', pointerEvents: 'none' },
+  band: { ...SEE_THROUGH, paddingHorizontal: EDGE },
 });
 
 export default NearbyMapScreen;

@@ -1,31 +1,35 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
 import PillButton from '../../components/common/PillButton';
-import { t } from '../../i18n';
-import { useActions, useModel } from '../../state/AppModelProvider';
-import { FLOATING } from '../../theme/metrics';
+import { useFrom } from '../../state/AppStateProvider';
+import { CORNER, FLOATING, SPACE, TOUCH } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
-import { widenAction } from '../resultText';
+import { filled } from '../../theme/tints';
+import { resultSummary } from '../resultText';
+import { useWayOn } from '../useWayOn';
+
+const emptyText = (result) =>
+  result.status === 'ok' && result.points.length === 0 && resultSummary(result);
 
 const NothingFoundCard = () => {
   const palette = usePalette();
-  const result = useModel((state) => state.result);
-  const { setRadius } = useActions();
-  if (result.status !== 'ok' || result.points.length > 0) return null;
-  const widen = widenAction(result, setRadius);
-  return (
-    <View style={[styles.card, { backgroundColor: palette.card }]}>
-      <AppText bold style={styles.text}>
-        {t('no_rides')}
+  const text = useFrom('result', emptyText);
+  const wayOn = useWayOn();
+  return text ? (
+    <View style={[styles.card, filled(palette.card)]}>
+      <AppText bold maxFontSizeMultiplier={1.5} style={styles.text}>
+        {text}
       </AppText>
-      {widen ? <PillButton label={widen.label} onPress={widen.run} /> : null}
+      {wayOn ? <PillButton label={wayOn.label} onPress={wayOn.run} style={styles.button} /> : null}
     </View>
-  );
+  ) : null;
 };
 
 const styles = StyleSheet.create({
-  card: { ...FLOATING, borderRadius: 20, padding: 16, gap: 12 },
+  card: { ...FLOATING, borderRadius: CORNER.card, padding: SPACE.cosy, gap: SPACE.snug },
   text: { textAlign: 'center' },
+  button: { minHeight: TOUCH },
 });
 
-export default NothingFoundCard;
+export default memo(NothingFoundCard);

@@ -1,48 +1,43 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
-import { MARKER_SIZE } from '../../components/map/markers';
-import { useActions } from '../../state/AppModelProvider';
-import ChoicesSheet from './ChoicesSheet';
-import CoverageSheet from './CoverageSheet';
-import LocationSheet from './LocationSheet';
-import PointSheet from './PointSheet';
+import { memo, useCallback } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import MapCredits from '../../components/map/MapCredits';
+import { useApp, useFrom } from '../../state/AppStateProvider';
+import { EDGE, SEE_THROUGH, SPACE } from '../../theme/metrics';
+import Toast from '../Toast';
+import SheetFrame from './SheetFrame';
 
-const SHEETS = {
-  point: PointSheet,
-  choices: ChoicesSheet,
-  coverage: CoverageSheet,
-  location: LocationSheet,
-};
-
-/** Shows the open sheet, and keeps the selected marker between it and the `topCover` above. */
-const OpenSheet = ({ sheet, topCover }) => {
-  const { closeSheet, revealSelected } = useActions();
-  const [height, setHeight] = useState(0);
-
-  useEffect(() => {
-    const margin = MARKER_SIZE;
-    if (height > 0)
-      revealSelected({ top: topCover + margin / 2, bottom: height + margin, side: margin / 2 });
-  }, [sheet, height, topCover, revealSelected]);
+const OpenSheet = () => {
+  const { map, settings } = useApp();
+  const sheet = useFrom('map', (state) => state.sheet);
 
   useFocusEffect(
     useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
+      if (!sheet || Platform.OS !== 'android') return undefined;
       const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        closeSheet();
+        if (sheet.back) map.openSheet(sheet.back);
+        else map.closeSheet();
         return true;
       });
       return () => back.remove();
-    }, [closeSheet]),
+    }, [map, sheet]),
   );
 
-  const Sheet = SHEETS[sheet.type];
+  if (!sheet) return null;
   return (
-    <View testID="sheet-frame" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      <Sheet {...sheet} />
+    <View style={styles.foot}>
+      <View style={styles.above}>
+        <Toast />
+        {settings.mapbox.token ? <MapCredits /> : null}
+      </View>
+      <SheetFrame sheet={sheet} />
     </View>
   );
 };
 
-export default OpenSheet;
+const styles = StyleSheet.create({
+  foot: { ...SEE_THROUGH, position: 'absolute', bottom: 0, width: '100%' },
+  above: { ...SEE_THROUGH, paddingHorizontal: EDGE, paddingBottom: SPACE.snug, gap: SPACE.snug },
+});
+
+export default memo(OpenSheet);

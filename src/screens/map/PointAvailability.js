@@ -1,43 +1,44 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
-import { availabilityText, isGrey } from '../../components/common/pointText';
-import { t } from '../../i18n';
+import BatteryGauge from '../../components/common/BatteryGauge';
+import { detailText, figureText } from '../../components/common/pointText';
+import { CORNER, SPACE, TYPE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
+import { filled } from '../../theme/tints';
 
-const PointAvailability = ({ point }) => {
+const PointAvailability = ({ point, grey }) => {
   const palette = usePalette();
-  if (point.kind === 'car') {
-    return (
-      <View>
-        {point.address ? <AppText size={16}>{point.address}</AppText> : null}
-        <AppText tone="secondary">{t('garage_note')}</AppText>
-      </View>
-    );
-  }
-  const signal = isGrey(point) ? palette.staleFill : point.usable ? palette.good : palette.bad;
+  const detail = detailText(point);
+  if (point.kind === 'car') return detail ? <AppText size={TYPE.lead}>{detail}</AppText> : null;
+  const signal = grey ? palette.staleFill : point.usable ? palette.good : palette.bad;
   return (
-    <View style={[styles.panel, { backgroundColor: palette.raised }]}>
-      <View style={[styles.dot, { backgroundColor: signal }]} />
-      <AppText size={16} bold style={styles.text}>
-        {availabilityText(point)}
+    <View style={[styles.panel, filled(palette.raised)]}>
+      <View style={[styles.dot, filled(signal)]} />
+      <AppText size={TYPE.lead} tone="secondary" style={styles.text}>
+        <AppText size={TYPE.title} bold tone={grey ? 'secondary' : 'text'}>
+          {figureText(point)}
+        </AppText>
+        {detail ? ` · ${detail}` : ''}
       </AppText>
       {point.batteryPct === null ? null : (
-        <View testID="battery-bar" style={[styles.track, { backgroundColor: palette.hairline }]}>
-          <View
-            style={[styles.charge, { width: `${point.batteryPct}%`, backgroundColor: signal }]}
-          />
-        </View>
+        <BatteryGauge point={point} grey={grey} style={styles.gauge} />
       )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 12, borderRadius: 16 },
-  dot: { width: 10, height: 10, borderRadius: 5 },
+  panel: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.snug,
+    paddingVertical: SPACE.snug,
+    paddingHorizontal: SPACE.cosy,
+    borderRadius: CORNER.card,
+  },
+  dot: { width: 10, height: 10, borderRadius: CORNER.pill },
   text: { flexShrink: 1 },
-  track: { flex: 1, minWidth: 48, height: 8, borderRadius: 4, marginLeft: 4, overflow: 'hidden' },
-  charge: { height: 8, borderRadius: 4 },
+  gauge: { flex: 1, minWidth: 48, marginLeft: SPACE.tight },
 });
 
 export default PointAvailability;

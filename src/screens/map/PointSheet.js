@@ -1,89 +1,94 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import AppText from '../../components/common/AppText';
-import NoticeBanner from '../../components/common/NoticeBanner';
+import LinkRow from '../../components/common/LinkRow';
+import OperatorIcon from '../../components/common/OperatorIcon';
 import PillButton from '../../components/common/PillButton';
-import { availabilityText, dataTimeText, isGrey } from '../../components/common/pointText';
-import ServiceIcon from '../../components/common/ServiceIcon';
+import { pointTitle } from '../../components/common/pointText';
 import SlideUpSheet from '../../components/common/SlideUpSheet';
-import { formatDistance, roundedMetresBetween, walkingMinutes } from '../../domain/distance';
-import { nearestUsableAlternative } from '../../domain/ranking';
 import { localName, t } from '../../i18n';
-import { useActions, useModel } from '../../state/AppModelProvider';
-import { outlookFor } from '../../state/launcher';
-import { useProviders } from '../../state/useProviders';
-import { EDGE } from '../../theme/metrics';
+import { useApp, useFrom } from '../../state/AppStateProvider';
+import { EDGE, SPACE, TYPE } from '../../theme/metrics';
+import { describeHandOff } from '../handOffText';
+import { usePointLook } from '../usePointLook';
 import PointAvailability from './PointAvailability';
+import PointCaveats from './PointCaveats';
+import PointDistance from './PointDistance';
+import SheetTitle from './SheetTitle';
+import UsableOffer from './UsableOffer';
+import { useUsableOffer } from './useUsableOffer';
 
-const distanceText = (point, { centre, origin, approximate }) => {
-  const metres = roundedMetresBetween(centre, point);
-  const distance = formatDistance(metres);
-  if (origin !== 'gps') return t('from_spot', { distance });
-  if (approximate) return t('from_approximate', { distance });
-  return t('walk', { distance, minutes: walkingMinutes(metres) });
-};
-
-const alternativeText = (point) =>
-  `${t('nearest_usable', { distance: formatDistance(point.distanceM) })} · ${availabilityText(point)}  ›`;
-
-const PointSheet = ({ point: picked }) => {
-  const { points, query } = useModel((state) => state.result);
-  const live = useModel(({ shownPoints }) => shownPoints.find(({ id }) => id === picked.id));
-  const provider = useProviders().get(picked.providerId);
-  const { closeSheet, openOperator, showPoint } = useActions();
-  if (!provider) return null;
-
-  const point = live ?? picked;
-  const alternative = live?.usable ? null : nearestUsableAlternative(point, points, query.centre);
-  const outlook = outlookFor(provider);
-  const name = localName(provider);
+const PointSheet = ({ sheet, frame }) => {
+  const { map, handOff } = useApp();
+  const listed = useFrom('guide', ({ selected }) => selected);
+  const point = listed ?? sheet.point;
+  const { provider, grey } = usePointLook()(point);
+  const offered = useUsableOffer(point, !listed?.usable);
+  const others = useFrom('result', ({ points }) => points).filter(
+    ({ id }) => id !== point.id && sheet.pile.includes(id),
+  );
+  const { label, caption, disabled } = describeHandOff(provider);
+  const showOthers = () => map.openSheet({ type: 'choices', point, pile: sheet.pile, back: sheet });
 
   const header = (
-    <View style={styles.service}>
-      <ServiceIcon provider={provider} grey={!live || isGrey(point)} />
+    <View style={styles.operator}>
+      <OperatorIcon provider={provider} grey={!listed || grey} />
       <View style={styles.names}>
-        <AppText size={16} bold role="heading">
-          {name}
-        </AppText>
-        <AppText size={12} tone="secondary">
-          {t(`kind_${point.kind}`)}
+        <SheetTitle numberOfLines={2}>{pointTitle(point, provider)}</SheetTitle>
+        <AppText size={TYPE.small} tone="secondary" maxFontSizeMultiplier={1.5}>
+          {point.name ? (
+            <>
+              <Text>{localName(provider)}</Text>
+              {' · '}
+            </>
+          ) : null}
+          <Text>{t(`kind_${point.kind}`)}</Text>
         </AppText>
       </View>
     </View>
   );
   const footer = (
     <>
-      <PillButton testID="open-app" label={t('open_app')} onPress={() => openOperator(provider)} />
-      {outlook === 'app' ? null : (
-        <AppText size={12} tone="secondary" style={styles.outlook}>
-          {t(`outlook_${outlook}`, { name })}
+      {offered ? <UsableOffer offered={offered} picked={point} /> : null}
+      <PillButton
+        testID="open-app"
+        label={label}
+        look={offered ? 'quiet' : 'gold'}
+        meaning={point.id}
+        disabled={disabled}
+        onPress={() => handOff.open(provider)}
+      />
+      {caption ? (
+        <AppText
+          size={TYPE.small}
+          tone="secondary"
+          maxFontSizeMultiplier={1.35}
+          style={styles.caption}
+        >
+          {caption}
         </AppText>
-      )}
+      ) : null}
     </>
   );
 
   return (
-    <SlideUpSheet testID="point-sheet" header={header} footer={footer} onClose={closeSheet}>
+    <SlideUpSheet testID="point-sheet" header={header} footer={footer} {...frame}>
       <View style={styles.body}>
-        {point.name ? (
-          <AppText size={20} bold>
-            {point.name}
-          </AppText>
-        ) : null}
-        {live ? (
-          <PointAvailability point={point} />
+        {listed ? (
+          <PointAvailability point={point} grey={grey} />
         ) : (
-          <AppText size={16}>{t(point.kind === 'scooter' ? 'gone_scooter' : 'gone_place')}</AppText>
+          <AppText size={TYPE.lead}>
+            {t(point.kind === 'scooter' ? 'gone_scooter' : 'gone_place')}
+          </AppText>
         )}
         <View>
-          <AppText>{distanceText(point, query)}</AppText>
-          <AppText size={12} tone="secondary">
-            {dataTimeText(point)}
-          </AppText>
+          <PointDistance point={point} />
+          <PointCaveats point={point} grey={grey} />
         </View>
-        {alternative ? (
-          <NoticeBanner
-            text={alternativeText(alternative)}
-            onPress={() => showPoint(alternative)}
+        {others.length > 0 ? (
+          <LinkRow
+            testID="more-here"
+            label={t('more_here', { count: others.length })}
+            onPress={showOthers}
           />
         ) : null}
       </View>
@@ -92,10 +97,10 @@ const PointSheet = ({ point: picked }) => {
 };
 
 const styles = StyleSheet.create({
-  service: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  operator: { flexDirection: 'row', alignItems: 'center', gap: SPACE.cosy },
   names: { flex: 1 },
-  body: { paddingHorizontal: EDGE, gap: 8 },
-  outlook: { textAlign: 'center' },
+  body: { paddingHorizontal: EDGE, paddingTop: SPACE.tight, gap: SPACE.snug },
+  caption: { textAlign: 'center' },
 });
 
 export default PointSheet;

@@ -1,25 +1,34 @@
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import PillButton from '../../components/common/PillButton';
 import { t } from '../../i18n';
-import { useActions, useModel } from '../../state/AppModelProvider';
-import { meaningOfButton } from '../../state/reSearchTaps';
+import { tapSearch } from '../../state/acts/locating';
+import { useApp, useFrom } from '../../state/AppStateProvider';
+import { FLOATING, NARROW_UNDER } from '../../theme/metrics';
 
-const ReSearchButton = ({ style }) => {
-  const meaning = useModel(meaningOfButton);
-  const searching = useModel(({ result }) => result.searching);
-  const { reSearch } = useActions();
+const ReSearchButton = () => {
+  const app = useApp();
+  const meaning = useFrom('guide', ({ reSearchMeaning }) => reSearchMeaning);
+  const searching = useFrom('result', (result) => result.searching);
+  const queued = useFrom('search', ({ queuedTap }) => queuedTap !== null);
+  const narrow = useWindowDimensions().width < NARROW_UNDER;
   const [label, icon] =
     meaning === 'myLocation' ? ['my_location', 'navigate'] : ['search_here', 'refresh'];
   return (
     <PillButton
       testID="re-search"
       label={t(label)}
-      icon={icon}
-      busy={searching}
+      lines={1}
+      icon={narrow ? null : icon}
+      meaning={meaning}
+      busy={searching || queued}
       disabled={!meaning}
-      onPress={reSearch}
-      style={style}
+      onPress={() => tapSearch(app, meaning)}
+      style={styles.pill}
     />
   );
 };
 
-export default ReSearchButton;
+const styles = StyleSheet.create({ pill: { ...FLOATING, flexShrink: 1 } });
+
+export default memo(ReSearchButton);

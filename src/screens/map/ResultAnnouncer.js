@@ -2,25 +2,28 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
 import { t } from '../../i18n';
-import { useModel } from '../../state/AppModelProvider';
+import { useFrom } from '../../state/AppStateProvider';
+import { after } from '../../utils/timing';
 
 // A failure is not announced as "0 found": its toast or banner speaks for it.
-const announcement = ({ result: { searching, status, points } }) =>
+const announcement = ({ searching, status, points }) =>
   searching || (status !== 'ok' && points.length === 0)
     ? ''
     : t('announce', { count: points.length });
 
 const ResultAnnouncer = () => {
-  const text = useModel(announcement);
-  const searchCount = useModel((state) => state.searchCount);
-  useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text, searchCount]);
+  const text = useFrom('result', announcement);
+  const requestedAt = useFrom('result', ({ query }) => query.requestedAt);
+  // A search can look finished for a moment, until its feeds are found to be stale.
+  useEffect(
+    () => (text ? after(0, () => AccessibilityInfo.announceForAccessibility(text)) : undefined),
+    [text, requestedAt],
+  );
 
   // A browser announces only what changes in a live region.
   return Platform.OS === 'web' ? (
     <View role="status" style={styles.unseen}>
-      <AppText key={searchCount}>{text}</AppText>
+      <AppText key={requestedAt}>{text}</AppText>
     </View>
   ) : null;
 };

@@ -1,19 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
-import { useModel } from '../../state/AppModelProvider';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { useFrom, useProviders } from '../../state/AppStateProvider';
 import MapScene from './MapScene';
-
-const selectScene = ({ clusterer, view, camera, fix, sheet, result, config }) => ({
-  clusterer,
-  view,
-  camera,
-  fix,
-  providers: config.providers,
-  selectedId: sheet?.point?.id,
-  centre: result.query.centre,
-  radiusM: result.query.radiusM,
-});
 
 /** Marker updates under a covering screen leave ghost pins on Android, so the scene is held. */
 const useHeldWhileCovered = (value) => {
@@ -25,11 +13,21 @@ const useHeldWhileCovered = (value) => {
 };
 
 const ResultMap = () => {
-  const scene = useModel(useShallow(selectScene));
-  // A chip or a sheet answers a tap before the markers are redrawn. The first markers never wait.
-  const deferred = useDeferredValue(scene);
-  const shown = useHeldWhileCovered(deferred.clusterer.isEmpty ? scene : deferred);
-  return <MapScene {...shown} />;
+  const providers = useProviders();
+  const clusterer = useFrom('guide', (guide) => guide.clusterer);
+  const selected = useFrom('guide', (guide) => guide.selected);
+  const from = useFrom('guide', (guide) => guide.from);
+  const fix = useFrom('location', (location) => location.fix);
+  const view = useFrom('map', (map) => map.view);
+  const camera = useFrom('map', (map) => map.camera);
+  const query = useFrom('result', (result) => result.query);
+  const greyFeeds = useFrom('result', (result) => result.greyFeeds);
+  const scene = useMemo(
+    () => ({ providers, clusterer, selected, from, fix, view, camera, query, greyFeeds }),
+    [providers, clusterer, selected, from, fix, view, camera, query, greyFeeds],
+  );
+  // A chip, a card or a sheet answers before the markers are redrawn.
+  return <MapScene {...useHeldWhileCovered(useDeferredValue(scene))} />;
 };
 
-export default ResultMap;
+export default memo(ResultMap);

@@ -2,24 +2,25 @@ import { StyleSheet, Switch, View } from 'react-native';
 import AppText from '../../components/common/AppText';
 import Tappable from '../../components/common/Tappable';
 import { t } from '../../i18n';
-import { useActions, useModel } from '../../state/AppModelProvider';
+import { useApp, useFrom } from '../../state/AppStateProvider';
+import { SPACE, TYPE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 
 /** The whole row is the switch, since a bare one is too small for a thumb. */
 const OptOutSwitch = () => {
   const palette = usePalette();
-  const optedOut = useModel(({ prefs }) => prefs.analyticsOptOut);
-  const { setAnalyticsOptOut } = useActions();
+  const optedOut = useFrom('preferences', ({ prefs }) => prefs.analyticsOptOut);
+  const { preferences } = useApp();
   return (
     <Tappable
       role="switch"
       aria-checked={optedOut}
       aria-label={t('opt_out')}
-      onPress={() => setAnalyticsOptOut(!optedOut)}
+      onPress={() => preferences.change({ analyticsOptOut: !optedOut })}
       style={styles.row}
     >
       <View style={styles.lines}>
-        <AppText size={16} bold>
+        <AppText size={TYPE.lead} bold>
           {t('opt_out')}
         </AppText>
         <AppText tone="secondary">{t('opt_out_detail')}</AppText>
@@ -37,7 +38,7 @@ const OptOutSwitch = () => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.roomy },
   lines: { flex: 1 },
   drawing: { pointerEvents: 'none' },
 });

@@ -1,16 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
+import { radiusText } from '../../components/common/pointText';
 import Tappable from '../../components/common/Tappable';
-import { formatRadius } from '../../domain/distance';
 import { RADIUS_CHOICES_M } from '../../domain/userPrefs';
-import { useActions, useModel } from '../../state/AppModelProvider';
-import { TOUCH } from '../../theme/metrics';
+import { setRadius } from '../../state/acts/searching';
+import { useApp, useFrom } from '../../state/AppStateProvider';
+import { SPACE, TOUCH } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 
 const RadiusPicker = () => {
   const palette = usePalette();
-  const radiusM = useModel(({ prefs }) => prefs.radiusM);
-  const { setRadius } = useActions();
+  const radiusM = useFrom('preferences', ({ prefs }) => prefs.radiusM);
+  const app = useApp();
   return (
     <View role="radiogroup" style={styles.row}>
       {RADIUS_CHOICES_M.map((choice) => {
@@ -20,11 +21,11 @@ const RadiusPicker = () => {
             key={choice}
             role="radio"
             aria-checked={on}
-            onPress={() => setRadius(choice)}
+            onPress={() => setRadius(app, choice)}
             style={[styles.choice, { backgroundColor: on ? palette.chipOn : palette.hairline }]}
           >
             <AppText bold tone={on ? 'onChipOn' : 'onChipOff'}>
-              {formatRadius(choice)}
+              {radiusText(choice)}
             </AppText>
           </Tappable>
         );
@@ -34,7 +35,7 @@ const RadiusPicker = () => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8 },
+  row: { flexDirection: 'row', gap: SPACE.snug },
   choice: {
     flex: 1,
     minHeight: TOUCH,

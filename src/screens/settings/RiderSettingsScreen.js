@@ -1,13 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Linking, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/common/AppText';
 import GoldHeader from '../../components/common/GoldHeader';
+import LinkRow from '../../components/common/LinkRow';
 import RoundButton from '../../components/common/RoundButton';
 import { servedRegions } from '../../domain/coverage';
 import { localName, t } from '../../i18n';
-import { useModel } from '../../state/AppModelProvider';
-import { EDGE } from '../../theme/metrics';
+import { useApp, useFrom } from '../../state/AppStateProvider';
+import { EDGE, SPACE, TYPE } from '../../theme/metrics';
 import SampleLabel from '../SampleLabel';
 import GroupCard from './GroupCard';
 import OptOutSwitch from './OptOutSwitch';
@@ -23,7 +24,14 @@ const coverageFacts = (config) => [
 
 const RiderSettingsScreen = ({ navigation }) => {
   const { bottom } = useSafeAreaInsets();
-  const config = useModel((state) => state.config);
+  const { map, settings } = useApp();
+  const config = useFrom('regions', (regions) => regions.config);
+  const chooseCity = () => {
+    navigation.goBack();
+    map.openSheet({ type: 'cities' });
+  };
+  // With no browser to open it, the row has nothing more to offer.
+  const openPolicy = () => Linking.openURL(settings.privacyPolicyUrl).catch(() => {});
   const credits = [
     [t('credits_data_title'), t('credits_data')],
     [t('map'), t('credits_map')],
@@ -40,7 +48,7 @@ const RiderSettingsScreen = ({ navigation }) => {
           label={t('back')}
           onPress={navigation.goBack}
         />
-        <AppText size={20} bold tone="onAccent" role="heading" style={styles.page}>
+        <AppText size={TYPE.title} bold tone="onAccent" role="heading" style={styles.page}>
           {t('settings')}
         </AppText>
         <SampleLabel />
@@ -51,8 +59,18 @@ const RiderSettingsScreen = ({ navigation }) => {
         </GroupCard>
         <GroupCard title={t('settings_privacy')}>
           <OptOutSwitch />
+          {settings.privacyPolicyUrl ? (
+            <LinkRow
+              role="link"
+              icon="open-outline"
+              label={t('privacy_policy')}
+              onPress={openPolicy}
+            />
+          ) : null}
         </GroupCard>
-        <GroupCard title={t('settings_coverage')} facts={coverageFacts(config)} />
+        <GroupCard title={t('settings_coverage')} facts={coverageFacts(config)}>
+          <LinkRow testID="choose-city" label={t('choose_city')} onPress={chooseCity} />
+        </GroupCard>
         <GroupCard title={t('settings_credits')} facts={credits} />
       </ScrollView>
     </View>
@@ -61,7 +79,7 @@ const RiderSettingsScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  groups: { padding: EDGE, gap: 20 },
+  groups: { padding: EDGE, gap: SPACE.wide },
 });
 
 export default RiderSettingsScreen;

@@ -1,0 +1,16 @@
+import { localName, t } from '../i18n';
+import { outlookFor } from '../state/handOff';
+
+/** What a tap on an operator will open, as a button's `label`, a one-word `hint` and a `caption`. */
+export const describeHandOff = (provider) => {
+  const outlook = outlookFor(provider);
+  const names = { name: localName(provider) };
+  const way = outlook.startsWith('store') ? 'store' : outlook;
+  return {
+    way,
+    disabled: way === 'nothing',
+    hint: t(`opens_${way}`),
+    label: t(way === 'store' ? 'open_via_store' : 'open_app', names),
+    caption: way === 'app' ? null : t(`outlook_${outlook}`, names),
+  };
+};

@@ -1,0 +1,33 @@
+import { landingPoint } from '../../domain/cities';
+import { regionFeeds } from '../../domain/feeds';
+import { arriveAt, toggleKind } from './searching';
+
+/** Goes to a usable point of a city, as soon as any of its feeds has one. */
+export const goToCity = async (app, city, kinds) => {
+  const { map, feedCache, preferences } = app;
+  const isOn = ({ kind }) => preferences.getState().prefs.enabledKinds.includes(kind);
+  const regions = city.regions.some(isOn) ? city.regions.filter(isOn) : city.regions;
+  const feeds = regions.flatMap((region) => regionFeeds(app.regions.getState().config, region));
+  const sheet = { type: 'cities', kinds, trip: { city, status: 'going' } };
+  map.openSheet(sheet);
+  // Landing, closing the sheet or choosing again all end the trip.
+  const isGoing = () => map.getState().sheet === sheet;
+
+  const tryToLand = (feed) => {
+    const spot = isGoing() && landingPoint(feed.area, feedCache.stateOf(feed).points ?? []);
+    if (!spot) return;
+    map.closeSheet();
+    arriveAt(app, spot, 'mapCentre');
+    if (!isOn(feed)) toggleKind(app, feed.kind);
+  };
+  const visit = async (feed) => {
+    await feedCache.restore(feed);
+    tryToLand(feed);
+    if (isGoing()) await feedCache.fetch(feed);
+    tryToLand(feed);
+  };
+  await Promise.all(feeds.map(visit));
+
+  const status = feeds.some((feed) => feedCache.stateOf(feed).fault) ? 'failed' : 'empty';
+  if (isGoing()) map.openSheet({ ...sheet, trip: { city, status } });
+};

@@ -1,0 +1,33 @@
+import { defineStore } from './defineStore';
+
+export const wentUnanswered = (fault) => ['noReply', 'timeout'].includes(fault?.reason);
+
+/** Offline means that NetInfo says so, and that a request then got no HTTP reply at all. */
+export const isOffline = ({ hintedOffline, silent }) => hintedOffline && silent;
+
+/** NetInfo can be wrong for a minute, so its word is tested with a request. */
+export const isInDoubt = ({ hintedOffline, silent, replies, repliesAtHint }) =>
+  hintedOffline && (silent || replies === repliesAtHint);
+
+const INITIAL = {
+  hintedOffline: false,
+  // Whether the last request to end heard no reply, to itself or to any other.
+  silent: false,
+  replies: 0,
+  repliesAtHint: 0,
+  // Tries since NetInfo said that the phone is back online, or null once they are over.
+  recoveryTries: null,
+};
+
+export const createConnection = () =>
+  defineStore(INITIAL, (set, get) => ({
+    takeHint: (hintedOffline) => {
+      if (hintedOffline === get().hintedOffline) return;
+      set({ hintedOffline, repliesAtHint: get().replies, recoveryTries: hintedOffline ? null : 0 });
+    },
+    noteReply: () => set({ replies: get().replies + 1, silent: false }),
+    noteFault: (fault, repliesBefore) => {
+      if (wentUnanswered(fault) && get().replies === repliesBefore) set({ silent: true });
+    },
+    noteRecoveryTries: (recoveryTries) => set({ recoveryTries }),
+  }));

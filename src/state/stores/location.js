@@ -1,0 +1,37 @@
+import { readLocationAccess } from '../../device/locationAccess';
+import { FIX_CURRENT_MS, toFix } from '../../domain/fix';
+import { defineStore } from './defineStore';
+
+export const isLocationOff = ({ access }) => access !== 'granted' && access !== 'unknown';
+
+const INITIAL = {
+  // As `readLocationAccess` gives them, or 'unknown' before it has answered.
+  access: 'unknown',
+  coarse: false,
+  grantedSinceSearch: false,
+  inForeground: true,
+  // The rider's current position, or null.
+  fix: null,
+  fixOverdue: false,
+  onNextFix: null,
+};
+
+export const createLocation = () =>
+  defineStore(INITIAL, (set, get) => ({
+    recheck: async () => {
+      const { access, coarse = false } = await readLocationAccess();
+      if (access !== 'granted') set({ access, fix: null, grantedSinceSearch: false });
+      else set({ access, coarse, ...(isLocationOff(get()) && { grantedSinceSearch: true }) });
+    },
+    takeCoords: (coords) => {
+      const { coarse, onNextFix } = get();
+      set({ fix: toFix(coords, coarse), fixOverdue: false, onNextFix: null });
+      onNextFix?.(get().fix);
+    },
+    awaitFix: (onNextFix) => set({ onNextFix }),
+    noteOverdue: () => set({ fixOverdue: true }),
+    noteSearch: () => set({ grantedSinceSearch: false }),
+    leave: () => set({ inForeground: false }),
+    comeBack: (absentMs) =>
+      set({ inForeground: true, fix: absentMs > FIX_CURRENT_MS ? null : get().fix }),
+  }));
