@@ -125,6 +125,28 @@ describe('pages kept for a retry', () => {
     expect(keptPages.size).toBe(0);
   });
 
+  const refusePage2 = (request, response) =>
+    request.url.includes('/1001/') && response.writeHead(404).end();
+
+  test('an empty page is not among them', async () => {
+    keptPages = new Map();
+    rig.intercept = refusePage2;
+    rig.standIn.tell(SEOUL, { form: 'seoul-json', code: 'INFO-200', page: 3, times: 1 });
+    expect((await timed(SEOUL, { keptPages })).reason).toBe('refused');
+    await wait(1);
+    rig.intercept = null;
+    expect((await timed(SEOUL, { keptPages })).points).toHaveLength(2740);
+    expect(callsForPages()).toEqual([1, 1, 2]);
+  });
+
+  test('a feed that has failed spends no calls on retrying its other pages', async () => {
+    rig.intercept = refusePage2;
+    rig.standIn.tell(SEOUL, { form: 'http-500' });
+    await timed(SEOUL, { keptPages: new Map() });
+    await wait(2);
+    expect(callsForPages()).toEqual([1, 0, 1]);
+  });
+
   describe('while other pages are still on their way', () => {
     let release;
     // The stand-in takes one behaviour at a time, so page 2 is failed in front of it.
