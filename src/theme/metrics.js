@@ -13,6 +13,7 @@ export const CORNER = { tag: 12, card: 16, panel: 20, sheet: 24, pill: 999 };
 
 export const EDGE = SPACE.roomy;
 export const TOUCH = 44;
+export const ROUND = 48;
 export const CONTENT_WIDTH = 560;
 export const NARROW_UNDER = 360;
 

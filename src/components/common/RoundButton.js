@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { CORNER, FLOATING } from '../../theme/metrics';
+import { CORNER, FLOATING, ROUND } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 import Glyph from './Glyph';
 import Tappable from './Tappable';
@@ -17,8 +17,8 @@ const RoundButton = ({ icon, label, flat = false, tone = 'text', style, ...rest 
 
 const styles = StyleSheet.create({
   round: {
-    width: 48,
-    height: 48,
+    width: ROUND,
+    height: ROUND,
     borderRadius: CORNER.pill,
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import MapCredits from '../../components/map/MapCredits';
 import { useApp, useFrom } from '../../state/AppStateProvider';
 import { EDGE, SEE_THROUGH, SPACE } from '../../theme/metrics';
-import Toast from '../Toast';
 import { CREDITS_HEIGHT, useCardSlot } from './footLayout';
 import ListButton from './ListButton';
 import MinorControls from './MinorControls';
@@ -20,27 +19,34 @@ const MapFoot = () => {
   const cards = useCardSlot();
   const onLayout = useCover('bottom');
   return (
-    <View style={[styles.foot, styles.stack, covered ? styles.covered : null]}>
-      {covered ? null : <Toast />}
-      <View testID="map-foot" style={[styles.stack, { paddingBottom: bottom }]} onLayout={onLayout}>
-        <MinorControls />
-        <NothingFoundCard />
-        {cards.kinds.length > 0 ? <View style={[styles.slot, { height: cards.height }]} /> : null}
-        <View style={styles.buttons}>
-          <ListButton />
-          <ReSearchButton />
-        </View>
-        <View style={styles.credits}>
-          {settings.mapbox.token && !covered ? <MapCredits /> : null}
-        </View>
+    <View
+      testID="map-foot"
+      style={[styles.foot, { paddingBottom: bottom }, covered ? styles.covered : null]}
+      onLayout={onLayout}
+    >
+      <MinorControls covered={covered} />
+      <NothingFoundCard />
+      {cards.kinds.length > 0 ? <View style={[styles.slot, { height: cards.height }]} /> : null}
+      <View style={styles.buttons}>
+        <ListButton />
+        <ReSearchButton />
+      </View>
+      <View style={styles.credits}>
+        {settings.mapbox.token && !covered ? <MapCredits /> : null}
       </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  foot: { position: 'absolute', bottom: 0, left: EDGE, right: EDGE },
-  stack: { ...SEE_THROUGH, gap: SPACE.snug },
+  foot: {
+    ...SEE_THROUGH,
+    position: 'absolute',
+    bottom: 0,
+    left: EDGE,
+    right: EDGE,
+    gap: SPACE.snug,
+  },
   covered: { display: 'none' },
   slot: { pointerEvents: 'none' },
   buttons: {

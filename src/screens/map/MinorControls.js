@@ -6,37 +6,39 @@ import { t } from '../../i18n';
 import { locate } from '../../state/acts/locating';
 import { useApp, useFrom } from '../../state/AppStateProvider';
 import { isLocationOff } from '../../state/stores/location';
-import { SEE_THROUGH, SPACE } from '../../theme/metrics';
+import { ROUND, SEE_THROUGH, SPACE } from '../../theme/metrics';
 import DataAge from '../DataAge';
+import Toast from '../Toast';
 
-const MinorControls = () => {
+/** The locate control. Beside it, where it costs the map no room, are the pills and the toast. */
+const MinorControls = ({ covered }) => {
   const app = useApp();
   const locationOff = useFrom('location', isLocationOff);
   return (
     <View style={styles.row}>
-      <DataAge />
-      {locationOff ? (
-        <SmallPill
-          testID="choose-city"
-          icon="business-outline"
-          label={t('choose_city')}
-          onPress={() => app.map.openSheet({ type: 'cities' })}
-        />
-      ) : null}
-      <RoundButton
-        testID="locate"
-        icon="locate"
-        label={t('locate')}
-        onPress={() => locate(app)}
-        style={styles.locate}
-      />
+      <View style={styles.beside}>
+        {covered ? null : <Toast />}
+        <View style={styles.pills}>
+          <DataAge />
+          {locationOff ? (
+            <SmallPill
+              testID="choose-city"
+              icon="business-outline"
+              label={t('choose_city')}
+              onPress={() => app.map.openSheet({ type: 'cities' })}
+            />
+          ) : null}
+        </View>
+      </View>
+      <RoundButton testID="locate" icon="locate" label={t('locate')} onPress={() => locate(app)} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { ...SEE_THROUGH, flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.snug },
-  locate: { marginLeft: 'auto' },
+  row: { ...SEE_THROUGH, alignItems: 'flex-end' },
+  beside: { ...SEE_THROUGH, position: 'absolute', left: 0, bottom: 0, right: ROUND + SPACE.snug },
+  pills: { ...SEE_THROUGH, flexDirection: 'row', gap: SPACE.snug },
 });
 
 export default memo(MinorControls);

@@ -8,6 +8,7 @@ import NearestCards from './NearestCards';
 import OpenSheet from './OpenSheet';
 import ResultAnnouncer from './ResultAnnouncer';
 import ResultMap from './ResultMap';
+import TopFade from './TopFade';
 import { useCover } from './useCover';
 
 /** The layers are in a screen reader's order, and `zIndex` puts the map beneath them. */
@@ -34,6 +35,7 @@ const NearbyMapScreen = () => {
         <OpenSheet />
       </View>
       <ResultMap />
+      <TopFade height={chipsTop + 2 * TOUCH} />
       <ResultAnnouncer />
     </View>
   );

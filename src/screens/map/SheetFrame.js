@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { revealSheetPoint } from '../../state/acts/picking';
 import { useApp } from '../../state/AppStateProvider';
+import { SPACE } from '../../theme/metrics';
 import ChoicesSheet from './ChoicesSheet';
 import CitiesSheet from './CitiesSheet';
 import LocationSheet from './LocationSheet';
@@ -21,7 +22,7 @@ const SheetFrame = ({ sheet }) => {
   const untouched = useMemo(() => sheet.point && app.map.watchForTouch(), [app, sheet]);
 
   useEffect(() => {
-    if (height > 0 && untouched?.()) revealSheetPoint(app, height);
+    if (height > 0 && untouched?.()) revealSheetPoint(app, height + SPACE.roomy);
   }, [app, untouched, height]);
 
   const Sheet = SHEETS[sheet.type];
