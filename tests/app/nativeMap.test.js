@@ -15,7 +15,16 @@ const quirks = withMapQuirks();
 
 const INSETS = { top: 40, bottom: 24, left: 0, right: 0 };
 const STATION = northOf(CITY_HALL, 200);
-const FACE = { kind: 'bike', mark: 'S', colour: '#008000', ink: '#FFFFFF', figure: '3' };
+const FACE = {
+  shape: 'tag',
+  usable: true,
+  kind: 'bike',
+  mark: 'S',
+  markSize: 10,
+  colour: '#008000',
+  ink: '#FFFFFF',
+  figure: '3',
+};
 
 const markerAt = (id, place) => ({ id, ...place, label: id, testID: `marker-${id}`, face: FACE });
 const riderAt = (place, haloM = 0) => ({ ...place, haloM, label: 'You' });
