@@ -1,7 +1,7 @@
 const { version } = require('./package.json');
 const { loadEnvFile, readSettings } = require('./scripts/lib/settings');
+const { buildNumberOf, readAppId } = require('./scripts/lib/storeIdentity');
 
-const APP_ID = 'app.sharedvehiclemap';
 const LAUNCH_GROUND = '#0F0F1A';
 
 const NAMES = { en: 'Shared Vehicle Map', ko: '공유 모빌리티 지도' };
@@ -10,16 +10,25 @@ const LOCATION_PROMPTS = {
   ko: '주변의 자전거, 킥보드, 차량을 보여 드리기 위해 기기 안에서만 현재 위치를 사용합니다.',
 };
 
+// expo-location links Apple's motion framework, and the App Store refuses an upload with no text.
+const MOTION_PROMPTS = {
+  en: 'This app does not use your motion or fitness data, and never asks for it.',
+  ko: '이 앱은 동작 및 피트니스 데이터를 사용하지 않으며, 접근 권한도 요청하지 않습니다.',
+};
+
 const nativeTexts = (language) => ({
   ios: {
     CFBundleDisplayName: NAMES[language],
     NSLocationWhenInUseUsageDescription: LOCATION_PROMPTS[language],
+    NSMotionUsageDescription: MOTION_PROMPTS[language],
   },
   android: { app_name: NAMES[language] },
 });
 
 module.exports = () => {
   loadEnvFile();
+  const appId = readAppId();
+  const buildNumber = buildNumberOf(version);
   return {
     name: NAMES.en,
     slug: 'shared-vehicle-map',
@@ -28,9 +37,16 @@ module.exports = () => {
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
     locales: { en: nativeTexts('en'), ko: nativeTexts('ko') },
-    ios: { bundleIdentifier: APP_ID, infoPlist: { CFBundleAllowMixedLocalizations: true } },
+    ios: {
+      bundleIdentifier: appId,
+      buildNumber: String(buildNumber),
+      // The only encryption is the system's https.
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { CFBundleAllowMixedLocalizations: true },
+    },
     android: {
-      package: APP_ID,
+      package: appId,
+      versionCode: buildNumber,
       adaptiveIcon: { foregroundImage: './assets/logo.png', backgroundColor: LAUNCH_GROUND },
       // The last searched position is stored, and should not leave the phone.
       allowBackup: false,
@@ -44,13 +60,15 @@ module.exports = () => {
     },
     web: { output: 'single', favicon: './assets/icon.png' },
     plugins: [
+      // Built with Xcode 27, an app that has no scene manifest is stopped at launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-location',
         {
           locationWhenInUsePermission: LOCATION_PROMPTS.en,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          motionUsagePermission: MOTION_PROMPTS.en,
         },
       ],
       // The language is read at launch, so Android should restart the app when it changes.

@@ -8,15 +8,14 @@ const { exportWeb } = require('./webBuild');
 const PREFIX = '/stand-in';
 const SITE = path.join(ROOT, '.expo', 'sample-site');
 
+const OWNERS_SETTING =
+  /^(SEOUL_API|DATA_GO_KR|REGION_CONFIG|MAPBOX|ANDROID_MAP|PRIVACY_POLICY)_|^APP_ID$/;
+
 const PHONE = { viewport: { width: 360, height: 740 }, hasTouch: true, locale: 'en-US' };
 
 /** The environment without the owner's own settings, so that nothing real is ever reached. */
 const sampleEnv = (settings) => ({
-  ...Object.fromEntries(
-    Object.entries(process.env).filter(
-      ([name]) => !/^(SEOUL_API|DATA_GO_KR|REGION_CONFIG|MAPBOX|ANDROID_MAP)_/.test(name),
-    ),
-  ),
+  ...Object.fromEntries(Object.entries(process.env).filter(([name]) => !OWNERS_SETTING.test(name))),
   STAND_IN_URL: PREFIX,
   ...settings,
 });

@@ -4,11 +4,14 @@ const path = require('node:path');
 const plist = require('@expo/plist').default;
 const { XMLParser } = require('fast-xml-parser');
 const { providers } = require('../../config/regions.json');
+const { version } = require('../../package.json');
 const { ROOT, runExpo } = require('../../scripts/lib/expoCli');
+const { buildNumberOf } = require('../../scripts/lib/storeIdentity');
 const { CLEAN_ENV, scratchFolder } = require('./scriptRunner');
 
 const SEOUL_HOST = 'openapi.seoul.go.kr';
 const MAP_KEY = 'placeholder-map-key';
+const APP_ID = 'kr.owner.vehiclemap';
 const IOS_APP = 'ios/SharedVehicleMap';
 const COPIED = 'app.config.js package.json assets config plugins scripts src stand-in'.split(' ');
 
@@ -35,7 +38,7 @@ beforeAll(async () => {
     fs.cpSync(path.join(ROOT, name), path.join(folder, name), { recursive: true }),
   );
   fs.symlinkSync(path.join(ROOT, 'node_modules'), path.join(folder, 'node_modules'), 'junction');
-  const env = { ...CLEAN_ENV, ANDROID_MAP_KEY: MAP_KEY };
+  const env = { ...CLEAN_ENV, APP_ID, ANDROID_MAP_KEY: MAP_KEY };
   await runExpo(['prebuild', '--no-install'], { cwd: folder, env, quiet: true });
 }, 240000);
 
@@ -93,6 +96,13 @@ describe('Android', () => {
     expect(namesOf(manifest().queries.package)).toEqual(packages);
   });
 
+  test('the id is the setting, and the version code follows the version', () => {
+    const lines = read('android/app/build.gradle').split(/\s*\n\s*/);
+    expect(lines).toContain(`applicationId '${APP_ID}'`);
+    expect(lines).toContain(`versionName "${version}"`);
+    expect(lines).toContain(`versionCode ${buildNumberOf(version)}`);
+  });
+
   test('the optional map key reaches the manifest', () => {
     expect(manifest().application['meta-data']).toContainEqual({
       'android:name': 'com.google.android.geo.API_KEY',
@@ -124,20 +134,57 @@ describe('iOS', () => {
     });
   });
 
-  test('the only permission is location while in use', () => {
+  test.each(['Release', 'Debug'])('a %s build starts in a scene, as iOS 27 demands', (name) => {
+    expect(plistOf(name).UIApplicationSceneManifest).toMatchObject({
+      UIApplicationSupportsMultipleScenes: false,
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [
+          { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+        ],
+      },
+    });
+    expect(plistOf(name).UILaunchStoryboardName).toBe('SplashScreen');
+  });
+
+  test('the app delegate leaves it to the scene to start React Native', () => {
+    const delegate = read(`${IOS_APP}/AppDelegate.swift`);
+    expect(delegate).toMatch(/class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+    expect(delegate).not.toContain('startReactNative');
+  });
+
+  test('the id is the setting, and the build number follows the version', () => {
+    const project = read(`${IOS_APP}.xcodeproj/project.pbxproj`);
+    const ids = [...project.matchAll(/PRODUCT_BUNDLE_IDENTIFIER = "?([\w.]+)/g)];
+    expect(ids.map(([, id]) => id)).toEqual([APP_ID, APP_ID]);
+    expect(plistOf('Release')).toMatchObject({
+      CFBundleShortVersionString: version,
+      CFBundleVersion: String(buildNumberOf(version)),
+    });
+  });
+
+  test('it declares that it uses only exempt encryption', () => {
+    expect(plistOf('Release').ITSAppUsesNonExemptEncryption).toBe(false);
+  });
+
+  test('the only texts are for location while in use, and the one that Apple demands for motion', () => {
     const info = plistOf('Release');
-    expect(Object.keys(info).filter((key) => key.endsWith('UsageDescription'))).toEqual([
-      'NSLocationWhenInUseUsageDescription',
-    ]);
+    expect(
+      Object.keys(info)
+        .filter((key) => key.endsWith('UsageDescription'))
+        .sort(),
+    ).toEqual(['NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription']);
+    expect(info.NSMotionUsageDescription).toContain('does not use');
     expect(info.UIBackgroundModes).toBeUndefined();
   });
 
   test.each([
-    ['en', 'Your location'],
-    ['ko', '현재 위치'],
-  ])('the location prompt is there in %s', (language, words) => {
+    ['LocationWhenInUse', 'en', 'Your location'],
+    ['LocationWhenInUse', 'ko', '현재 위치'],
+    ['Motion', 'en', 'does not use'],
+    ['Motion', 'ko', '사용하지 않'],
+  ])('the %s text is there in %s', (use, language, words) => {
     expect(read(`${IOS_APP}/Supporting/${language}.lproj/InfoPlist.strings`)).toMatch(
-      new RegExp(`NSLocationWhenInUseUsageDescription"? = ".*${words}`),
+      new RegExp(`NS${use}UsageDescription"? = ".*${words}`),
     );
   });
 });
