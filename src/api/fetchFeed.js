@@ -36,7 +36,11 @@ export const readFeed = async (feed, services, options = {}) => {
   const { service, openingPages } = source;
 
   const requests = new AbortController();
-  const cancel = () => requests.abort();
+  // The signal outlives every read, and a listener left on it would keep this one's points.
+  const cancel = () => {
+    requests.abort();
+    signal?.removeEventListener('abort', cancel);
+  };
   if (signal?.aborted) cancel();
   signal?.addEventListener('abort', cancel);
   const store = openPageStore(keptPages ?? new Map(), feed.key, cancel);

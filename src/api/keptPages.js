@@ -2,11 +2,13 @@ import { ageAt } from '../domain/freshness';
 import { KEEP_PAGES_MS } from './limits';
 
 const sweep = (keptPages) =>
-  keptPages.forEach(({ pages, reading }, feedKey) => {
+  keptPages.forEach(({ pages, reading, failed, cancel }, feedKey) => {
     pages.forEach(({ finishedAt }, pageNo) => {
       if (ageAt(Date.now(), finishedAt) >= KEEP_PAGES_MS) pages.delete(pageNo);
     });
-    if (pages.size === 0 && reading.size === 0) keptPages.delete(feedKey);
+    if (!failed || pages.size > 0 || reading.size > 0) return;
+    cancel();
+    keptPages.delete(feedKey);
   });
 
 /**

@@ -1,3 +1,4 @@
+import { getEventListeners } from 'node:events';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { BUILT_IN_CONFIG } from '../../src/api/builtInConfig';
 import { seedDataset } from '../../stand-in/seededData';
@@ -101,10 +102,10 @@ describe('a slow link', () => {
 
 describe('pages kept for a retry', () => {
   let keptPages;
-  const failOnPage2 = async () => {
+  const failOnPage2 = async (signal) => {
     keptPages = new Map();
     rig.standIn.tell(SEOUL, { form: 'http-500', page: 2 });
-    expect((await timed(SEOUL, { keptPages })).reason).toBe('serverFault');
+    expect((await timed(SEOUL, { keptPages, signal })).reason).toBe('serverFault');
     rig.standIn.tell('all');
   };
 
@@ -119,10 +120,11 @@ describe('pages kept for a retry', () => {
   });
 
   test('once expired, they are freed by a fetch of any feed', async () => {
-    await failOnPage2();
+    const { signal } = new AbortController();
+    await failOnPage2(signal);
     await wait(61);
-    await timed(GARAGES, { keptPages });
-    expect(keptPages.size).toBe(0);
+    await timed(GARAGES, { keptPages, signal });
+    expect([keptPages.size, getEventListeners(signal, 'abort')]).toEqual([0, []]);
   });
 
   const refusePage2 = (request, response) =>
