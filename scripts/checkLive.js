@@ -7,11 +7,11 @@ const { loadEnvFile, readSettings } = require('./lib/settings');
 const { checkBikeCodes, checkScooterCities } = require('./live/directories');
 const { checkFeeds } = require('./live/feeds');
 
-const { BUILT_IN_CONFIG } = appModule('api/builtInConfig');
+const { BUILT_IN_CONFIG, chooseConfig } = appModule('api/builtInConfig');
 const { fetchRegionConfig } = appModule('api/regionConfig');
 const { SERVICES, chooseServices } = appModule('api/services');
 
-const chooseConfig = async ({ regionConfigUrl }, report) => {
+const configToCheck = async ({ regionConfigUrl }, report) => {
   if (!regionConfigUrl) return BUILT_IN_CONFIG;
   const hosted = await fetchRegionConfig(regionConfigUrl, new AbortController().signal);
   if (!hosted) {
@@ -19,10 +19,10 @@ const chooseConfig = async ({ regionConfigUrl }, report) => {
     return BUILT_IN_CONFIG;
   }
   const { version } = hosted.config;
-  const wins = version >= BUILT_IN_CONFIG.version;
-  if (wins) report('ok', `hosted config: version ${version}`);
+  const chosen = chooseConfig(hosted.config);
+  if (chosen === hosted.config) report('ok', `hosted config: version ${version}`);
   else report('WARN', `hosted config: version ${version} loses to the built-in one`);
-  return wins ? hosted.config : BUILT_IN_CONFIG;
+  return chosen;
 };
 
 runCommand(async () => {
@@ -43,7 +43,7 @@ runCommand(async () => {
   );
   if (services.missingSettings.length > 0) console.log(`     ${scrub(envFile)}`);
 
-  const config = await chooseConfig(services, report);
+  const config = await configToCheck(services, report);
   const context = { services, report, record };
   await checkFeeds(config, context);
   if (services.portal.key) {

@@ -6,3 +6,7 @@ export const BUILT_IN_CONFIG = { ...readRegionConfig(builtInFile).config, fetche
 
 /** The packages that the Android manifest names, and so the only ones that Android shows us. */
 export const BUILT_IN_PACKAGES = BUILT_IN_CONFIG.providers.map(androidPackageOf).filter(Boolean);
+
+/** A hosted copy is used unless its version is lower, as it is after an update of the app. */
+export const chooseConfig = (hosted) =>
+  hosted.version < BUILT_IN_CONFIG.version ? BUILT_IN_CONFIG : hosted;

@@ -29,6 +29,9 @@ const REASONS = {
   },
 };
 
+/** Whether the network, and not the service, may be to blame. */
+export const wentUnanswered = (fault) => ['noReply', 'timeout'].includes(fault?.reason);
+
 /**
  * Why a fetch failed. It holds our own words and the service's code, never the URL or the
  * service's message, because either can carry the key.

@@ -1,5 +1,6 @@
 import { metresOutside, servedRegions } from './coverage';
 import { nearestTo } from './distance';
+import { regionFeeds } from './feeds';
 import { SEOUL_CITY_HALL, isInKorea } from './korea';
 import { isUsable } from './mobilityPoint';
 
@@ -21,6 +22,10 @@ export const citiesWith = (config, kinds, centre) => {
     (a, b) => metresOutside(a, from) - metresOutside(b, from),
   );
 };
+
+/** The feeds to look for a landing in: those of the kinds that are on, if the city has any. */
+export const cityFeeds = (config, { regions }, isOn) =>
+  (regions.some(isOn) ? regions.filter(isOn) : regions).flatMap((one) => regionFeeds(config, one));
 
 const median = (values) => Float64Array.from(values).sort()[Math.floor(values.length / 2)];
 

@@ -75,13 +75,10 @@ export const createClusterer = (points, leads = []) => {
   };
 
   return {
-    isEmpty: points.length + leads.length === 0,
+    points,
     clustersIn,
     outcomeOfTap,
     /** All the points of the marker that holds this one. */
     pileOf: (point, view) => holderOf(layoutFor(view), point)?.points ?? [point],
-    /** The first zoom, from the view's on, at which a point shows as itself; else the view's. */
-    zoomToSingleOut: (point, view) =>
-      firstZoomShowing(point, view, view.zoom, MAX_ZOOM) ?? view.zoom,
   };
 };

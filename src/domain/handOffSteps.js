@@ -39,3 +39,20 @@ export const handOffOutlook = (steps, visiblePackages) => {
 
 export const wasCancelled = (step, platform, elapsedMs) =>
   platform === 'ios' && step.type === 'scheme' && elapsedMs > MISSING_APP_FAILS_WITHIN_MS;
+
+/**
+ * Tries each step with `open` until one works. The `outcome` is that step's type, 'cancelled' or
+ * 'failed', and `rest` has the steps not tried.
+ */
+export const followSteps = async ([step, ...rest], platform, open) => {
+  if (!step) return { outcome: 'failed', rest };
+  const startedAt = performance.now();
+  try {
+    await open(step);
+    return { outcome: step.type, rest };
+  } catch {
+    return wasCancelled(step, platform, performance.now() - startedAt)
+      ? { outcome: 'cancelled', rest }
+      : followSteps(rest, platform, open);
+  }
+};

@@ -26,12 +26,24 @@ export const nearestUsable = ({ batches, query }, kind, place) => {
   return nearest && measurePoint(nearest, query.centre, feedKey);
 };
 
-/** The point that a Nearest card shows to a rider at `fix`, given the one that it shows now. */
-export const nearestToRider = (result, shown, fix) => {
+const nearestToRider = (result, shown, fix) => {
   const rival = nearestUsable(result, shown.kind, fix);
   const gainM = metresBetween(fix, shown) - metresBetween(fix, rival);
   return gainM > CLEARLY_NEARER_M ? rival : shown;
 };
+
+/** The point, or null, on each kind's Nearest card, given the points that the cards show now. */
+export const cardPoints = (result, fix, shown) =>
+  Object.fromEntries(
+    Object.entries(result.kinds).map(([kind, { nearest }]) => [
+      kind,
+      nearest && fix ? nearestToRider(result, shown[kind] ?? nearest, fix) : nearest,
+    ]),
+  );
+
+/** The cards' points that get a marker of their own. One beyond the radius is only named. */
+export const leadsAmong = (cards, { kinds }) =>
+  Object.values(cards).filter((point) => point && !kinds[point.kind].beyond);
 
 /** A picked point as the latest data has it, or null if it is no longer listed. */
 export const latestOf = ({ batches, query }, { id, kind }) => {

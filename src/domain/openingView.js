@@ -14,6 +14,9 @@ const LEAST_CENTRED_ROOM = 120;
 // Controls can leave no room at all, and no zoom would mend that. Three markers fit in this.
 const LEAST_ROOM = 2.01 * MARKER_SPACING;
 
+// A native map comes to rest within this many points of where it was sent.
+const LANDING_SLACK = 8;
+
 /** On each axis, the [low, high] offsets from the view's middle where a marker stands clear. */
 const clearRanges = ({ width, height }, { top, bottom }) => ({
   x: [CLEARANCE - width / 2, width / 2 - CLEARANCE],
@@ -69,4 +72,16 @@ export const cameraToShow = (places, view, covers) => {
   const zoom = Math.max(view.zoom - Math.log2(Math.max(excess, 1)), Math.min(MIN_ZOOM, view.zoom));
   const camera = { centre: view.centre, zoom };
   return { centre: placeAtOffset(camera, fit(places, camera, ranges).shift), zoom };
+};
+
+export const isCentredOn = (camera, place) => {
+  const { x, y } = offsetInView(camera, place);
+  return Math.hypot(x, y) < LANDING_SLACK;
+};
+
+/** The opening camera after a later reply, which never zooms back in, or null if `camera` will do. */
+export const widerCamera = (camera, opening) => {
+  const next = openingCamera(opening);
+  const differs = next.zoom < camera.zoom || !isCentredOn(next, camera.centre);
+  return differs ? { ...next, zoom: Math.min(next.zoom, camera.zoom) } : null;
 };

@@ -1,9 +1,11 @@
+import { BUILT_IN_PACKAGES } from '../api/builtInConfig';
+import { handOffPlatform } from '../device/otherApps';
+import { handOffOutlook, handOffSteps } from '../domain/handOffSteps';
 import { localName, t } from '../i18n';
-import { outlookFor } from '../state/handOff';
 
 /** What a tap on an operator will open, as a button's `label`, a one-word `hint` and a `caption`. */
 export const describeHandOff = (provider) => {
-  const outlook = outlookFor(provider);
+  const outlook = handOffOutlook(handOffSteps(provider, handOffPlatform()), BUILT_IN_PACKAGES);
   const names = { name: localName(provider) };
   const way = outlook.startsWith('store') ? 'store' : outlook;
   return {

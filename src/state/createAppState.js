@@ -1,9 +1,9 @@
 import { chooseServices } from '../api/services';
 import { allowsSampleData, buildSettings } from '../device/settings';
 import { createFeedCache } from './feedCache';
-import { createHandOff } from './handOff';
 import { createConnection } from './stores/connection';
 import { createGuide } from './stores/guide';
+import { createHandOff } from './stores/handOff';
 import { createLocation } from './stores/location';
 import { createMap } from './stores/map';
 import { createPreferences } from './stores/preferences';

@@ -1,5 +1,4 @@
 import { t } from '../i18n';
-import { closeDeadSheet } from './acts/picking';
 import { replanFor } from './acts/searching';
 import { refreshFor } from './refreshPolicy';
 
@@ -21,21 +20,22 @@ const toastFailures = (app) => {
 export const startReactions = (app) => {
   const { preferences, regions, location, map, result, guide } = app;
   const onChange = (store, names, react) =>
-    store.subscribe(
-      (now, before) => names.some((name) => now[name] !== before[name]) && react(now),
-    );
-  const widen = () => {
-    const kinds = Object.values(result.getState().kinds);
-    map.widenFor(kinds.flatMap(({ nearest, beyond }) => (nearest && !beyond ? [nearest] : [])));
-  };
+    store.subscribe((now, before) => {
+      if (result.getState().query && names.some((name) => now[name] !== before[name])) react(now);
+    });
+  const widen = () => map.widenFor(guide.getState().leads);
   const stops = [
     onChange(preferences, ['loaded'], () => replanFor(app, 'lateSettings')),
     onChange(regions, ['config'], () => replanFor(app, 'lateSettings')),
     onChange(result, ['feeds'], toastFailures(app)),
-    onChange(result, ['points', 'kinds'], (now) => closeDeadSheet(app, now)),
-    onChange(result, ['kinds'], widen),
+    ...[map.dropDeadSheets, guide.pickCards, guide.findSelected, guide.judgeReSearch, widen].map(
+      (react) => onChange(result, ['points', 'kinds'], react),
+    ),
+    onChange(location, ['fix'], guide.pickCards),
+    onChange(location, ['fix', 'grantedSinceSearch'], guide.judgeReSearch),
+    onChange(map, ['mapCentre'], guide.judgeReSearch),
+    onChange(map, ['sheet'], guide.findSelected),
     onChange(map, ['covers', 'opening'], widen),
-    ...[result, location, map].map((store) => store.subscribe(guide.update)),
     result.follow(location),
   ];
   return () => stops.forEach((stop) => stop());

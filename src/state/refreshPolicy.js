@@ -1,5 +1,6 @@
+import { wentUnanswered } from '../api/sourceFault';
 import { DAY_MS, hasNoGarages } from '../domain/freshness';
-import { isInDoubt, wentUnanswered } from './stores/connection';
+import { isInDoubt } from './stores/connection';
 
 const REFUSAL_REST_MS = 60 * 1000;
 

@@ -1,15 +1,15 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { wentUnanswered } from '../api/sourceFault';
 import { watchOfflineHint } from '../device/connectivity';
+import { watchCurrentPosition } from '../device/currentPosition';
 import { watchForeground } from '../device/foreground';
-import { watchPosition } from '../device/position';
 import { SEOUL_CITY_HALL } from '../domain/korea';
 import { TAP_WINDOW_MS } from '../domain/reSearch';
 import { after, pause, waitAtMost } from '../utils/timing';
 import { comeBack, endRest, followNextFix, goOnWithoutFix, recheckLocation } from './acts/locating';
 import { startReactions } from './reactions';
 import { refreshFor } from './refreshPolicy';
-import { wentUnanswered } from './stores/connection';
 
 const STORAGE_WAIT_MS = 1000;
 const FIRST_SEARCH_WAIT_MS = 250;
@@ -20,7 +20,8 @@ const RECOVERY_DELAYS_MS = [0, 2000, 4000, 8000];
 
 const launch = async (app, signal) => {
   const { preferences, regions, feedCache, search, map } = app;
-  const stored = [preferences.load(), regions.load(signal), feedCache.listSaved()];
+  regions.fetchHosted(signal);
+  const stored = [preferences.load(), regions.readCached(), feedCache.listSaved()];
   await waitAtMost(STORAGE_WAIT_MS, Promise.all(stored));
   if (signal.aborted) return;
 
@@ -70,7 +71,7 @@ export const useRunning = (app) => {
   useEffect(() => watchOfflineHint(connection.takeHint), [connection]);
 
   useEffect(
-    () => (watching ? watchPosition(location.takeCoords) : undefined),
+    () => (watching ? watchCurrentPosition(location.takeCoords) : undefined),
     [location, watching],
   );
 
@@ -86,7 +87,7 @@ export const useRunning = (app) => {
     if (!searching || !fixless || !inForeground) return undefined;
     return after(FIX_WAIT_MS, () => {
       app.location.noteOverdue();
-      goOnWithoutFix(app);
+      if (app.location.getState().onNextFix) goOnWithoutFix(app);
     });
   }, [app, searching, fixless, inForeground]);
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { askForLocationOnce } from '../../state/acts/locating';
+import { turnLocationOn } from '../../state/acts/locating';
 import { useApp, useFrom } from '../../state/AppStateProvider';
 import { useFontsSettled } from '../../theme/fonts';
 import { useLasted } from '../useLasted';
@@ -17,7 +17,7 @@ export const useLaunched = () => {
   // Android pauses timers behind the prompt, so it waits until no timer holds the launch screen.
   const unasked = useFrom('location', ({ access }) => access === 'unasked');
   useEffect(() => {
-    if (launched && unasked) askForLocationOnce(app);
+    if (launched && unasked && !app.preferences.getState().prefs.locationAsked) turnLocationOn(app);
   }, [app, launched, unasked]);
   return launched;
 };

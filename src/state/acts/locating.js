@@ -94,7 +94,3 @@ export const comeBack = (app, absentMs) => {
   if (absentMs < NEW_OUTING_MS || query.origin !== 'gps') refreshFor(app, 'return');
   else followNextFix(app, (fix) => hasMoved(query.centre, fix));
 };
-
-export const askForLocationOnce = (app) => {
-  if (!app.preferences.getState().prefs.locationAsked) turnLocationOn(app);
-};

@@ -27,18 +27,6 @@ export const pressMarker = (app, key) => {
   }
 };
 
-/** Closes a sheet whose feed has left the search, or whose pile has emptied. */
-export const closeDeadSheet = ({ map }, { feeds, points }) => {
-  const { sheet } = map.getState();
-  if (!sheet?.point) return;
-  const { providerId } = sheet.point;
-  const alive =
-    sheet.type === 'choices'
-      ? points.some(({ id }) => sheet.pile.includes(id))
-      : feeds.some(({ providers }) => providers.some(({ id }) => id === providerId));
-  if (!alive) map.closeSheet();
-};
-
 export const revealSheetPoint = ({ map, guide }, sheetHeight) => {
   const { point, withRider } = map.getState().sheet ?? {};
   const { from, selected } = guide.getState();

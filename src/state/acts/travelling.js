@@ -1,13 +1,11 @@
-import { landingPoint } from '../../domain/cities';
-import { regionFeeds } from '../../domain/feeds';
+import { cityFeeds, landingPoint } from '../../domain/cities';
 import { arriveAt, toggleKind } from './searching';
 
 /** Goes to a usable point of a city, as soon as any of its feeds has one. */
 export const goToCity = async (app, city, kinds) => {
   const { map, feedCache, preferences } = app;
   const isOn = ({ kind }) => preferences.getState().prefs.enabledKinds.includes(kind);
-  const regions = city.regions.some(isOn) ? city.regions.filter(isOn) : city.regions;
-  const feeds = regions.flatMap((region) => regionFeeds(app.regions.getState().config, region));
+  const feeds = cityFeeds(app.regions.getState().config, city, isOn);
   const sheet = { type: 'cities', kinds, trip: { city, status: 'going' } };
   map.openSheet(sheet);
   // Landing, closing the sheet or choosing again all end the trip.

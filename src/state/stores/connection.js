@@ -1,6 +1,5 @@
+import { wentUnanswered } from '../../api/sourceFault';
 import { defineStore } from './defineStore';
-
-export const wentUnanswered = (fault) => ['noReply', 'timeout'].includes(fault?.reason);
 
 /** Offline means that NetInfo says so, and that a request then got no HTTP reply at all. */
 export const isOffline = ({ hintedOffline, silent }) => hintedOffline && silent;
@@ -19,6 +18,7 @@ const INITIAL = {
   recoveryTries: null,
 };
 
+/** What is known of the network, from NetInfo and from the app's own requests. */
 export const createConnection = () =>
   defineStore(INITIAL, (set, get) => ({
     takeHint: (hintedOffline) => {

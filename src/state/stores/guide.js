@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createClusterer } from '../../domain/clustering';
-import { fixInRing, latestOf, nearestToRider } from '../../domain/nearest';
+import { cardPoints, fixInRing, latestOf, leadsAmong } from '../../domain/nearest';
 import { isFixAway, reSearchMeaning } from '../../domain/reSearch';
 import { defineStore } from './defineStore';
 
@@ -13,43 +13,33 @@ const INITIAL = {
   clusterer: null,
   // The sheet's point as the latest data has it, or null.
   selected: null,
-  fixAway: false,
+  // The searched spot, while the rider is away from it.
+  leftSpot: null,
   reSearchMeaning: null,
-  inputs: {},
 };
 
 /** The result as it looks from where the rider stands. A new fix ranks nothing again. */
 export const createGuide = ({ result, location, map }) =>
   defineStore(INITIAL, (set, get) => ({
-    update: () => {
-      const found = result.getState();
-      const { query, points, kinds } = found;
-      if (!query) return;
+    pickCards: () => {
+      const [found, before] = [result.getState(), get()];
+      const samePoints = found.points === before.clusterer?.points;
+      const from = fixInRing(location.getState().fix, found.query);
+      const picked = cardPoints(found, from, samePoints ? before.cards : {});
+      const cards = replaceEqualDeep(before.cards, picked);
+      const leads = replaceEqualDeep(before.leads, leadsAmong(cards, found));
+      if (samePoints && leads === before.leads) set({ from, cards });
+      else set({ from, cards, leads, clusterer: createClusterer(found.points, leads) });
+    },
+    findSelected: () => {
+      const { sheet } = map.getState();
+      set({ selected: sheet?.type === 'point' ? latestOf(result.getState(), sheet.point) : null });
+    },
+    judgeReSearch: () => {
       const { fix, grantedSinceSearch } = location.getState();
-      const { sheet, mapCentre } = map.getState();
-      const before = get();
-      const inputs = { points, kinds, fix, centre: query.centre, sheet };
-      const changed = (...names) => names.some((name) => inputs[name] !== before.inputs[name]);
-      const from = fixInRing(fix, query);
-
-      let { cards, leads, clusterer, selected } = before;
-      if (changed('points', 'kinds', 'fix')) {
-        const cardOf = ([kind, { nearest }]) => {
-          const shown = (!changed('points') && before.cards[kind]) || nearest;
-          return [kind, nearest && from ? nearestToRider(found, shown, from) : nearest];
-        };
-        cards = replaceEqualDeep(cards, Object.fromEntries(Object.entries(kinds).map(cardOf)));
-        const inRing = Object.values(cards).filter((point) => point && !kinds[point.kind].beyond);
-        leads = replaceEqualDeep(leads, inRing);
-      }
-      if (changed('points') || leads !== before.leads) clusterer = createClusterer(points, leads);
-      if (changed('points', 'sheet')) {
-        selected = sheet?.type === 'point' ? latestOf(found, sheet.point) : null;
-      }
-
-      const fixAway = isFixAway(fix, query.centre, before.fixAway && !changed('centre'));
-      const button = { grantedSinceSearch, fix, fixAway, mapCentre, queryCentre: query.centre };
-      const meaning = reSearchMeaning(button);
-      set({ from, cards, leads, clusterer, selected, fixAway, reSearchMeaning: meaning, inputs });
+      const [{ mapCentre }, queryCentre] = [map.getState(), result.getState().query.centre];
+      const fixAway = isFixAway(fix, queryCentre, get().leftSpot === queryCentre);
+      const meaning = reSearchMeaning({ grantedSinceSearch, fix, fixAway, mapCentre, queryCentre });
+      set({ leftSpot: fixAway ? queryCentre : null, reSearchMeaning: meaning });
     },
   }));

@@ -16,6 +16,7 @@ const INITIAL = {
   onNextFix: null,
 };
 
+/** The permission, the rider's position, and what waits for the next one. */
 export const createLocation = () =>
   defineStore(INITIAL, (set, get) => ({
     recheck: async () => {
@@ -24,6 +25,7 @@ export const createLocation = () =>
       else set({ access, coarse, ...(isLocationOff(get()) && { grantedSinceSearch: true }) });
     },
     takeCoords: (coords) => {
+      if (!coords) return set({ fix: null });
       const { coarse, onNextFix } = get();
       set({ fix: toFix(coords, coarse), fixOverdue: false, onNextFix: null });
       onNextFix?.(get().fix);

@@ -1,26 +1,15 @@
 import { Dimensions } from 'react-native';
 import { SEOUL_CITY_HALL } from '../../domain/korea';
-import { cameraToShow, openingCamera } from '../../domain/openingView';
-import { offsetInView } from '../../domain/projection';
+import * as cameras from '../../domain/openingView';
+import { withoutDeadSheets } from '../../domain/sheets';
 import { defineStore } from './defineStore';
 
-const LANDING_SLACK = 8;
 const OWN_MOVE_MS = 1000;
 
-const isCentredOn = (view, place) =>
-  Math.hypot(...Object.values(offsetInView(view, place))) < LANDING_SLACK;
-
-/**
- * A sheet is one of these, and may have the sheet to go `back` to.
- * - `{ type: 'point', point, pile, withRider }`: `pile` has the ids under the same marker.
- * - `{ type: 'choices', point, pile }`: a pile to choose from, standing at `point`.
- * - `{ type: 'cities', kinds, trip }`: with `kinds`, only cities that have them. A `trip` is
- *   `{ city, status }`, where the status is 'going', 'failed' or 'empty'.
- * - `{ type: 'location' }`: how to turn location on.
- */
 const initial = ({ width, height }) => ({
+  // Null, or one of those in domain/sheets.js.
   sheet: null,
-  view: { centre: SEOUL_CITY_HALL, zoom: 16, width, height },
+  view: { centre: SEOUL_CITY_HALL, zoom: cameras.WALKING_ZOOM, width, height },
   // The last move that the app commanded, with the touches and the map centre at that time.
   camera: { id: 0 },
   // Where the rider has put the map. The app's own shifts and zooms leave it alone.
@@ -32,17 +21,18 @@ const initial = ({ width, height }) => ({
   touches: 0,
 });
 
+/** Where the map looks, and the sheet that lies over it. */
 export const createMap = () =>
   defineStore(initial(Dimensions.get('window')), (set, get) => {
     // A commanded view is true at once, since a native map may never report that it arrived.
-    const command = ({ centre, zoom }, animate) => {
+    const command = ({ centre, zoom }, animate = false) => {
       const { view, camera, mapCentre, touches } = get();
       const sent = { at: performance.now(), mapCentre, touches };
       const next = { id: camera.id + 1, centre, zoom, animate, sent };
       set({ view: { ...view, centre, zoom }, camera: next });
     };
-    const framing = (centre, leads) =>
-      openingCamera({ centre, leads, size: get().view, covers: get().covers });
+    const framing = (centre, leads) => ({ centre, leads, size: get().view, covers: get().covers });
+    const jumpTo = ({ lat, lng }) => command(cameras.openingCamera(framing({ lat, lng }, [])));
     const touch = () => set({ touches: get().touches + 1, opening: null });
 
     return {
@@ -52,33 +42,30 @@ export const createMap = () =>
         (before = get().touches) =>
         () =>
           get().touches === before,
-      jumpTo: ({ lat, lng }) => command(framing({ lat, lng }, []), false),
+      jumpTo,
       zoomTo: (camera) => command(camera, true),
       openAt: ({ lat, lng }) => {
         set({ mapCentre: { lat, lng } });
-        command(framing({ lat, lng }, []), false);
+        jumpTo({ lat, lng });
         set({ opening: { lat, lng } });
       },
       widenFor: (leads) => {
         const { opening, camera } = get();
-        const next = opening && framing(opening, leads);
-        if (next && (next.zoom < camera.zoom || !isCentredOn(next, camera.centre))) {
-          command({ ...next, zoom: Math.min(next.zoom, camera.zoom) }, false);
-        }
+        const wider = opening && cameras.widerCamera(camera, framing(opening, leads));
+        if (wider) command(wider);
       },
       /** Brings places clear of a sheet. `zoomIn` first goes to walking scale from further out. */
-      reveal: (places, sheetHeight, zoomIn) => {
+      reveal: (places, bottom, zoomIn) => {
         const { view, covers } = get();
-        const zoom = Math.max(view.zoom, zoomIn ? framing(view.centre, []).zoom : 0);
-        const next = cameraToShow(places, { ...view, zoom }, { ...covers, bottom: sheetHeight });
+        const zoom = Math.max(view.zoom, zoomIn ? cameras.WALKING_ZOOM : 0);
+        const next = cameras.cameraToShow(places, { ...view, zoom }, { ...covers, bottom });
         if (next || zoom !== view.zoom) command(next ?? { ...view, zoom }, true);
       },
       settle: (view) => {
-        const { camera, touches } = get();
-        const untouched = touches === camera.sent.touches;
-        if (isCentredOn(view, camera.centre)) set({ view, mapCentre: camera.sent.mapCentre });
+        const { centre, sent } = get().camera;
+        if (cameras.isCentredOn(view, centre)) set({ view, mapCentre: sent.mapCentre });
         // Just after a command, an untouched map can only be reporting an earlier move.
-        else if (!untouched || performance.now() - camera.sent.at > OWN_MOVE_MS) {
+        else if (get().touches !== sent.touches || performance.now() - sent.at > OWN_MOVE_MS) {
           set({ view, mapCentre: view.centre, opening: null });
         }
       },
@@ -95,5 +82,6 @@ export const createMap = () =>
         set({ sheet });
       },
       closeSheet: () => set({ sheet: null }),
+      dropDeadSheets: (result) => set({ sheet: withoutDeadSheets(get().sheet, result) }),
     };
   });

@@ -1,8 +1,9 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { shallow } from 'zustand/shallow';
+import { wentUnanswered } from '../../api/sourceFault';
 import { msToNextMinute } from '../../domain/freshness';
 import { describeSearch, findPoints } from '../../domain/searchResult';
-import { isOffline, wentUnanswered } from './connection';
+import { isOffline } from './connection';
 import { defineStore } from './defineStore';
 
 /**

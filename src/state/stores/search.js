@@ -14,6 +14,7 @@ const INITIAL = {
   queuedTap: null,
 };
 
+/** What is being searched for, and when the next tap may search again. */
 export const createSearch = ({ preferences, regions, feedCache }) =>
   defineStore(INITIAL, (set, get) => {
     const plan = (place, previewing) => {
