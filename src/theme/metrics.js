@@ -17,7 +17,10 @@ export const ROUND = 48;
 export const CONTENT_WIDTH = 560;
 export const NARROW_UNDER = 360;
 
-export const FLOATING = { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.16)' };
+// A shadow cannot be seen on a dark map, nor the pale rim on a light one.
+export const FLOATING = {
+  boxShadow: '0 2px 8px rgba(0, 0, 0, 0.16), 0 0 0 1px rgba(255, 255, 255, 0.14)',
+};
 
 /** An overlay that lets touches between its children through to the map. */
 export const SEE_THROUGH = { pointerEvents: 'box-none' };

@@ -37,7 +37,6 @@ export const PALETTES = {
     mapGround: '#F1F2F4',
     mapGrid: '#E5E7EB',
     ring: '#E3AD12',
-    ringFill: 'rgba(252, 192, 20, 0.08)',
   },
   dark: {
     ...SHARED,
@@ -61,7 +60,6 @@ export const PALETTES = {
     mapGround: '#0F0F1A',
     mapGrid: '#1A1A2E',
     ring: '#FCC014',
-    ringFill: 'rgba(252, 192, 20, 0.05)',
   },
 };
 

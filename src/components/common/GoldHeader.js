@@ -10,7 +10,7 @@ const GoldHeader = ({ style, children }) => {
   return (
     <LinearGradient
       colors={headerGradient}
-      style={[styles.header, { paddingTop: top + 12 }, style]}
+      style={[styles.header, { paddingTop: top + SPACE.cosy }, style]}
     >
       {children}
     </LinearGradient>

@@ -18,6 +18,8 @@ import {
 } from './pointText';
 import Tappable from './Tappable';
 
+export const ROW_HEIGHT = 76;
+
 /** `hint` stands under the distance. With `onShow`, the row has a pin that shows it on the map. */
 const PointRow = ({ point, provider, grey, distance, hint, onPress, onShow, ...rest }) => {
   const palette = usePalette();
@@ -79,7 +81,13 @@ const PointRow = ({ point, provider, grey, distance, hint, onPress, onShow, ...r
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  main: { flex: 1, gap: SPACE.cosy, paddingHorizontal: EDGE, paddingVertical: SPACE.cosy },
+  main: {
+    flex: 1,
+    minHeight: ROW_HEIGHT,
+    gap: SPACE.cosy,
+    paddingHorizontal: EDGE,
+    paddingVertical: SPACE.snug,
+  },
   beforePin: { paddingRight: SPACE.tight },
   lines: { flex: 1 },
   gauge: { width: 96, marginTop: SPACE.tight },

@@ -1,5 +1,6 @@
 import { Linking, StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
+import { CORNER, SPACE, TYPE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 import AppText from '../common/AppText';
 
@@ -16,7 +17,7 @@ const MapCredits = () => {
         <AppText
           key={url}
           role="link"
-          size={12}
+          size={TYPE.small}
           tone="secondary"
           allowFontScaling={false}
           onPress={() => Linking.openURL(url)}
@@ -32,9 +33,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignSelf: 'flex-end',
-    gap: 8,
-    paddingHorizontal: 8,
-    borderRadius: 8,
+    gap: SPACE.snug,
+    paddingHorizontal: SPACE.snug,
+    borderRadius: CORNER.pill,
   },
 });
 

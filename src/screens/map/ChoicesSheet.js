@@ -1,4 +1,5 @@
 import { useDeferredValue, useMemo } from 'react';
+import { ROW_HEIGHT } from '../../components/common/PointRow';
 import SlideUpSheet from '../../components/common/SlideUpSheet';
 import { LIST_ROW_LIMIT } from '../../domain/ranking';
 import { t } from '../../i18n';
@@ -7,7 +8,7 @@ import ChoiceRow from './ChoiceRow';
 import SheetTitle from './SheetTitle';
 
 // Half a row is cut off, which shows that the list scrolls.
-const BODY_HEIGHT = 3.5 * 74;
+const BODY_HEIGHT = 3.5 * ROW_HEIGHT;
 const FIRST_ROWS = 4;
 
 /** The points under one marker. */

@@ -35,8 +35,8 @@ const KindPill = ({ kind, on }) => {
 };
 
 const styles = StyleSheet.create({
-  drawing: { pointerEvents: 'none' },
-  chip: { ...FLOATING, borderRadius: CORNER.pill, borderWidth: 0 },
+  drawing: { ...FLOATING, borderRadius: CORNER.pill, pointerEvents: 'none' },
+  chip: { borderRadius: CORNER.pill, borderWidth: 0 },
   label: {
     fontFamily: BOLD,
     fontSize: TYPE.chip,

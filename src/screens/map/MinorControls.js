@@ -6,11 +6,11 @@ import { t } from '../../i18n';
 import { locate } from '../../state/acts/locating';
 import { useApp, useFrom } from '../../state/AppStateProvider';
 import { isLocationOff } from '../../state/stores/location';
-import { ROUND, SEE_THROUGH, SPACE } from '../../theme/metrics';
+import { SEE_THROUGH, SPACE } from '../../theme/metrics';
 import DataAge from '../DataAge';
 import Toast from '../Toast';
 
-/** The locate control. Beside it, where it costs the map no room, are the pills and the toast. */
+/** The locate control. Beside it, where they cost the map least room, are the pills and the toast. */
 const MinorControls = ({ covered }) => {
   const app = useApp();
   const locationOff = useFrom('location', isLocationOff);
@@ -36,8 +36,8 @@ const MinorControls = ({ covered }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { ...SEE_THROUGH, alignItems: 'flex-end' },
-  beside: { ...SEE_THROUGH, position: 'absolute', left: 0, bottom: 0, right: ROUND + SPACE.snug },
+  row: { ...SEE_THROUGH, flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.snug },
+  beside: { ...SEE_THROUGH, flex: 1 },
   pills: { ...SEE_THROUGH, flexDirection: 'row', gap: SPACE.snug },
 });
 

@@ -15,7 +15,7 @@ const PointAvailability = ({ point, grey }) => {
     <View style={[styles.panel, filled(palette.raised)]}>
       <View style={[styles.dot, filled(signal)]} />
       <AppText size={TYPE.lead} tone="secondary" style={styles.text}>
-        <AppText size={TYPE.title} bold tone={grey ? 'secondary' : 'text'}>
+        <AppText size={TYPE.figure} bold tone={grey ? 'secondary' : 'text'}>
           {figureText(point)}
         </AppText>
         {detail ? ` · ${detail}` : ''}
