@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { providers } from '../../config/regions.json';
 import { DAY, HOUR, MINUTE, SECOND, passTime, shiftWallClock } from '../support/clocks';
 import { phone } from '../support/phone';
-import { CITY_HALL, SEJONG, northOf, scooter, station } from '../support/places';
+import { CITY_HALL, SEJONG, frozenFleet, northOf, station } from '../support/places';
 import {
   ageText,
   chooseRadius,
@@ -292,10 +291,7 @@ describe('which feeds set the age', () => {
   });
 
   test('not a frozen one, which is read only every six hours', async () => {
-    const { rows, sourceId, lat, lng } = providers.find(({ id }) => id === 'alpaca').frozenFeed;
-    const fleet = rig.standIn.dataset.scooters['12-ALPACA'];
-    fleet.push(scooter(sourceId, { lat, lng }, 50, 'ALPACA'));
-    while (fleet.length < rows) fleet.push(scooter(`F${fleet.length}`, { lat, lng }, 50, 'ALPACA'));
+    rig.standIn.dataset.scooters['12-ALPACA'] = frozenFleet();
     const reads = () =>
       rig.standIn.calls.filter(({ params, page }) => params.providerName === 'ALPACA' && page === 1)
         .length;

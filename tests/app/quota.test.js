@@ -1,9 +1,21 @@
 import { BUILT_IN_CONFIG } from '../../src/api/builtInConfig';
-import { metresBetween } from '../../src/domain/distance';
 import { seedDataset } from '../../stand-in/seededData';
-import { SECOND } from '../support/clocks';
+import { DAY, SECOND } from '../support/clocks';
 import { CITY_HALL } from '../support/places';
-import { chooseRadius, dragTo, launchAt, ring, tap, wait, withServices } from '../support/wholeApp';
+import { describeWithRecordings, recordings } from '../support/recordings';
+import {
+  ageText,
+  chooseRadius,
+  dragTo,
+  expectRingAt,
+  launchAt,
+  leaveAndReturn,
+  ring,
+  searchEnds,
+  tap,
+  wait,
+  withServices,
+} from '../support/wholeApp';
 
 const rig = withServices(() => seedDataset(BUILT_IN_CONFIG));
 
@@ -16,7 +28,7 @@ test('ten re-searches near City Hall make four calls, and a radius change none',
     };
     await dragTo(centre);
     await tap('re-search');
-    expect(metresBetween(ring().centre, centre)).toBeLessThan(1);
+    expectRingAt(centre);
     await wait(2 * SECOND);
   }
   await chooseRadius('2 km');
@@ -26,4 +38,30 @@ test('ten re-searches near City Hall make four calls, and a radius change none',
 
   const sources = rig.standIn.dataCalls().map(({ source }) => source);
   expect(sources.sort()).toEqual(['portal-car', 'seoul-bike', 'seoul-bike', 'seoul-bike']);
+});
+
+describeWithRecordings('in central Sejong', () => {
+  const callsFor = async (deed) => {
+    rig.standIn.calls.length = 0;
+    await deed();
+    await searchEnds();
+    return rig.standIn
+      .dataCalls()
+      .map(({ source, params }) => params.providerName ?? params.lcgvmnInstCd ?? source)
+      .sort();
+  };
+
+  test("a refresh leaves out the frozen feed, and Daejeon's stations for a day", async () => {
+    rig.standIn.dataset = recordings();
+    expect(await callsFor(() => launchAt({ lat: 36.48, lng: 127.289 }))).toHaveLength(9);
+    await wait(61 * SECOND);
+    expect(await callsFor(() => tap('data-age'))).toEqual([
+      '3611000000',
+      'GBIKE',
+      'GBIKE',
+      'GBIKE',
+    ]);
+    expect(ageText()).toBeNull();
+    expect(await callsFor(() => leaveAndReturn(() => wait(DAY)))).toHaveLength(9);
+  });
 });

@@ -58,6 +58,31 @@ describe('the region config', () => {
     await launch();
     expect(markerIds()).toEqual(['eoulling:SJ', 'socar:SEJONG']);
   });
+
+  test('with a mistyped high version is undone by the next valid one', async () => {
+    const good = structuredClone(rig.standIn.config);
+    disableScooters();
+    rig.standIn.config.version = 9000;
+    await launchAt(SEJONG);
+    await markersBecome(['eoulling:SJ', 'socar:SEJONG']);
+    await quit();
+
+    rig.standIn.config = good;
+    await launch();
+    await markersBecome(IN_SEJONG);
+    await quit();
+    rig.standIn.hold('config');
+    await launch();
+    expect(markerIds()).toEqual(IN_SEJONG);
+  });
+
+  test('loses to the built-in one if its version is lower', async () => {
+    disableScooters();
+    rig.standIn.config.version = 0;
+    await launchAt(SEJONG);
+    await wait();
+    expect(markerIds()).toEqual(IN_SEJONG);
+  });
 });
 
 describe('the network', () => {
@@ -150,6 +175,16 @@ describe('storage', () => {
     expect(markerIds()).toEqual(IN_SEOUL);
   });
 
+  test('saved points of an unknown operator are discarded, and fetched again', async () => {
+    await launchAt(CITY_HALL);
+    await quit();
+    phone.stored.forEach((text, key) =>
+      phone.stored.set(key, text.replaceAll('"providerId":"socar"', '"providerId":"sucar"')),
+    );
+    await launch();
+    expect([markerIds(), rig.callsTo('portal-car')]).toEqual([IN_SEOUL, 2]);
+  });
+
   test('when it is full, saved points give way to the preferences', async () => {
     await launchAt(CITY_HALL);
     await eventually(() => expect(savedFeeds()).toHaveLength(2));
@@ -203,8 +238,10 @@ test('a release build without keys names them, and shows no sample data', async 
   }
 });
 
-test('a render error offers a way to start again', async () => {
+test('after a render error, starting again keeps the preferences and nothing else', async () => {
   await launchAt(CITY_HALL);
+  await tap('chip-car');
+  expect(phone.stored.size).toBe(4);
   const reactReport = jest.spyOn(console, 'error').mockImplementation(() => {});
   phone.mapFault = new Error('The map broke.');
   await tap('marker-seoulbike:NEAR');
@@ -213,6 +250,9 @@ test('a render error offers a way to start again', async () => {
   expect(log.error).toHaveBeenCalledWith(expect.stringContaining('The map broke.'));
 
   phone.mapFault = null;
+  const release = rig.standIn.hold('all');
   await tapText('Start again');
-  await markersBecome(IN_SEOUL);
+  expect([...phone.stored.keys()]).toEqual(['prefs']);
+  release();
+  await markersBecome(['seoulbike:EMPTY', 'seoulbike:NEAR']);
 });

@@ -1,3 +1,4 @@
+import { providers } from '../../config/regions.json';
 import { METRES_PER_DEGREE } from '../../src/domain/distance';
 import { bikeRow, emptyDataset, garageRow, scooterRow, seoulRow } from '../../stand-in/rows';
 
@@ -14,8 +15,9 @@ export const station = (id, metres, bikes) =>
 export const scooter = (id, place, battery, operator = 'GBIKE') =>
   scooterRow({ id, battery, operator, code: '12', city: '세종', ...place });
 
-const garage = (id, place) =>
-  garageRow({ id, name: `Garage ${id}`, address: '세종대로 110', type: '1', ...place });
+/** Socar's, or with type 2 G car's. */
+export const garage = (id, place, type = '1') =>
+  garageRow({ id, name: `Garage ${id}`, address: '세종대로 110', type, ...place });
 
 /** A few points in Seoul and Sejong, far enough apart that each has a marker of its own. */
 export const smallDataset = () => ({
@@ -32,6 +34,14 @@ export const smallDataset = () => ({
   },
   garages: [garage('SEOUL', northOf(CITY_HALL, -500)), garage('SEJONG', northOf(SEJONG, -700))],
 });
+
+/** Alpaca's scooters as its frozen snapshot has them, with `A1` near the rider in Sejong. */
+export const frozenFleet = () => {
+  const { rows, sourceId, lat, lng } = providers.find(({ id }) => id === 'alpaca').frozenFeed;
+  const ids = Array.from({ length: rows - 1 }, (_, index) => (index ? `F${index}` : sourceId));
+  const far = ids.map((id) => scooter(id, { lat, lng }, 50, 'ALPACA'));
+  return [...smallDataset().scooters['12-ALPACA'], ...far];
+};
 
 /** A usable point of every Seoul and Sejong service at each place. */
 export const datasetAt = (places) => {

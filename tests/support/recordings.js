@@ -1,6 +1,9 @@
 import fs from 'node:fs';
+import { loadRecordings } from '../../stand-in/recordings';
 
 export const RECORDINGS_DIR = process.env.RECORDINGS_DIR;
+
+export const recordings = () => loadRecordings(RECORDINGS_DIR);
 
 const present = Boolean(RECORDINGS_DIR) && fs.existsSync(RECORDINGS_DIR);
 

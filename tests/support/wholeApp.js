@@ -1,11 +1,13 @@
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions, RefreshControl } from 'react-native';
 import App from '../../App';
 import builtInFile from '../../config/regions.json';
 import { readSettings } from '../../scripts/lib/settings';
+import { toPlace, toView } from '../../src/components/map/nativeRegion';
 import { metresBetween } from '../../src/domain/distance';
 import { createStandIn } from '../../stand-in/standIn';
 import { SECOND, msToNextTimer, passTime, resetClocks } from './clocks';
-import { phone, resetPhone, setAppState, setConnected, standAt } from './phone';
+import { phone, resetPhone, setAppState, setConnected, standAt, walkTo } from './phone';
 import { smallDataset } from './places';
 import { quiet, serve } from './traffic';
 
@@ -118,13 +120,15 @@ export const gone = (text) => eventually(() => expect(screen.queryAllByText(text
 
 const press = (element) => happen(() => fireEvent.press(element));
 
-export const tap = (testID) => press(screen.getByTestId(testID));
+export const tap = (testID, options) => press(screen.getByTestId(testID, options));
 
 export const tapText = async (text) => press(await seeText(text));
 
 export const tapLabel = (label) => press(screen.getByLabelText(label));
 
-const placeOf = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
+export const walk = (place) => happen(() => walkTo(place));
+
+export const pullList = () => happen(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
 
 export const dragTo = (place) => happen(() => phone.map.dragTo(place));
 
@@ -132,7 +136,7 @@ export const dragTo = (place) => happen(() => phone.map.dragTo(place));
 export const zoomOut = () => {
   const { map } = phone;
   map.region = { ...map.region, latitudeDelta: 0.08, longitudeDelta: 0.06 };
-  return dragTo(placeOf(map.region));
+  return dragTo(toPlace(map.region));
 };
 
 /** `meanwhile` may `wait`, which runs no timers, or `shiftWallClock`, which is a deep sleep. */
@@ -170,7 +174,7 @@ export const savedFeeds = () => [...phone.stored.keys()].filter((key) => key.sta
 
 export const openSettings = async () => {
   await tap('menu');
-  await press(screen.getByTestId('menu-settings', EVEN_IF_COVERED));
+  await tap('menu-settings', EVEN_IF_COVERED);
   await seeText('Search radius');
 };
 
@@ -205,16 +209,24 @@ export const isGreyMarker = (id) => isGrey(`marker-${id}`);
 
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 
-/** What the screen in front says of the data's age, or null. */
-export const ageText = () => {
-  const element = screen.queryByTestId('data-age');
+/** All the text of an element, or null if it is not on the screen in front. */
+export const textIn = (testID) => {
+  const element = screen.queryByTestId(testID);
   return element && textOf(element);
 };
 
-export const metresFromMapCentre = (place) => metresBetween(place, placeOf(phone.map.region));
+export const isShown = (testID) => textIn(testID) !== null;
+
+export const ageText = () => textIn('data-age');
+
+export const mapZoom = () => toView(phone.map.region, Dimensions.get('window')).zoom;
+
+export const metresFromMapCentre = (place) => metresBetween(place, toPlace(phone.map.region));
 
 /** The circle that marks the search. */
 export const ring = () => {
   const { center, radius } = screen.getAllByTestId('circle', EVEN_IF_COVERED)[0].props;
-  return { centre: placeOf(center), radiusM: radius };
+  return { centre: toPlace(center), radiusM: radius };
 };
+
+export const expectRingAt = (place) => expect(metresBetween(ring().centre, place)).toBeLessThan(1);
