@@ -4,6 +4,7 @@ import { StrictMode } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import MapSurface from '../../src/components/map/MapSurface';
+import { MARKER_SIZE } from '../../src/components/map/markers';
 import { toCoordinate } from '../../src/components/map/nativeRegion';
 import { tileUrlFor } from '../../src/components/map/tileSource';
 import { PALETTES } from '../../src/theme/palette';
@@ -183,6 +184,23 @@ test('a marker moves under the same id', async () => {
   expect(screen.getByTestId('marker-A').props.coordinate).toEqual(toCoordinate(CITY_HALL));
 });
 
+test('a marker keeps one size whatever its face, or iOS would draw it off its place', async () => {
+  const faces = [
+    FACE,
+    { ...FACE, nearest: true },
+    { ...FACE, selected: true, more: 3 },
+    { shape: 'speck', kind: 'bike' },
+  ];
+  await show();
+  for (const face of faces) {
+    await change({ markers: [{ ...markerAt('A', STATION), face }] });
+    const box = screen
+      .getByTestId('marker-A')
+      .find((node) => node.type === 'View' && node.props.collapsable === false);
+    expect(box).toHaveStyle({ width: MARKER_SIZE, height: MARKER_SIZE });
+  }
+});
+
 test('the ring has no fill, and the line is dashed alike on both maps', async () => {
   await show();
   expect(screen.getByTestId('circle').props.fillColor).toBe('transparent');
@@ -202,6 +220,11 @@ test("the base map follows the device's scheme, and Google's logo clears the sys
   expect(phone.map.props.userInterfaceStyle).toBe('system');
   const evenly = { top: INSETS.bottom, bottom: INSETS.bottom, left: 0, right: 0 };
   expect(phone.map.props.mapPadding).toEqual(Platform.OS === 'android' ? evenly : undefined);
+});
+
+test('a tap on a marker gets no toolbar and no move from the map itself', async () => {
+  await show();
+  expect(phone.map.props).toMatchObject({ toolbarEnabled: false, moveOnMarkerPress: false });
 });
 
 test('tiles are asked for at the size at which they are laid', async () => {

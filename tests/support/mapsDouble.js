@@ -6,10 +6,14 @@ import { phone } from './phone';
 const WELL_BEHAVED = {
   // iOS: an animated move to beyond the present view ends with no report.
   withholdsLongMoves: false,
+  // iOS, until it has begun to draw: a jump is not reported either.
+  withholdsJumps: false,
   // Every report comes twice.
   repeatsSettle: false,
   // A commanded move comes to rest this many zoom levels further out.
   zoomDrift: 0,
+  // It also comes to rest this many points east of its centre.
+  centreDrift: 0,
 };
 
 // The part of the map's height that lies inside the safe area.
@@ -31,7 +35,8 @@ const fitted = (region) => {
   const shape = ((SAFE_HEIGHT * height) / width) * Math.cos(region.latitude * RADIANS);
   const longitudeDelta =
     Math.max(region.longitudeDelta, region.latitudeDelta / shape) * 2 ** quirks.zoomDrift;
-  return { ...region, longitudeDelta, latitudeDelta: longitudeDelta * shape };
+  const longitude = region.longitude + (quirks.centreDrift * longitudeDelta) / width;
+  return { ...region, longitude, longitudeDelta, latitudeDelta: longitudeDelta * shape };
 };
 
 const isBeyond = (view, { latitude, longitude }) =>
@@ -62,7 +67,10 @@ export default class MapView extends Component {
   animateToRegion(region, duration) {
     this.durations.push(duration);
     if (!this.inWindow) return;
-    const silent = quirks.withholdsLongMoves && duration !== 0 && isBeyond(this.region, region);
+    const silent =
+      duration === 0
+        ? quirks.withholdsJumps
+        : quirks.withholdsLongMoves && isBeyond(this.region, region);
     this.region = fitted(region);
     if (!silent) Promise.resolve().then(() => this.settle());
   }

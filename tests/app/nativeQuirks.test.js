@@ -1,0 +1,249 @@
+// The whole app, on doubles that misbehave as a phone's own parts do. docs/phones.md has the rules.
+import NetInfo from '@react-native-community/netinfo';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Accuracy } from 'expo-location';
+import { Dimensions } from 'react-native';
+import { GestureDetector, State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { toView } from '../../src/components/map/nativeRegion';
+import { SECOND } from '../support/clocks';
+import { withMapQuirks } from '../support/mapsDouble';
+import { phone } from '../support/phone';
+import { CITY_HALL, SEJONG, northOf, smallDataset, station } from '../support/places';
+import {
+  dragTo,
+  eventually,
+  happen,
+  launchAt,
+  markerIds,
+  markerLabels,
+  metresFromMapCentre,
+  openList,
+  openSettings,
+  searchEnds,
+  start,
+  tap,
+  tapText,
+  wait,
+  withServices,
+} from '../support/wholeApp';
+
+// A street of stations, each a little further from the last, so that any change of scale regroups it.
+const STREET_STARTS_M = 8000;
+const STREET = northOf(CITY_HALL, STREET_STARTS_M);
+const streetStations = () =>
+  Array.from({ length: 30 }, (_, n) => station(`S${n}`, STREET_STARTS_M + 10 * n + n ** 2 / 4, 1));
+
+const quirks = withMapQuirks();
+const rig = withServices(() => {
+  const dataset = smallDataset();
+  return { ...dataset, seoul: [...dataset.seoul, ...streetStations()] };
+});
+
+const BOTH_STATIONS = expect.arrayContaining(['seoulbike:NEAR', 'seoulbike:EMPTY']);
+
+const reSearch = () => screen.getByTestId('re-search');
+const mapZoom = () => toView(phone.map.region, Dimensions.get('window')).zoom;
+
+const layOutSheet = (height) =>
+  happen(() =>
+    fireEvent(screen.getByTestId('sheet-frame'), 'layout', { nativeEvent: { layout: { height } } }),
+  );
+
+const dragSheet = (translationY) =>
+  happen(() =>
+    fireGestureHandler(getByGestureTestId('sheet-drag'), [
+      { state: State.ACTIVE, translationY },
+      { state: State.END, translationY, velocityY: 0 },
+    ]),
+  );
+
+// The nearest rides are drawn wherever the view is, so these tests look for the other points.
+describe('on a map that does not report its moves', () => {
+  beforeEach(() => {
+    Object.assign(quirks, { withholdsLongMoves: true, withholdsJumps: true });
+  });
+
+  test('a launch far from the default spot draws the vehicles', async () => {
+    await launchAt(STREET);
+    expect(markerLabels()).toContainEqual(expect.stringContaining('Group'));
+  });
+
+  test('Locate from far away draws the vehicles, and puts the re-search button out', async () => {
+    await launchAt(CITY_HALL);
+    await dragTo(SEJONG);
+    expect(markerIds()).not.toContain('seoulbike:EMPTY');
+    expect(reSearch()).toBeEnabled();
+
+    await tap('locate');
+    await searchEnds();
+    expect(metresFromMapCentre(CITY_HALL)).toBeLessThan(1);
+    expect(markerIds()).toEqual(BOTH_STATIONS);
+    expect(reSearch()).toBeDisabled();
+  });
+
+  test('a Nearest card tapped from far away draws its neighbours too', async () => {
+    await launchAt(CITY_HALL);
+    await dragTo(SEJONG);
+    await tap('nearest-bike');
+    await layOutSheet(300);
+    expect(phone.map.durations.at(-1)).toBeGreaterThan(0);
+    expect(markerIds()).toEqual(BOTH_STATIONS);
+  });
+});
+
+describe('on a map whose reports repeat and are a little off', () => {
+  const misbehave = () =>
+    Object.assign(quirks, { repeatsSettle: true, zoomDrift: 0.01, centreDrift: 3 });
+
+  const reportOnceMore = async () => {
+    await wait(3 * SECOND);
+    await happen(() => phone.map.settle());
+  };
+
+  test('the markers keep their groups, and nothing is drawn or fetched again', async () => {
+    await launchAt(STREET);
+    await wait(SECOND);
+    const before = { labels: markerLabels(), zoom: mapZoom(), calls: rig.standIn.calls.length };
+    expect(before.labels).toContainEqual(expect.stringContaining('Group'));
+    phone.renderedMarkers.clear();
+
+    misbehave();
+    await tap('locate');
+    await reportOnceMore();
+    expect(mapZoom()).toBeCloseTo(before.zoom - 0.01, 3);
+    expect(markerLabels()).toEqual(before.labels);
+    expect(phone.renderedMarkers.size).toBe(0);
+    expect(rig.standIn.calls).toHaveLength(before.calls);
+    expect(reSearch()).toBeDisabled();
+  });
+
+  test("the app's own long shift does not light the re-search button, and a pan does", async () => {
+    misbehave();
+    await launchAt(CITY_HALL);
+    await tap('nearest-car');
+    await layOutSheet(800);
+    await reportOnceMore();
+    await dragSheet(200);
+    expect(metresFromMapCentre(CITY_HALL)).toBeGreaterThan(200);
+    expect(reSearch()).toBeDisabled();
+
+    await dragTo(northOf(CITY_HALL, 300));
+    expect(reSearch()).toBeEnabled();
+  });
+});
+
+describe('on a map that loses moves under another screen, and is then ready again', () => {
+  const PANNED = northOf(CITY_HALL, 3000);
+
+  /** The app is back on the map a moment before the map is back in its window. */
+  const visit = async (openScreen, leaveScreen) => {
+    await openScreen();
+    phone.map.leaveWindow();
+    await leaveScreen();
+    await happen(() => phone.map.returnToWindow());
+  };
+
+  beforeEach(async () => {
+    await launchAt(CITY_HALL);
+    await dragTo(PANNED);
+  });
+
+  test('a radius chosen in Settings brings the map back to the search', async () => {
+    await visit(openSettings, async () => {
+      await tapText('2 km');
+      await tap('back');
+    });
+    expect(metresFromMapCentre(CITY_HALL)).toBeLessThan(1);
+    expect(screen.getByTestId('circle').props.radius).toBe(2000);
+  });
+
+  test('a point shown from the list comes into view', async () => {
+    await visit(openList, async () => {
+      await tap('show-seoulbike:NEAR');
+      await layOutSheet(300);
+    });
+    const { latitude, latitudeDelta } = phone.map.region;
+    const point = screen.getByTestId('marker-seoulbike:NEAR').props.coordinate;
+    expect(Math.abs(point.latitude - latitude)).toBeLessThan(latitudeDelta / 2);
+  });
+
+  test.each([
+    ['the list', openList],
+    ['Settings', openSettings],
+  ])('a look at %s leaves a panned map alone', async (_, openScreen) => {
+    await visit(openScreen, () => tap('back'));
+    expect(metresFromMapCentre(PANNED)).toBeLessThan(1);
+    expect(reSearch()).toBeEnabled();
+  });
+});
+
+test.each([
+  ['at once', true],
+  ['never', false],
+])(
+  'the map is up behind a permission dialog that stops the timers, when fonts load %s',
+  async (_, fontsLoaded) => {
+    Object.assign(phone, { promptPausesApp: true, promptAnswer: null, fontsLoaded });
+    await start();
+    await eventually(() => expect(phone.appState).toBe('background'));
+    await wait(5 * SECOND);
+    expect(screen.queryByTestId('launch')).not.toBeOnTheScreen();
+    expect(screen.getByTestId('map')).toBeOnTheScreen();
+  },
+);
+
+test("the position is watched finely enough to tell scooters apart, without Android's dialog", async () => {
+  await launchAt(CITY_HALL);
+  expect(phone.watchOptions).toMatchObject({
+    accuracy: Accuracy.High,
+    distanceInterval: 0,
+    mayShowUserSettingsDialog: false,
+  });
+});
+
+test("NetInfo's probe of a Google host is off", async () => {
+  const configure = jest.spyOn(NetInfo, 'configure');
+  await launchAt(CITY_HALL);
+  expect(configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+});
+
+describe('the sheet', () => {
+  beforeEach(async () => {
+    await launchAt(CITY_HALL);
+    await tap('marker-seoulbike:NEAR');
+  });
+
+  test('takes drags on its header, and leaves those on its body to scroll it', () => {
+    const dragged = within(
+      screen
+        .UNSAFE_getAllByType(GestureDetector)
+        .find(({ props }) => props.gesture.config.testId === 'sheet-drag'),
+    );
+    expect(dragged.getByTestId('sheet-header')).toBeOnTheScreen();
+    expect(dragged.queryByTestId('sheet-body')).not.toBeOnTheScreen();
+  });
+
+  test('stays after a short drag, and closes after a long one', async () => {
+    await dragSheet(30);
+    expect(screen.getByTestId('point-sheet')).toBeOnTheScreen();
+    await dragSheet(200);
+    expect(screen.queryByTestId('point-sheet')).not.toBeOnTheScreen();
+  });
+});
+
+describe('the privacy policy link that Apple requires', () => {
+  test('opens from Settings', async () => {
+    phone.settings.privacyPolicyUrl = 'https://owner.example/privacy';
+    await launchAt(CITY_HALL);
+    await openSettings();
+    await tapText('Privacy policy');
+    expect(phone.opened).toEqual(['https://owner.example/privacy']);
+  });
+
+  test('is left out until it is set', async () => {
+    await launchAt(CITY_HALL);
+    await openSettings();
+    expect(screen.queryByText('Privacy policy')).not.toBeOnTheScreen();
+  });
+});
