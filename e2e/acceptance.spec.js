@@ -83,27 +83,22 @@ test('7. Remote region flag', async ({ rider, page, standIn }) => {
   await expect(rider.byId('marker-gcoo:9')).toBeVisible();
 });
 
-test('9. Operator app missing', async ({ rider, context, standIn }) => {
+test('9. Operator app missing', async ({ rider, standIn }) => {
   standIn.dataset = STATION_AND_GARAGE;
-  const requested = [];
-  await context.route('https://play.google.com/**', (route) => {
-    requested.push(route.request().url());
-    return route.abort();
-  });
   await rider.open(PLACES.cityHall);
   await rider.byId('marker-socar:7').click();
   await expect(rider.byId('point-sheet')).toContainText('Opens the store page for Socar.');
   await rider.byId('open-app').click();
   await expect
-    .poll(() => requested[0])
+    .poll(() => rider.storeVisits[0])
     .toBe('https://play.google.com/store/apps/details?id=socar.Socar');
 });
 
 test('10. Re-search button', async ({ rider, standIn }) => {
-  standIn.dataset = only({ seoul: [station('HOME', 0, -0.6, 3), station('FAR', 0, 1.5, 5)] });
+  standIn.dataset = only({ seoul: [station('HOME', 0, -0.1, 3), station('FAR', 0, 1.2, 5)] });
   await rider.open(PLACES.cityHall);
   await expect(rider.byId('re-search')).toHaveAttribute('aria-disabled', 'true');
-  await rider.drag([260, 450], [96, 450]);
+  for (let half = 0; half < 2; half += 1) await rider.drag([310, 300], [46, 300]);
   await expect(rider.byId('marker-seoulbike:FAR')).toHaveCount(0);
   await rider.byId('re-search').click();
   await expect(rider.byId('marker-seoulbike:FAR')).toBeVisible();

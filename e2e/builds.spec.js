@@ -1,11 +1,17 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const { exportApp } = require('../scripts/lib/expoCli');
+const { ROOT, exportApp } = require('../scripts/lib/expoCli');
 const { sampleEnv, serveSampleSite } = require('../scripts/lib/sampleSite');
 const { exportWeb } = require('../scripts/lib/webBuild');
-const { PLACES, expect, test } = require('./rider');
+const keys = require('../stand-in/keys');
+const { listen } = require('../stand-in/server');
+const { PLACES, expect, isUncovered, test } = require('./rider');
+const { only, station } = require('./stubs');
 
-test.describe.configure({ mode: 'default', timeout: 15 * 60 * 1000 });
+const MAPBOX = 'https://api.mapbox.com';
+const BUILD_MS = 15 * 60 * 1000;
+
+test.describe.configure({ mode: 'default', timeout: BUILD_MS });
 
 test('both phone bundles export, with only the fonts in use', async () => {
   const folder = test.info().outputPath('phones');
@@ -18,30 +24,81 @@ test('both phone bundles export, with only the fonts in use', async () => {
   expect(fonts.sort()).toEqual(['otf', 'otf', 'ttf', 'ttf']);
 });
 
-test('a second build takes new settings, and works with tiles unreachable', async ({
-  rider,
-  page,
-  standIn,
-}) => {
-  const folder = test.info().outputPath('web');
-  const env = sampleEnv({
-    SEOUL_API_KEY: standIn.keys.seoul,
-    SEOUL_API_URL: '/stand-in',
-    MAPBOX_TOKEN: 'placeholder',
+test.describe('a second build, with a Mapbox token and one data key', () => {
+  const TILE =
+    '<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024"><rect width="1024" height="1024" fill="#dde"/></svg>';
+  const folder = path.join(ROOT, '.expo', 'tiled-site');
+
+  test.beforeAll(() => {
+    test.setTimeout(BUILD_MS);
+    const settings = {
+      SEOUL_API_KEY: keys.seoul,
+      SEOUL_API_URL: '/stand-in',
+      MAPBOX_TOKEN: 'placeholder',
+    };
+    return exportWeb(folder, { env: sampleEnv(settings), quiet: true });
   });
-  await exportWeb(folder, { env, quiet: true });
-  const site = await serveSampleSite(standIn, folder);
-  const tiles = [];
-  await page.route(
-    'https://api.mapbox.com/**',
-    (route) => tiles.push(route.request().url()) && route.abort(),
+
+  /** Opens that build with Mapbox's requests answered from loopback, and gives `check` their paths. */
+  const withTiles =
+    (status, check) =>
+    async ({ rider, page, standIn }) => {
+      standIn.dataset = only({ seoul: [station('S', 0.05, 0, 3)] });
+      const asked = [];
+      const site = await serveSampleSite(standIn, folder);
+      const tiles = await listen((request, response) => {
+        asked.push(request.url);
+        response
+          .writeHead(status, { 'Content-Type': 'image/svg+xml' })
+          .end(status === 200 ? TILE : '');
+      });
+      await page.route(`${MAPBOX}/**`, async (route) => {
+        const url = route.request().url().replace(MAPBOX, tiles.url);
+        await route.fulfill({ response: await route.fetch({ url }) });
+      });
+      await rider.open(PLACES.cityHall, site.url);
+      await expect.poll(() => asked.length).toBeGreaterThan(0);
+      await check({ rider, page, asked });
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
+      await Promise.all([site.close(), tiles.close()]);
+    };
+
+  test(
+    'draws tiles of 512, with the credits clear of the cards and the sheet',
+    withTiles(200, async ({ rider, page, asked }) => {
+      await expect(page.locator('.leaflet-tile-loaded').first()).toHaveCSS('width', '512px');
+      // City Hall's tile at zoom 15, which at this size is the map's zoom 16.
+      await expect
+        .poll(() => asked)
+        .toContain(
+          '/styles/v1/mapbox/light-v11/tiles/512/15/27941/12689@2x?access_token=placeholder',
+        );
+      expect(asked.length).toBeLessThanOrEqual(6);
+
+      const expectCreditsClear = async () => {
+        await expect(page.getByRole('link')).toHaveText([
+          '© Mapbox',
+          '© OpenStreetMap',
+          'Improve this map',
+        ]);
+        for (const link of await page.getByRole('link').all())
+          await expect.poll(() => isUncovered(link)).toBe(true);
+      };
+      await expectCreditsClear();
+      await rider.byId('nearest-bike').click();
+      await expect(rider.byId('point-sheet')).toBeVisible();
+      await expectCreditsClear();
+    }),
   );
 
-  await rider.open(PLACES.cityHall, site.url);
-  await expect(rider.starting('marker-seoulbike').first()).toBeVisible();
-  await expect(page.getByText('This build is missing settings: DATA_GO_KR_KEY')).toBeVisible();
-  await expect(page.getByText('Sample data')).toHaveCount(0);
-  await expect(page.getByRole('link', { name: '© Mapbox' })).toBeVisible();
-  expect(tiles[0]).toContain('/styles/v1/mapbox/light-v11/tiles/512/');
-  await site.close();
+  test(
+    'takes the new settings, and works when every tile fails',
+    withTiles(500, async ({ rider, page }) => {
+      await expect(page.getByText('This build is missing settings: DATA_GO_KR_KEY')).toBeVisible();
+      await expect(page.getByText('Sample data')).toHaveCount(0);
+      await rider.byId('marker-seoulbike:S').click();
+      await expect(rider.byId('open-app')).toBeEnabled();
+      await expect(page.locator('.leaflet-tile-loaded')).toHaveCount(0);
+    }),
+  );
 });

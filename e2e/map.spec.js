@@ -1,4 +1,4 @@
-const { PLACES, expect, test } = require('./rider');
+const { PLACES, expect, isUncovered, test } = require('./rider');
 const { only, scooter, station } = require('./stubs');
 
 test('the sheet keeps its marker in view, and closes by drag, map tap or button', async ({
@@ -14,7 +14,7 @@ test('the sheet keeps its marker in view, and closes by drag, map tap or button'
 
   await marker.click();
   await expect(sheet).toContainText('3 bikes · 15 docks');
-  await expect(sheet).toContainText('900 m, about 13 min on foot');
+  await expect(sheet).toContainText('13 min on foot, 900 m');
   await expect.poll(markerIsClear).toBe(true);
   await sheet.getByRole('button', { name: 'Close' }).click();
   await expect(rider.byId('re-search')).toBeDisabled();
@@ -30,16 +30,28 @@ test('the sheet keeps its marker in view, and closes by drag, map tap or button'
   await expect(sheet).toHaveCount(0);
 });
 
-test('a cluster zooms until it splits, and a pile opens a list', async ({ rider, standIn }) => {
-  const pile = Array.from({ length: 25 }, (_, index) => scooter(`P${index}`, 0.3, 0, 50));
-  standIn.dataset = only({ scooters: { '12-GBIKE': [...pile, scooter('ALONE', 0.36, 0, 70)] } });
+test('a cluster zooms apart, and a pile opens a chooser that leaves it in view', async ({
+  rider,
+  standIn,
+}) => {
+  const pile = Array.from({ length: 25 }, (_, index) => scooter(`P${index}`, -0.15, 0, 50));
+  const others = [
+    scooter('NEAREST', 0, 0.02, 90),
+    scooter('A', 0.3, 0, 60),
+    scooter('B', 0.34, 0, 70),
+  ];
+  standIn.dataset = only({ scooters: { '12-GBIKE': [...pile, ...others] } });
   await rider.open(PLACES.sejong);
-  await rider.starting('cluster-').click();
-  await expect(rider.byId('marker-gcoo:ALONE')).toBeVisible();
-  await rider.starting('cluster-').click();
-  await expect(rider.starting('choice-')).toHaveCount(25);
-  await rider.byId('choice-gcoo:P1').click();
-  await expect(rider.byId('point-sheet')).toContainText('Battery 50%');
+  await rider.byId('cluster-gcoo:P0').click();
+  const rows = rider.starting('choice-');
+  await expect(rows).toHaveCount(25);
+  await expect.poll(() => isUncovered(rider.byId('cluster-gcoo:P0'))).toBe(true);
+  await expect(rows.nth(3)).toBeInViewport({ ratio: 0.3 });
+  await expect(rows.nth(3)).not.toBeInViewport({ ratio: 0.7 });
+
+  await rider.byId('choices-sheet').getByRole('button', { name: 'Close' }).click();
+  await rider.byId('cluster-gcoo:A').click();
+  await expect(rider.byId('marker-gcoo:B')).toBeInViewport();
 });
 
 test('a coverage notice leads to real scooters', async ({ rider, page }) => {
@@ -77,7 +89,6 @@ test('the list scrolls to its last row, and is still there after a visit to the 
 }) => {
   const seoul = Array.from({ length: 60 }, (_, index) => station(`S${index}`, index / 100, 0, 3));
   standIn.dataset = only({ seoul });
-  await context.route('https://play.google.com/**', (route) => route.abort());
   await rider.open(PLACES.cityHall);
   await rider.byId('list-button').click();
   const last = rider.byId('row-seoulbike:S59');
@@ -113,7 +124,7 @@ for (const [locale, labels] of [
         await page.setViewportSize({ width, height: 640 });
         await rider.open(PLACES.sejong);
         for (const label of labels) {
-          const text = page.getByText(label, { exact: true });
+          const text = rider.starting('chip-').getByText(label, { exact: true });
           await expect(text).toBeInViewport({ ratio: 1 });
           expect(await text.evaluate((node) => node.scrollWidth - node.clientWidth)).toBe(0);
         }

@@ -28,6 +28,16 @@ const riderOn = (page, context, url) => {
       await page.goto(address);
       await settled();
     },
+    /** A finger, which unlike a mouse can scroll. It moves `down` points from `[x, y]`. */
+    swipe: async ([x, y], down) => {
+      const devtools = await context.newCDPSession(page);
+      const send = (type, ...touchPoints) =>
+        devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+      await send('touchStart', { x, y });
+      for (let step = 1; step <= 10; step += 1)
+        await send('touchMove', { x, y: y + (down * step) / 10 });
+      await send('touchEnd');
+    },
     // It rests before letting go, so that the map does not coast.
     drag: async ([fromX, fromY], [toX, toY]) => {
       await page.mouse.move(fromX, fromY);
@@ -40,6 +50,19 @@ const riderOn = (page, context, url) => {
   };
 };
 
+const middleOf = async (locator) => {
+  const { x, y, width, height } = await locator.boundingBox();
+  return [x + width / 2, y + height / 2];
+};
+
+/** Whether an element is all on screen, with nothing that takes a tap lying over it. */
+const isUncovered = (locator) =>
+  locator.evaluate((node) => {
+    const { left, right, top, bottom } = node.getBoundingClientRect();
+    const spots = [left + 4, right - 4].flatMap((x) => [top + 4, bottom - 4].map((y) => [x, y]));
+    return spots.every((spot) => node.contains(document.elementFromPoint(...spot)));
+  });
+
 const test = base.extend({
   standIn: ({ browserName: _ }, provide) =>
     provide(createStandIn({ dataset: seedDataset(config), config })),
@@ -47,10 +70,15 @@ const test = base.extend({
     const site = await serveSampleSite(standIn);
     const crashes = [];
     page.on('pageerror', (error) => crashes.push(error.message));
-    await provide(riderOn(page, context, site.url));
+    const storeVisits = [];
+    await context.route('https://play.google.com/**', (route) => {
+      storeVisits.push(route.request().url());
+      return route.abort();
+    });
+    await provide({ ...riderOn(page, context, site.url), storeVisits });
     await site.close();
     expect(crashes).toEqual([]);
   },
 });
 
-module.exports = { PLACES, expect, test };
+module.exports = { PLACES, expect, isUncovered, middleOf, test };
