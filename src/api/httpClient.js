@@ -50,7 +50,7 @@ export const fetchText = async (
       params,
       signal: request.signal,
       maxContentLength: maxBytes,
-      // On Android `loaded` stays still during a chunked reply. So the event itself is the sign of
+      // On Android `loaded` stays still during a text reply. So the event itself is the sign of
       // life, and the size, which a phone does not limit, is checked again at the end.
       onDownloadProgress: ({ loaded, total }) => {
         silenceBreakers.forEach((breakOne) => breakOne());

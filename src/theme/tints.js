@@ -12,6 +12,7 @@ const declaredOnce = (describe) => {
 export const inked = declaredOnce((color) => ({ color }));
 export const filled = declaredOnce((backgroundColor) => ({ backgroundColor }));
 export const edged = declaredOnce((borderColor) => ({ borderColor }));
+export const freelySized = declaredOnce((fontSize) => ({ fontSize }));
 export const sized = declaredOnce((size) => ({
   fontSize: size,
   lineHeight: Math.round(size * 1.4),

@@ -52,7 +52,7 @@ const NearestRide = ({ point }) => {
             size={point.kind === 'car' ? TYPE.lead : TYPE.heading}
           >
             {figure}
-            <CardText bold tone={tone}>
+            <CardText bold tone={tone} adjustsFontSizeToFit>
               {unit}
             </CardText>
           </CardText>
