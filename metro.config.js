@@ -12,7 +12,7 @@ const UNUSED_ICON_FONT = /MaterialCommunityIcons$|material-design-icons$/;
 
 // zod loads its messages in some sixty languages, and the app shows none of them.
 const isZodLocales = (name, importer) =>
-  name === '../locales/index.js' && importer.includes(`${path.sep}zod${path.sep}`);
+  name.startsWith('../locales/index.') && importer.includes(`${path.sep}zod${path.sep}`);
 
 const config = getDefaultConfig(__dirname);
 
