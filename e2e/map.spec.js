@@ -1,4 +1,4 @@
-const { PLACES, expect, isUncovered, test } = require('./rider');
+const { PLACES, expect, isUncovered, middleOf, test } = require('./rider');
 const { only, scooter, station } = require('./stubs');
 
 test('the sheet keeps its marker in view, and closes by drag, map tap or button', async ({
@@ -52,6 +52,27 @@ test('a cluster zooms apart, and a pile opens a chooser that leaves it in view',
   await rider.byId('choices-sheet').getByRole('button', { name: 'Close' }).click();
   await rider.byId('cluster-gcoo:A').click();
   await expect(rider.byId('marker-gcoo:B')).toBeInViewport();
+});
+
+test('markers keep their places through a zoom, and answer a keyboard but not a drag', async ({
+  rider,
+  page,
+  standIn,
+}) => {
+  standIn.dataset = only({ seoul: [station('A', 0, 0.12, 3)] });
+  await rider.open(PLACES.cityHall);
+  const marker = rider.byId('marker-seoulbike:A');
+  const pointsEastOfRider = async () =>
+    (await middleOf(marker))[0] - (await middleOf(rider.byId('rider')))[0];
+  // A point is 1.9 m at the opening zoom.
+  await expect.poll(pointsEastOfRider).toBeCloseTo(63, -0.5);
+  await page.mouse.dblclick(180, 370);
+  await expect.poll(pointsEastOfRider).toBeCloseTo(127, -0.5);
+
+  await rider.drag(await middleOf(marker), [250, 300]);
+  await expect(rider.byId('point-sheet')).toHaveCount(0);
+  await marker.press('Enter');
+  await expect(rider.byId('point-sheet')).toBeVisible();
 });
 
 test('a coverage notice leads to real scooters', async ({ rider, page }) => {

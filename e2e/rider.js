@@ -27,6 +27,8 @@ const riderOn = (page, context, url) => {
       }
       await page.goto(address);
       await settled();
+      // The map is mounted after the cards, and has its ring once it takes touches.
+      await expect(byId('map').locator('path').first()).toBeAttached();
     },
     /** A finger, which unlike a mouse can scroll. It moves `down` points from `[x, y]`. */
     swipe: async ([x, y], down) => {

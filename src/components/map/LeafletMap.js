@@ -3,11 +3,12 @@
 import 'leaflet/dist/leaflet.css';
 import './leafletMap.css';
 import { useMemo } from 'react';
+import { createPortal } from 'react-dom';
 import { useFontsSettled } from '../../theme/fonts';
 import { PALETTES } from '../../theme/palette';
 import { useLeafletShapes, useLeafletTiles } from './leafletLayers';
 import LeafletMarker from './LeafletMarker';
-import LeafletPoint from './LeafletPoint';
+import { pinnedAt } from './leafletPins';
 import RiderDot, { RIDER_DOT_SIZE } from './RiderDot';
 import { useLeaflet } from './useLeaflet';
 
@@ -24,9 +25,9 @@ const LeafletMap = ({ scheme, tileUrl, camera, ring, rider, line, markers, ...ev
     () =>
       map &&
       markers.map(({ face, ...marker }) => (
-        <LeafletPoint key={marker.id} map={map} scheme={scheme} {...marker} {...face} />
+        <LeafletMarker key={marker.id} map={map} palette={palette} {...marker} {...face} />
       )),
-    [map, markers, scheme],
+    [map, markers, palette],
   );
 
   return (
@@ -36,12 +37,24 @@ const LeafletMap = ({ scheme, tileUrl, camera, ring, rider, line, markers, ...ev
         className={tileUrl ? 'vehicle-map' : 'vehicle-map vehicle-grid'}
         style={{ backgroundColor: palette.mapGround, '--grid': palette.mapGrid }}
       />
-      {drawnMarkers}
-      {map && rider ? (
-        <LeafletMarker map={map} size={RIDER_DOT_SIZE} testID="rider" pressable={false} {...rider}>
-          <RiderDot />
-        </LeafletMarker>
-      ) : null}
+      {map
+        ? createPortal(
+            <>
+              {rider ? (
+                <div
+                  role="img"
+                  aria-label={rider.label}
+                  data-testid="rider"
+                  {...pinnedAt(map, rider, RIDER_DOT_SIZE)}
+                >
+                  <RiderDot />
+                </div>
+              ) : null}
+              {drawnMarkers}
+            </>,
+            map.getPane('markerPane'),
+          )
+        : null}
     </>
   );
 };

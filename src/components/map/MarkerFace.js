@@ -6,9 +6,10 @@ import { MARKER_SIZE } from './markers';
 import SpeckFace from './SpeckFace';
 import TagFace from './TagFace';
 
-const FACES = { tag: TagFace, group: GroupFace, speck: SpeckFace };
+/** Drawn on every map. They use no context, since a DOM component has none of the app's. */
+export const FACES = { tag: memo(TagFace), group: memo(GroupFace), speck: memo(SpeckFace) };
 
-/** Drawn on every map. It uses no context, since a DOM component has none of the app's. */
+/** A face in the box of fixed size that a native marker needs. */
 const MarkerFace = ({ scheme, shape, ...face }) => {
   const Face = FACES[shape];
   return (

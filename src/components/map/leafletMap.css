@@ -5,9 +5,28 @@
   outline: none;
 }
 
-/* A change in one marker then lays out nothing else. */
-.vehicle-map .leaflet-marker-icon {
+.vehicle-pin {
+  position: absolute;
+  top: calc(var(--size) / -2);
+  left: calc(var(--size) / -2);
+  width: var(--size);
+  height: var(--size);
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  justify-content: center;
+  padding: 0;
+  border: 0;
+  background: none;
+  cursor: pointer;
+  /* A change in one marker then lays out nothing else. */
   contain: size layout;
+}
+
+/* The rider's dot lies under the markers. */
+.vehicle-pin[role='img'] {
+  z-index: -1;
+  pointer-events: none;
 }
 
 .vehicle-grid {

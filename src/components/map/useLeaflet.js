@@ -1,6 +1,7 @@
 import L from 'leaflet';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/projection';
+import { holdPins } from './leafletPins';
 
 const MAP_OPTIONS = {
   zoomControl: false,
@@ -21,17 +22,20 @@ const useReports = (map, events) => {
       if (width > 0)
         report('onViewSettled', { centre: { lat, lng }, zoom: map.getZoom(), width, height });
     };
-    const handlers = {
-      moveend: settle,
-      click: () => report('onPressMap'),
-      markerpress: ({ id }) => report('onPressMarker', id),
+    // A drag ends in a click too. One from a keyboard or a screen reader has no click count.
+    const click = ({ target, detail }) => {
+      if (detail > 0 && map.dragging.moved()) return;
+      const marker = target.closest('button');
+      if (marker) report('onPressMarker', marker.value);
+      else report('onPressMap');
     };
-    const touches = [map.getContainer(), 'pointerdown wheel keydown', () => report('onTouch')];
-    map.on(handlers);
-    L.DomEvent.on(...touches);
+    const touch = () => report('onTouch');
+    const inputs = { click, pointerdown: touch, wheel: touch, keydown: touch };
+    map.on('moveend', settle);
+    L.DomEvent.on(map.getContainer(), inputs);
     return () => {
-      map.off(handlers);
-      L.DomEvent.off(...touches);
+      map.off('moveend', settle);
+      L.DomEvent.off(map.getContainer(), inputs);
     };
   }, [map]);
 };
@@ -45,6 +49,7 @@ export const useLeaflet = (camera, events) => {
   const attach = useCallback(
     (element) => {
       const made = L.map(element, MAP_OPTIONS).setView(first.centre, first.zoom);
+      holdPins(made);
       made.on('zoomanim zoomend', ({ type }) => {
         zooming.current = type === 'zoomanim';
       });
