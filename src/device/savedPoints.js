@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ageAt } from '../domain/freshness';
 import { isValidPoint } from '../domain/mobilityPoint';
 import { log } from '../utils/log';
-import { createQueue, inOwnTurn } from '../utils/timing';
+import { createQueue, whenIdle } from '../utils/timing';
 import { POINTS_PREFIX, readStored, savedPointKeys } from './storage';
 
 const ENTRY_FORMAT = 1;
@@ -58,15 +58,14 @@ export const createSavedPoints = () => {
   };
 
   const write = async (name, feed, { points, savedAt }) => {
-    const text = await inOwnTurn(() =>
-      JSON.stringify({
-        format: ENTRY_FORMAT,
-        sourceKey: feed.sourceKey,
-        regionId: feed.area.id,
-        payload: points,
-        savedAt: new Date(savedAt).toISOString(),
-      }),
-    );
+    await whenIdle();
+    const text = JSON.stringify({
+      format: ENTRY_FORMAT,
+      sourceKey: feed.sourceKey,
+      regionId: feed.area.id,
+      payload: points,
+      savedAt: new Date(savedAt).toISOString(),
+    });
     const bytes = new TextEncoder().encode(text).length;
     if (bytes > MAX_ENTRY_BYTES) throw new RangeError('too large');
 

@@ -1,5 +1,5 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import AppText from '../components/common/AppText';
 import Glyph from '../components/common/Glyph';
@@ -28,6 +28,10 @@ const SideMenu = ({ navigation }) => {
   const palette = usePalette();
   // A browser would otherwise reach the closed drawer by keyboard and screen reader.
   const closed = useDrawerStatus() === 'closed';
+  const [everOpened, setEverOpened] = useState(false);
+  if (!closed && !everOpened) setEverOpened(true);
+  if (!everOpened) return null;
+
   const go = (route, sheet) => {
     navigation.closeDrawer();
     navigation.navigate(route);

@@ -31,3 +31,11 @@ const enqueueTurn = createQueue();
 
 /** Runs heavy work in a turn of the event loop of its own, so that touches get in between. */
 export const inOwnTurn = (work) => enqueueTurn(() => pause(0).then(work));
+
+/** Resolves once there is nothing left to draw, or after a second. Safari only waits a turn. */
+export const whenIdle = () =>
+  new Promise((resolve) =>
+    globalThis.requestIdleCallback
+      ? requestIdleCallback(resolve, { timeout: 1000 })
+      : setTimeout(resolve),
+  );

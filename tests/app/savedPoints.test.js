@@ -1,15 +1,15 @@
 import { createSavedPoints } from '../../src/device/savedPoints';
 import { log } from '../../src/utils/log';
+import { SECOND } from '../support/clocks';
 import { bytesStored } from '../support/nativeDoubles';
 import { phone } from '../support/phone';
-
-jest.useFakeTimers();
+import { wait } from '../support/wholeApp';
 
 const FEED = { sourceKey: 'seoul-bike', area: { id: 'seoul' } };
 
 const save = async (savedPoints, name, megabytes) => {
   savedPoints.save(name, FEED, { points: ['x'.repeat(megabytes * 1e6)], savedAt: Date.now() });
-  await jest.advanceTimersByTimeAsync(1000);
+  await wait(SECOND);
 };
 
 const namesStored = () => [...phone.stored.keys()].map((key) => key.split('/').at(-1));

@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { AppState, BackHandler, Linking } from 'react-native';
+import { unstable_IdlePriority, unstable_scheduleCallback } from 'scheduler';
 import { log } from '../../src/utils/log';
 import { appState, backHandler, linking } from './nativeDoubles';
 import { resetPhone } from './phone';
@@ -39,6 +40,8 @@ Object.defineProperty(require('react-native'), 'InteractionManager', { value: un
 Object.defineProperties(AppState, Object.getOwnPropertyDescriptors(appState));
 Object.assign(BackHandler, backHandler);
 Object.assign(Linking, linking);
+// As on a phone, it is React's scheduler that runs these, and not a timer.
+globalThis.requestIdleCallback = (work) => unstable_scheduleCallback(unstable_IdlePriority, work);
 
 for (const level of ['info', 'warn', 'error']) jest.spyOn(log, level).mockImplementation(() => {});
 

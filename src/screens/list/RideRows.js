@@ -1,17 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ROW_HEIGHT } from '../../components/common/PointRow';
 import { LIST_ROW_LIMIT } from '../../domain/ranking';
 import { useFrom } from '../../state/AppStateProvider';
 import { EDGE } from '../../theme/metrics';
+import { useHasIdled } from '../useHasIdled';
 import { usePointLook } from '../usePointLook';
 import BeyondRadius from './BeyondRadius';
 import RideRow from './RideRow';
 
 const DRAW_AHEAD = 250;
-
-// By default the first rows are drawn two at a time, with a layout pass for each pair.
-const FIRST_SCREENFUL = { initialDrawBatchSize: 12 };
 
 // Otherwise rows shift after a new sort.
 const NO_SCROLL_ANCHOR = { disabled: true };
@@ -28,8 +28,11 @@ const RideRows = ({ empty, refreshing, onRefresh, onShow }) => {
     [lookOf, onShow],
   );
 
+  // By default the first rows are drawn two at a time, with a layout pass for each pair.
+  const screenful = Math.floor(useWindowDimensions().height / ROW_HEIGHT);
+
   // Rows below the screen wait until those on it are drawn.
-  const [drawDistance, setDrawDistance] = useState(0);
+  const drawDistance = useHasIdled() ? DRAW_AHEAD : 0;
 
   return (
     <FlashList
@@ -38,8 +41,7 @@ const RideRows = ({ empty, refreshing, onRefresh, onShow }) => {
       keyExtractor={idOf}
       renderItem={renderRow}
       drawDistance={drawDistance}
-      onLoad={() => setDrawDistance(DRAW_AHEAD)}
-      overrideProps={FIRST_SCREENFUL}
+      overrideProps={{ initialDrawBatchSize: screenful }}
       refreshing={refreshing}
       onRefresh={onRefresh}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}

@@ -11,7 +11,7 @@ import ResultMap from './ResultMap';
 import TopFade from './TopFade';
 import { useCover } from './useCover';
 
-/** The layers are in a screen reader's order, and `zIndex` puts the map beneath them. */
+/** A screen reader finishes one layer before the next. `zIndex` puts the map beneath them. */
 const NearbyMapScreen = () => {
   const chipsTop = useSafeAreaInsets().top + SPACE.cosy;
   const onTopLayout = useCover('top');

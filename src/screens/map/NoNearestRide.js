@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Glyph from '../../components/common/Glyph';
 import { spoken } from '../../components/common/pointText';
@@ -55,4 +56,4 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.snug },
 });
 
-export default NoNearestRide;
+export default memo(NoNearestRide);

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useFrom, useProviders } from '../../state/AppStateProvider';
+import { useHasIdled } from '../useHasIdled';
 import MapScene from './MapScene';
 
 /** Marker updates under a covering screen leave ghost pins on Android, so the scene is held. */
@@ -26,8 +27,9 @@ const ResultMap = () => {
     () => ({ providers, clusterer, selected, from, fix, view, camera, query, greyFeeds }),
     [providers, clusterer, selected, from, fix, view, camera, query, greyFeeds],
   );
-  // A chip, a card or a sheet answers before the markers are redrawn.
-  return <MapScene {...useHeldWhileCovered(useDeferredValue(scene))} />;
+  // A chip, a card or a sheet answers before the markers are redrawn, or the map is mounted.
+  const shown = useHeldWhileCovered(useDeferredValue(scene));
+  return useHasIdled() ? <MapScene {...shown} /> : null;
 };
 
 export default memo(ResultMap);
