@@ -15,7 +15,7 @@ const SCENES = [
   { device: SEOUL },
   {
     device: { ...SEOUL, locale: 'ko-KR', colorScheme: 'dark' },
-    tap: '[data-testid^=marker-seoulbike]:not([aria-label*=불가])',
+    tap: '[data-testid=nearest-bike]',
   },
   { device: SEOUL, tap: '[data-testid=list-button]' },
 ];
