@@ -4,7 +4,7 @@ import { explainFailure, nameFeed, summariseFeed } from './feedReport';
 import { refuseFalseEnd, refuseLostStations, refuseRepeatedPage } from './holes';
 import { openPageStore } from './keptPages';
 import { MAX_WAIT_MS } from './limits';
-import { readEveryPage, sumOfRows } from './paging';
+import { pagesFilledBy, readEveryPage, sumOfRows } from './paging';
 import { emptyTally, rowsToPoints, sumOfTallies } from './rowsToPoints';
 import { fetchPage } from './servicePage';
 import { sourceFor } from './sources';
@@ -33,7 +33,7 @@ export const readFeed = async (feed, services, options = {}) => {
   const { signal, onReply, onPage, previous, keptPages } = options;
   const { giveUpAt = performance.now() + MAX_WAIT_MS } = options;
   const source = sourceFor(feed.sourceKey);
-  const { service, openingPages } = source;
+  const { service, openingPages = pagesFilledBy(previous) } = source;
 
   const requests = new AbortController();
   // The signal outlives every read, and a listener left on it would keep this one's points.
@@ -86,7 +86,7 @@ export const readFeed = async (feed, services, options = {}) => {
  * Reads every page of a feed, and logs one line. Resolves with `{ points, savedAt, tally }`, or
  * rejects with a SourceFault if any page fails or the list has a hole. Every option is optional:
  * - `signal` cancels the read, and `onReply` hears of each HTTP reply.
- * - `previous` is the feed's last good `{ points, savedAt }`, to judge a station list against.
+ * - `previous` is the feed's last good `{ points, savedAt }`, which says how long a list to expect.
  * - `keptPages` is a Map that the caller makes once and always passes. The pages of a failed read
  *   wait there for a retry.
  */

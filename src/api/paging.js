@@ -6,6 +6,9 @@ const LEAST_SHARE_OF_ROWS = 0.99;
 
 export const sumOfRows = (pages) => pages.reduce((sum, { rowCount }) => sum + rowCount, 0);
 
+/** Asking for these at once spares a refresh the wait for the first page's total. */
+export const pagesFilledBy = (copy) => Math.ceil((copy?.points.length || 1) / PAGE_ROWS);
+
 const highestTotal = (pages) => Math.max(0, ...pages.map(({ total }) => total ?? 0));
 
 /** How many more pages to ask for together. */

@@ -60,6 +60,22 @@ describe('good replies', () => {
     expect(withoutTime((await rig.fetch(source)).points)).toEqual(withoutTime(points));
   });
 
+  test('a refresh asks together for as many pages as the last copy filled', async () => {
+    const previous = await rig.fetch(SCOOTERS);
+    const waiting = [];
+    rig.intercept = (...exchange) => {
+      if (waiting.push(exchange) === 3) waiting.forEach((held) => rig.standIn.handle(...held));
+      return true;
+    };
+    expect((await rig.fetch(SCOOTERS, { previous })).points).toHaveLength(2800);
+    expect(waiting).toHaveLength(3);
+  });
+
+  test.each([0, 900, 1500, 4100])('a last copy of %i points changes no result', async (count) => {
+    const previous = { points: Array(count).fill({}), savedAt: Date.now() };
+    expect((await rig.fetch(SCOOTERS, { previous })).points).toHaveLength(2800);
+  });
+
   test('Seoul is read on while its last page is full', async () => {
     rig.standIn.dataset.seoul = Array.from({ length: 3000 }, (_, index) => ({
       ...seeded.seoul[0],
