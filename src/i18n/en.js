@@ -75,6 +75,7 @@ export default {
   group_of: 'Group: %{contents}',
   group_unusable: 'Group of %{count}, none usable now',
   more_here: '%{count} more here',
+  usable_now: '%{count} usable now',
   bikes_unknown: 'Bike count unknown',
   battery: 'Battery %{percent}',
   battery_unknown: 'Battery unknown',

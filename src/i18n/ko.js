@@ -74,6 +74,7 @@ export default {
   group_of: '묶음: %{contents}',
   group_unusable: '지금 이용할 수 없는 %{count}개 묶음',
   more_here: '이 위치에 %{count}개 더',
+  usable_now: '지금 이용 가능 %{count}개',
   bikes_unknown: '자전거 대수 정보 없음',
   battery: '배터리 %{percent}',
   battery_unknown: '배터리 정보 없음',

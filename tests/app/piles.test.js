@@ -51,6 +51,15 @@ test('the nearest marker counts what lies under it, and its sheet leads there an
   expect(textIn('point-sheet')).toContain('Battery 50%');
 });
 
+test('where a pile has flat scooters, the sheet explains why its marker counts fewer', async () => {
+  park(100, 100);
+  rig.standIn.dataset.scooters['12-GBIKE'].push(scooter('FLAT', northOf(SEJONG, 100), 3));
+  await launchAt(SEJONG);
+  expect(textIn('marker-gcoo:P0')).toMatch(/\+1$/);
+  await tap('marker-gcoo:P0');
+  expect(textIn('more-here')).toMatch(/^2 more here1 usable now/);
+});
+
 test('a tap on a cluster zooms to its nearest member, and is not a pan', async () => {
   park(50, 400, 440);
   await launchAt(SEJONG);

@@ -26,6 +26,7 @@ const PointSheet = ({ sheet, frame }) => {
   const others = useFrom('result', ({ points }) => points).filter(
     ({ id }) => id !== point.id && sheet.pile.includes(id),
   );
+  const usableOthers = others.filter(({ usable }) => usable).length;
   const { label, caption, disabled } = describeHandOff(provider);
   const showOthers = () => map.openSheet({ type: 'choices', point, pile: sheet.pile, back: sheet });
 
@@ -88,6 +89,7 @@ const PointSheet = ({ sheet, frame }) => {
           <LinkRow
             testID="more-here"
             label={t('more_here', { count: others.length })}
+            detail={usableOthers < others.length && t('usable_now', { count: usableOthers })}
             onPress={showOthers}
           />
         ) : null}
