@@ -1,6 +1,7 @@
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BOLD } from '../../theme/fonts';
 import { inked, sized } from '../../theme/tints';
+import { Text } from './faceElements';
 
 /** A marker's box is fixed, so its text ignores the device's text size. The list follows it. */
 const FaceText = ({ size, colour, style, children }) => (

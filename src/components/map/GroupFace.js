@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CORNER } from '../../theme/metrics';
 import { inkOn } from '../../theme/palette';
 import { edged, filled } from '../../theme/tints';
 import Glyph from '../common/Glyph';
+import { View } from './faceElements';
 import FaceText from './FaceText';
 import { MARKER_SIZE } from './markers';
 

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CORNER } from '../../theme/metrics';
 import { edged, filled } from '../../theme/tints';
 import Glyph from '../common/Glyph';
+import { View } from './faceElements';
 
 const SIZE = 20;
 

@@ -1,7 +1,8 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CORNER, TYPE } from '../../theme/metrics';
 import { edged, filled } from '../../theme/tints';
 import Glyph from '../common/Glyph';
+import { Text, View } from './faceElements';
 import FaceText from './FaceText';
 import { MARKER_SIZE } from './markers';
 
