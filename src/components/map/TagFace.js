@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
   figure: { lineHeight: 18 },
   unit: { fontSize: 8 },
   more: {
+    flexShrink: 0,
     lineHeight: 12,
     marginTop: -4,
     paddingHorizontal: 4,
