@@ -3,7 +3,7 @@ import { KINDS } from '../../domain/kinds';
 import { MARKER_SPACING } from '../../domain/markerSpacing';
 import { t } from '../../i18n';
 import { operatorLook } from '../common/operatorLook';
-import { batteryFigure, spokenPoint } from '../common/pointText';
+import { batteryFigure, spoken, spokenPoint } from '../common/pointText';
 
 export const MARKER_SIZE = MARKER_SPACING;
 
@@ -14,8 +14,6 @@ const figureOf = (point) => {
   if (point.kind === 'scooter') return point.batteryPct === null ? '?' : batteryFigure(point);
   return '';
 };
-
-const spoken = (...parts) => parts.filter(Boolean).join(', ');
 
 const pointMarker = ({ points, isLead }, { providerOf, selectedId, isGrey }) => {
   const [point] = points;
