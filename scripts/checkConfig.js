@@ -5,9 +5,9 @@ const { appModule } = require('./lib/appModules');
 const { readTextFile, runCommand, typedPath } = require('./lib/command');
 const { locateJsonFault } = require('./lib/jsonFault');
 
-const { BUILT_IN_CONFIG } = appModule('api/builtInConfig');
+const { BUILT_IN_CONFIG } = appModule('api/config/builtInConfig');
 const { MAX_CONFIG_BYTES } = appModule('api/limits');
-const { readRegionConfigText } = appModule('api/regionConfigReader');
+const { readRegionConfigText } = appModule('api/config/regionConfigReader');
 
 const describeJsonFault = (text) => {
   const { line, column, character } = locateJsonFault(text);

@@ -7,8 +7,8 @@ const { loadEnvFile, readSettings } = require('./lib/settings');
 const { checkBikeCodes, checkScooterCities } = require('./live/directories');
 const { checkFeeds } = require('./live/feeds');
 
-const { BUILT_IN_CONFIG, chooseConfig } = appModule('api/builtInConfig');
-const { fetchRegionConfig } = appModule('api/regionConfig');
+const { BUILT_IN_CONFIG, chooseConfig } = appModule('api/config/builtInConfig');
+const { fetchRegionConfig } = appModule('api/config/regionConfig');
 const { SERVICES, chooseServices } = appModule('api/services');
 
 const configToCheck = async ({ regionConfigUrl }, report) => {

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { inspect, promisify } from 'node:util';
-import { BUILT_IN_CONFIG } from '../../src/api/builtInConfig';
+import { BUILT_IN_CONFIG } from '../../src/api/config/builtInConfig';
 import { MAX_PAGES, MAX_REPLY_BYTES, MAX_ROWS } from '../../src/api/limits';
 import { seedDataset } from '../../stand-in/seededData';
 import { FEEDS, withStandIn } from '../support/services';

@@ -1,4 +1,4 @@
-import { BUILT_IN_CONFIG } from '../../src/api/builtInConfig';
+import { BUILT_IN_CONFIG } from '../../src/api/config/builtInConfig';
 import { SEOUL_CITY_HALL } from '../../src/domain/korea';
 import { rankPoints } from '../../src/domain/ranking';
 import { loadRecordings } from '../../stand-in/recordings';

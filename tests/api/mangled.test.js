@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import file from '../../config/regions.json';
 import { readFeed } from '../../src/api/fetchFeed';
-import { readRegionConfig } from '../../src/api/regionConfigReader';
+import { readRegionConfig } from '../../src/api/config/regionConfigReader';
 import { SourceFault } from '../../src/api/sourceFault';
 import { planFeeds } from '../../src/domain/feeds';
 import { KINDS } from '../../src/domain/kinds';

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { BUILT_IN_CONFIG as config } from '../../src/api/builtInConfig';
+import { BUILT_IN_CONFIG as config } from '../../src/api/config/builtInConfig';
 import { readFeed } from '../../src/api/fetchFeed';
 import { landingPoint } from '../../src/domain/cities';
 import { planFeeds, regionFeeds } from '../../src/domain/feeds';

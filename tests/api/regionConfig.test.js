@@ -1,7 +1,7 @@
 import file from '../../config/regions.json';
 import { MAX_CONFIG_BYTES } from '../../src/api/limits';
-import { fetchRegionConfig } from '../../src/api/regionConfig';
-import { readRegionConfig } from '../../src/api/regionConfigReader';
+import { fetchRegionConfig } from '../../src/api/config/regionConfig';
+import { readRegionConfig } from '../../src/api/config/regionConfigReader';
 import { planFeeds } from '../../src/domain/feeds';
 import { emptyDataset } from '../../stand-in/rows';
 import { withStandIn } from '../support/services';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import file from '../../config/regions.json';
-import { busiestSearch } from '../../src/api/busiestSearch';
+import { busiestSearch } from '../../src/api/config/busiestSearch';
 import { MAX_FEEDS_PER_SEARCH } from '../../src/api/limits';
-import { readRegionConfig } from '../../src/api/regionConfigReader';
+import { readRegionConfig } from '../../src/api/config/regionConfigReader';
 import { planFeeds } from '../../src/domain/feeds';
 import { KINDS } from '../../src/domain/kinds';
 import { shifted } from '../../stand-in/geometry';

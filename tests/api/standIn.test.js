@@ -1,5 +1,5 @@
 import http from 'node:http';
-import { BUILT_IN_CONFIG } from '../../src/api/builtInConfig';
+import { BUILT_IN_CONFIG } from '../../src/api/config/builtInConfig';
 import { SOURCES } from '../../src/api/sources';
 import { seedDataset } from '../../stand-in/seededData';
 import { SOURCES as SERVED } from '../../stand-in/sources';

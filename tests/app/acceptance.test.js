@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
 import { Platform } from 'react-native';
-import { BUILT_IN_CONFIG } from '../../src/api/builtInConfig';
+import { BUILT_IN_CONFIG } from '../../src/api/config/builtInConfig';
 import { seedDataset } from '../../stand-in/seededData';
 import { passTime } from '../support/clocks';
 import { phone, walkTo } from '../support/phone';

@@ -5,7 +5,7 @@ import { CITY_HALL, northOf } from '../support/places';
 import { happen, launchAt, searchEnds, tap, withServices } from '../support/wholeApp';
 
 // Jest cannot see inside a DOM component, so only what crosses into the web view is checked.
-jest.mock('../../src/components/map/LeafletMap', () => {
+jest.mock('../../src/components/map/leaflet/LeafletMap', () => {
   const { useState } = require('react');
   const { View } = require('react-native');
   return function WebViewMap({ dom, ...given }) {

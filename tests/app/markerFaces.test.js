@@ -1,9 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 import { providers } from '../../config/regions.json';
 import { operatorLook } from '../../src/components/common/operatorLook';
-import MarkerFace from '../../src/components/map/MarkerFace';
+import MarkerFace from '../../src/components/map/faces/MarkerFace';
 import { toMarkers } from '../../src/components/map/markers';
-import { createClusterer } from '../../src/domain/clustering';
+import { createClusterer } from '../../src/domain/map/clustering';
 import { followDeviceLanguage, localName } from '../../src/i18n';
 import { deviceLanguages } from '../../src/i18n/deviceLanguages';
 import { PALETTES } from '../../src/theme/palette';

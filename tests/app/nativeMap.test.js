@@ -5,7 +5,7 @@ import { PixelRatio, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import MapSurface from '../../src/components/map/MapSurface';
 import { MARKER_SIZE } from '../../src/components/map/markers';
-import { toCoordinate } from '../../src/components/map/nativeRegion';
+import { toCoordinate } from '../../src/components/map/native/nativeRegion';
 import { tileUrlFor } from '../../src/components/map/tileSource';
 import { PALETTES } from '../../src/theme/palette';
 import { withMapQuirks } from '../support/mapsDouble';

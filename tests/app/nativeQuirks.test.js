@@ -5,7 +5,7 @@ import { Accuracy } from 'expo-location';
 import { Dimensions } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { toView } from '../../src/components/map/nativeRegion';
+import { toView } from '../../src/components/map/native/nativeRegion';
 import { SECOND } from '../support/clocks';
 import { withMapQuirks } from '../support/mapsDouble';
 import { phone } from '../support/phone';

@@ -1,4 +1,4 @@
-import { BUILT_IN_CONFIG } from '../../src/api/builtInConfig';
+import { BUILT_IN_CONFIG } from '../../src/api/config/builtInConfig';
 import { seedDataset } from '../../stand-in/seededData';
 import { DAY, SECOND } from '../support/clocks';
 import { CITY_HALL } from '../support/places';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { BUILT_IN_CONFIG } from '../../src/api/builtInConfig';
+import { BUILT_IN_CONFIG } from '../../src/api/config/builtInConfig';
 import { seedDataset } from '../../stand-in/seededData';
 import { MINUTE, SECOND } from '../support/clocks';
 import { setConnected } from '../support/phone';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { MARKER_SPACING, createClusterer, showsAsPoint } from '../../src/domain/clustering';
-import { offsetInView, placeAtOffset } from '../../src/domain/projection';
+import { MARKER_SPACING, createClusterer, showsAsPoint } from '../../src/domain/map/clustering';
+import { offsetInView, placeAtOffset } from '../../src/domain/map/projection';
 import { measurePoint } from '../../src/domain/ranking';
 import { CENTRE, PHONE, at, leadsOf, rank, scatter } from '../support/scatteredPoints';
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { BUILT_IN_CONFIG as config } from '../../src/api/builtInConfig';
+import { BUILT_IN_CONFIG as config } from '../../src/api/config/builtInConfig';
 import { citiesWith, landingPoint } from '../../src/domain/cities';
 import { METRES_PER_DEGREE, metresBetween } from '../../src/domain/distance';
 import { planFeeds } from '../../src/domain/feeds';

@@ -1,4 +1,4 @@
-import { BUILT_IN_CONFIG, BUILT_IN_PACKAGES } from '../../src/api/builtInConfig';
+import { BUILT_IN_CONFIG, BUILT_IN_PACKAGES } from '../../src/api/config/builtInConfig';
 import { handOffOutlook, handOffSteps, wasCancelled } from '../../src/domain/handOffSteps';
 
 const WITH_SCHEME = ['seoulbike', 'socar', 'gcar'];

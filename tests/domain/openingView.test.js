@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { MARKER_SPACING, createClusterer } from '../../src/domain/clustering';
+import { MARKER_SPACING, createClusterer } from '../../src/domain/map/clustering';
 import { roundedMetresBetween } from '../../src/domain/distance';
-import { cameraToShow, openingCamera } from '../../src/domain/openingView';
-import { offsetInView } from '../../src/domain/projection';
+import { cameraToShow, openingCamera } from '../../src/domain/map/openingView';
+import { offsetInView } from '../../src/domain/map/projection';
 import { northOf } from '../support/places';
 import { CENTRE, PHONE, at, leadsOf, rank, scatter } from '../support/scatteredPoints';
 

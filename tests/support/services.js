@@ -1,4 +1,4 @@
-import { BUILT_IN_CONFIG } from '../../src/api/builtInConfig';
+import { BUILT_IN_CONFIG } from '../../src/api/config/builtInConfig';
 import { fetchFeed } from '../../src/api/fetchFeed';
 import { planFeeds, regionFeeds } from '../../src/domain/feeds';
 import { SEOUL_CITY_HALL } from '../../src/domain/korea';

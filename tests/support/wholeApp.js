@@ -3,7 +3,7 @@ import { Dimensions, RefreshControl } from 'react-native';
 import App from '../../App';
 import builtInFile from '../../config/regions.json';
 import { readSettings } from '../../scripts/lib/settings';
-import { toPlace, toView } from '../../src/components/map/nativeRegion';
+import { toPlace, toView } from '../../src/components/map/native/nativeRegion';
 import { metresBetween } from '../../src/domain/distance';
 import { createStandIn } from '../../stand-in/standIn';
 import { SECOND, msToNextTimer, passTime, resetClocks } from './clocks';

@@ -1,5 +1,5 @@
-import NativeMap from './NativeMap';
-import WebViewMap from './WebViewMap';
+import NativeMap from './native/NativeMap';
+import WebViewMap from './leaflet/WebViewMap';
 
 // react-native-maps crashes on Android without a Google key.
 const MapSurface = ({ hasAndroidMapKey, ...props }) =>

@@ -1,1 +1,1 @@
-export { default } from './NativeMap';
+export { default } from './native/NativeMap';

@@ -13,4 +13,4 @@
  * It calls onTouch(), onPressMap(), onPressMarker(id) and onViewSettled({ centre, zoom, width,
  * height }). A native map may repeat the last of these, or leave it out after a commanded move.
  */
-export { default } from './LeafletMap';
+export { default } from './leaflet/LeafletMap';

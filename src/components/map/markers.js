@@ -1,6 +1,6 @@
-import { showsAsPoint } from '../../domain/clustering';
+import { showsAsPoint } from '../../domain/map/clustering';
 import { KINDS } from '../../domain/kinds';
-import { MARKER_SPACING } from '../../domain/markerSpacing';
+import { MARKER_SPACING } from '../../domain/map/markerSpacing';
 import { t } from '../../i18n';
 import { operatorLook } from '../common/operatorLook';
 import { batteryFigure, spoken, spokenPoint } from '../common/pointText';

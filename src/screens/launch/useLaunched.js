@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { turnLocationOn } from '../../state/acts/locating';
 import { useApp, useFrom } from '../../state/AppStateProvider';
 import { useFontsSettled } from '../../theme/fonts';
-import { useLasted } from '../useLasted';
+import { useLasted } from '../shared/useLasted';
 
 const FONT_WAIT_MS = 2000;
 

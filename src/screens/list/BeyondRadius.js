@@ -7,7 +7,7 @@ import { useFrom } from '../../state/AppStateProvider';
 import { CORNER, EDGE, SPACE, TYPE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 import { filled } from '../../theme/tints';
-import { usePointLook } from '../usePointLook';
+import { usePointLook } from '../shared/usePointLook';
 
 /** For each kind with nothing usable inside the radius, the nearest point outside it. */
 const BeyondRadius = ({ onShow }) => {

@@ -5,7 +5,7 @@ import { repeatSearch } from '../../state/acts/locating';
 import { showPoint } from '../../state/acts/picking';
 import { useApp } from '../../state/AppStateProvider';
 import { EDGE, SEE_THROUGH } from '../../theme/metrics';
-import Toast from '../Toast';
+import Toast from '../shared/Toast';
 import NoRides from './NoRides';
 import ResultHeading from './ResultHeading';
 import RideRows from './RideRows';

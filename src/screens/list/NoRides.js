@@ -1,8 +1,8 @@
 import NothingHere from '../../components/common/NothingHere';
 import { t } from '../../i18n';
 import { useFrom } from '../../state/AppStateProvider';
-import { noDataText, resultSummary } from '../resultText';
-import { useWayOn } from '../useWayOn';
+import { noDataText, resultSummary } from '../shared/resultText';
+import { useWayOn } from '../shared/useWayOn';
 
 const hasGoneWrong = (result) =>
   !['ok', 'loading'].includes(result.status) || noDataText(result) !== '';

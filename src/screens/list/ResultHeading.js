@@ -9,10 +9,10 @@ import { useFrom } from '../../state/AppStateProvider';
 import { EDGE, SPACE, TYPE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 import { edged } from '../../theme/tints';
-import DataAge from '../DataAge';
-import { failureText, noDataText, offlineText, resultSummary } from '../resultText';
-import SampleLabel from '../SampleLabel';
-import SlowSignalNotice from '../SlowSignalNotice';
+import DataAge from '../shared/DataAge';
+import { failureText, noDataText, offlineText, resultSummary } from '../shared/resultText';
+import SampleLabel from '../shared/SampleLabel';
+import SlowSignalNotice from '../shared/SlowSignalNotice';
 import DistanceOrigin from './DistanceOrigin';
 
 // With no rows, the empty state says this.

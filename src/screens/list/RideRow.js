@@ -2,7 +2,7 @@ import { memo } from 'react';
 import PointRow from '../../components/common/PointRow';
 import { distanceText } from '../../components/common/pointText';
 import { useApp } from '../../state/AppStateProvider';
-import { describeHandOff } from '../handOffText';
+import { describeHandOff } from '../shared/handOffText';
 
 const RideRow = ({ point, provider, grey, onShow }) => {
   const { handOff } = useApp();

@@ -6,8 +6,8 @@ import { ROW_HEIGHT } from '../../components/common/PointRow';
 import { LIST_ROW_LIMIT } from '../../domain/ranking';
 import { useFrom } from '../../state/AppStateProvider';
 import { EDGE } from '../../theme/metrics';
-import { useHasIdled } from '../useHasIdled';
-import { usePointLook } from '../usePointLook';
+import { useHasIdled } from '../shared/useHasIdled';
+import { usePointLook } from '../shared/usePointLook';
 import BeyondRadius from './BeyondRadius';
 import RideRow from './RideRow';
 

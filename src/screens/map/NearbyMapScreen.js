@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, EDGE, SEE_THROUGH, SPACE, TOUCH } from '../../theme/metrics';
-import KindFilterBar from './KindFilterBar';
-import MapFoot from './MapFoot';
-import MapHead from './MapHead';
-import NearestCards from './NearestCards';
-import OpenSheet from './OpenSheet';
+import KindFilterBar from './filter/KindFilterBar';
+import MapFoot from './controls/MapFoot';
+import MapHead from './controls/MapHead';
+import NearestCards from './cards/NearestCards';
+import OpenSheet from './sheets/OpenSheet';
 import ResultAnnouncer from './ResultAnnouncer';
 import ResultMap from './ResultMap';
-import TopFade from './TopFade';
-import { useCover } from './useCover';
+import TopFade from './controls/TopFade';
+import { useCover } from './controls/useCover';
 
 /** A screen reader finishes one layer before the next. `zIndex` puts the map beneath them. */
 const NearbyMapScreen = () => {

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useFrom, useProviders } from '../../state/AppStateProvider';
-import { useHasIdled } from '../useHasIdled';
+import { useHasIdled } from '../shared/useHasIdled';
 import MapScene from './MapScene';
 
 /** Marker updates under a covering screen leave ghost pins on Android, so the scene is held. */

@@ -9,7 +9,7 @@ import { servedRegions } from '../../domain/coverage';
 import { localName, t } from '../../i18n';
 import { useApp, useFrom } from '../../state/AppStateProvider';
 import { EDGE, SPACE, TYPE } from '../../theme/metrics';
-import SampleLabel from '../SampleLabel';
+import SampleLabel from '../shared/SampleLabel';
 import GroupCard from './GroupCard';
 import OptOutSwitch from './OptOutSwitch';
 import RadiusPicker from './RadiusPicker';

@@ -1,5 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { createClusterer } from '../../domain/clustering';
+import { createClusterer } from '../../domain/map/clustering';
 import { cardPoints, fixInRing, latestOf, leadsAmong } from '../../domain/nearest';
 import { isFixAway, reSearchMeaning } from '../../domain/reSearch';
 import { defineStore } from './defineStore';

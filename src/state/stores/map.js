@@ -1,6 +1,6 @@
 import { Dimensions } from 'react-native';
 import { SEOUL_CITY_HALL } from '../../domain/korea';
-import * as cameras from '../../domain/openingView';
+import * as cameras from '../../domain/map/openingView';
 import { withoutDeadSheets } from '../../domain/sheets';
 import { defineStore } from './defineStore';
 

@@ -1,6 +1,6 @@
-import { BUILT_IN_CONFIG, chooseConfig } from '../../api/builtInConfig';
-import { cacheConfig, readCachedConfig } from '../../api/cachedConfig';
-import { fetchRegionConfig } from '../../api/regionConfig';
+import { BUILT_IN_CONFIG, chooseConfig } from '../../api/config/builtInConfig';
+import { cacheConfig, readCachedConfig } from '../../api/config/cachedConfig';
+import { fetchRegionConfig } from '../../api/config/regionConfig';
 import { defineStore } from './defineStore';
 
 /** `config` is the RegionConfig in force. `fetched` says that the host has answered this launch. */

@@ -1,0 +1,12 @@
+import builtInFile from '../../../config/regions.json';
+import { androidPackageOf } from '../../domain/operatorLinks';
+import { readRegionConfig } from './regionConfigReader';
+
+export const BUILT_IN_CONFIG = { ...readRegionConfig(builtInFile).config, fetchedAt: null };
+
+/** The packages that the Android manifest names, and so the only ones that Android shows us. */
+export const BUILT_IN_PACKAGES = BUILT_IN_CONFIG.providers.map(androidPackageOf).filter(Boolean);
+
+/** A hosted copy is used unless its version is lower, as it is after an update of the app. */
+export const chooseConfig = (hosted) =>
+  hosted.version < BUILT_IN_CONFIG.version ? BUILT_IN_CONFIG : hosted;

@@ -1,0 +1,65 @@
+import { StyleSheet } from 'react-native';
+import { CORNER } from '../../../theme/metrics';
+import { inkOn } from '../../../theme/palette';
+import { edged, filled } from '../../../theme/tints';
+import Glyph from '../../common/Glyph';
+import { View } from './faceElements';
+import FaceText from './FaceText';
+import { MARKER_SIZE } from '../markers';
+
+const MOST_SHOWN = 999;
+
+// The ring is the first band's colour, see-through.
+const RING_ALPHA = { light: '4D', dark: '80' };
+
+const fillOf = ({ colour, grey }, palette) =>
+  grey ? palette.staleFill : (colour ?? palette.cluster);
+
+/**
+ * Several usable points: round, ringed and nameless, so that it is never taken for one station.
+ * `bands` is JSON, to keep the face flat: a `{ kind, count, colour, grey }` for each kind there.
+ */
+const GroupFace = ({ bands: json, palette }) => {
+  const bands = JSON.parse(json);
+  const { glyph, figure, line } = SIZES[bands.length - 1];
+  return (
+    <View style={[styles.ring, filled(fillOf(bands[0], palette) + RING_ALPHA[palette.scheme])]}>
+      <View style={[styles.disc, filled(palette.markerEdge), edged(palette.markerEdge)]}>
+        {bands.map((band, index) => {
+          const fill = fillOf(band, palette);
+          const place = PLACES[bands.length - 1][index];
+          return (
+            <View key={band.kind} style={[styles.band, place, filled(fill)]}>
+              <Glyph name={band.kind} size={glyph} color={inkOn(fill)} />
+              <FaceText size={figure} colour={inkOn(fill)} style={line}>
+                {Math.min(band.count, MOST_SHOWN)}
+              </FaceText>
+            </View>
+          );
+        })}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  ring: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: CORNER.pill, padding: 3 },
+  disc: { flex: 1, borderRadius: CORNER.pill, borderWidth: 1, overflow: 'hidden', gap: 0.5 },
+  band: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  whole: { flexDirection: 'column' },
+  top: { paddingTop: 3 },
+  bottom: { paddingBottom: 3 },
+  wholeLine: { lineHeight: 15 },
+  halfLine: { lineHeight: 13, marginLeft: 1 },
+  thirdLine: { lineHeight: 9, marginLeft: 1 },
+});
+
+// Both go by the number of bands. The outer ones keep their figures out of the disc's curve.
+const PLACES = [[styles.whole], [styles.top, styles.bottom], [styles.top, null, styles.bottom]];
+const SIZES = [
+  { glyph: 13, figure: 14, line: styles.wholeLine },
+  { glyph: 10, figure: 11, line: styles.halfLine },
+  { glyph: 8, figure: 9, line: styles.thirdLine },
+];
+
+export default GroupFace;

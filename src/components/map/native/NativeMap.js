@@ -1,0 +1,94 @@
+import { useMemo } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { UrlTile } from 'react-native-maps';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { offsetInView } from '../../../domain/map/projection';
+import { useFontsSettled } from '../../../theme/fonts';
+import { PALETTES } from '../../../theme/palette';
+import { MARKER_SIZE } from '../markers';
+import NativeMarker from './NativeMarker';
+import { toPlace } from './nativeRegion';
+import NativeShapes from './NativeShapes';
+import { nativeTiles } from '../tileSource';
+import { useNativeCamera } from './useNativeCamera';
+
+/**
+ * Lifts Google's logo into the strip that the controls leave above the safe area, where Apple's
+ * stands by itself. The same padding at the top keeps the centre in the middle.
+ */
+const useLogoPadding = () => {
+  const { bottom } = useSafeAreaInsets();
+  return Platform.OS === 'android' ? { top: bottom, bottom, left: 0, right: 0 } : undefined;
+};
+
+const NativeMap = ({ scheme, tileUrl, camera, ring, rider, line, markers, ...events }) => {
+  const { onPressMap, onPressMarker } = events;
+  const fontsSettled = useFontsSettled();
+  const mapPadding = useLogoPadding();
+  const { cameraProps, zoomNow } = useNativeCamera(camera, events);
+
+  const markerAt = (centre) =>
+    markers.find((marker) => {
+      const { x, y } = offsetInView({ centre, zoom: zoomNow() }, marker);
+      return Math.max(Math.abs(x), Math.abs(y)) <= MARKER_SIZE / 2;
+    });
+
+  // A tap on a marker can reach the map as well, and must not close the sheet that it opened.
+  const onPress = ({ nativeEvent: { action, coordinate } }) => {
+    if (action !== 'marker-press' && !markerAt(toPlace(coordinate))) onPressMap();
+  };
+
+  // Neither map lets a tap through a marker, so the dot hands it to whatever else is there.
+  const onPressRider = () => {
+    const marker = markerAt(rider);
+    if (marker) onPressMarker(marker.id);
+    else onPressMap();
+  };
+
+  const drawnMarkers = useMemo(
+    () =>
+      markers.map(({ face, ...marker }) => (
+        <NativeMarker
+          key={marker.id}
+          {...marker}
+          look={JSON.stringify({ ...face, scheme })}
+          fontsSettled={fontsSettled}
+          onPress={onPressMarker}
+        />
+      )),
+    [markers, scheme, fontsSettled, onPressMarker],
+  );
+
+  return (
+    <MapView
+      {...cameraProps}
+      style={StyleSheet.absoluteFill}
+      mapPadding={mapPadding}
+      mapType={tileUrl && Platform.OS === 'android' ? 'none' : 'standard'}
+      // Android reads this once, so naming the scheme would keep the first one for good.
+      userInterfaceStyle="system"
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      showsPointsOfInterests={false}
+      onPress={onPress}
+    >
+      {tileUrl ? <UrlTile {...nativeTiles(tileUrl)} shouldReplaceMapContent zIndex={-1} /> : null}
+      <NativeShapes palette={PALETTES[scheme]} ring={ring} rider={rider} line={line} />
+      {rider ? (
+        <NativeMarker
+          id="rider"
+          testID="rider"
+          lat={rider.lat}
+          lng={rider.lng}
+          label={rider.label}
+          onPress={onPressRider}
+        />
+      ) : null}
+      {drawnMarkers}
+    </MapView>
+  );
+};
+
+export default NativeMap;
