@@ -2,17 +2,19 @@ import { Platform, StyleSheet, Text } from 'react-native';
 import { BOLD, REGULAR } from '../../theme/fonts';
 import { TYPE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
-import { freelySized, inked, sized } from '../../theme/tints';
+
+const LINE_HEIGHT = 1.4;
 
 /** `tone` names a palette colour. */
 const AppText = ({ size = TYPE.body, bold = false, tone = 'text', style, ...rest }) => {
   const palette = usePalette();
   // With a fixed line height, iOS can shrink text that adjusts to fit until it cannot be read.
-  const type = rest.adjustsFontSizeToFit ? freelySized(size) : sized(size);
+  const lineHeight = rest.adjustsFontSizeToFit ? undefined : Math.round(size * LINE_HEIGHT);
+  const type = { fontSize: size, lineHeight, color: palette[tone] };
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
-      style={[styles.text, bold ? styles.bold : null, type, inked(palette[tone]), style]}
+      style={[styles.text, bold ? styles.bold : null, type, style]}
       {...rest}
     />
   );

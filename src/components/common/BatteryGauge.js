@@ -1,14 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { CORNER } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
-import { filled } from '../../theme/tints';
 
 const BatteryGauge = ({ point, grey, style }) => {
   const palette = usePalette();
   const charge = grey ? palette.staleFill : point.usable ? palette.good : palette.bad;
   return (
-    <View testID="battery-bar" style={[styles.bar, filled(palette.hairline), style]}>
-      <View style={[styles.bar, filled(charge), { width: `${point.batteryPct}%` }]} />
+    <View testID="battery-bar" style={[styles.bar, { backgroundColor: palette.hairline }, style]}>
+      <View style={[styles.bar, { backgroundColor: charge }, { width: `${point.batteryPct}%` }]} />
     </View>
   );
 };

@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { Banner } from 'react-native-paper';
 import { CORNER, TYPE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
-import { filled } from '../../theme/tints';
 import AppText from './AppText';
 
 /** Amber is for what has gone wrong; any other notice is `quiet`. */
@@ -13,7 +12,7 @@ const NoticeBanner = ({ text, quiet = false }) => {
     <Banner
       visible
       elevation={0}
-      style={[styles.banner, filled(palette[ground])]}
+      style={[styles.banner, { backgroundColor: palette[ground] }]}
       contentStyle={styles.content}
     >
       <AppText size={TYPE.chip} tone={tone} maxFontSizeMultiplier={1.5}>

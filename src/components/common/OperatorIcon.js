@@ -2,7 +2,6 @@ import { StyleSheet, Text, View } from 'react-native';
 import { BOLD } from '../../theme/fonts';
 import { CORNER, TOUCH } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
-import { filled, inked, sized } from '../../theme/tints';
 import Glyph from './Glyph';
 import { operatorLook } from './operatorLook';
 
@@ -12,10 +11,16 @@ const OperatorIcon = ({ provider, grey = false, small = false }) => {
   const look = operatorLook(provider);
   const [fill, ink] = grey ? [palette.staleFill, palette.markerEdge] : [look.colour, look.ink];
   return (
-    <View aria-hidden style={[styles.circle, filled(fill), small ? styles.small : null]}>
+    <View
+      aria-hidden
+      style={[styles.circle, { backgroundColor: fill }, small ? styles.small : null]}
+    >
       <Glyph name={look.kind} size={18} color={ink} />
       {small ? null : (
-        <Text allowFontScaling={false} style={[styles.mark, sized(look.markSize), inked(ink)]}>
+        <Text
+          allowFontScaling={false}
+          style={[styles.mark, { fontSize: look.markSize, color: ink }]}
+        >
           {look.mark}
         </Text>
       )}
@@ -32,7 +37,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  mark: { fontFamily: BOLD, letterSpacing: -0.2, marginTop: -2, marginBottom: 3 },
+  mark: { fontFamily: BOLD, lineHeight: 14, letterSpacing: -0.2, marginTop: -2, marginBottom: 3 },
 });
 
 export default OperatorIcon;

@@ -1,7 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { SPACE, TYPE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
-import { filled } from '../../theme/tints';
 import AppText from './AppText';
 import Glyph from './Glyph';
 import Tappable from './Tappable';
@@ -32,7 +31,7 @@ const PillButton = ({
     <Tappable
       aria-label={label}
       aria-busy={busy}
-      style={[styles.pill, filled(palette[ground]), style]}
+      style={[styles.pill, { backgroundColor: palette[ground] }, style]}
       {...rest}
     >
       {busy ? <ActivityIndicator size={20} color={palette[tone]} /> : null}

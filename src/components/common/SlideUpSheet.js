@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
 import { CORNER, EDGE, SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
-import { filled } from '../../theme/tints';
 import RoundButton from './RoundButton';
 import { useSheetDrag } from './useSheetDrag';
 
@@ -34,11 +33,11 @@ const SlideUpSheet = ({ header, footer, children, bodyHeight, onBack, onClose, t
   return (
     <GestureHandlerRootView style={styles.root}>
       <Animated.View testID={testID} style={slide}>
-        <Surface elevation={0} style={[styles.sheet, filled(palette.card)]}>
+        <Surface elevation={0} style={[styles.sheet, { backgroundColor: palette.card }]}>
           <View style={{ maxHeight, paddingBottom: bottom + (footer ? EDGE : 0) }}>
             <GestureDetector gesture={drag}>
               <View testID="sheet-header" collapsable={false}>
-                <View style={[styles.handle, filled(palette.hairline)]} />
+                <View style={[styles.handle, { backgroundColor: palette.hairline }]} />
                 <View style={[styles.header, onBack ? styles.afterBack : null]}>{header}</View>
               </View>
             </GestureDetector>

@@ -1,7 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { CORNER, FLOATING, SPACE, TOUCH, TYPE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
-import { filled } from '../../theme/tints';
 import AppText from './AppText';
 import Glyph from './Glyph';
 import Tappable from './Tappable';
@@ -9,7 +8,9 @@ import Tappable from './Tappable';
 /** A minor button. It floats over the map, unless `flat`, and its touch area is taller than it. */
 const SmallPill = ({ label, icon, busy = false, flat = false, ...rest }) => {
   const palette = usePalette();
-  const ground = flat ? filled(palette.chipOff) : [FLOATING, filled(palette.card)];
+  const ground = flat
+    ? { backgroundColor: palette.chipOff }
+    : [FLOATING, { backgroundColor: palette.card }];
   return (
     <Tappable aria-label={label} aria-busy={busy} style={styles.target} {...rest}>
       <View style={[styles.pill, ground]}>

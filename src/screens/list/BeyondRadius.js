@@ -6,7 +6,6 @@ import { t } from '../../i18n';
 import { useFrom } from '../../state/AppStateProvider';
 import { CORNER, EDGE, SPACE, TYPE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
-import { filled } from '../../theme/tints';
 import { usePointLook } from '../shared/usePointLook';
 
 /** For each kind with nothing usable inside the radius, the nearest point outside it. */
@@ -16,7 +15,7 @@ const BeyondRadius = ({ onShow }) => {
   const points = useFrom('result', ({ beyond }) => beyond);
   const radiusM = useFrom('result', ({ query }) => query.radiusM);
   return points.length === 0 ? null : (
-    <View style={[styles.card, filled(palette.raised)]}>
+    <View style={[styles.card, { backgroundColor: palette.raised }]}>
       <AppText size={TYPE.small} bold tone="secondary" role="heading" style={styles.heading}>
         {t('beyond_radius', { radius: radiusText(radiusM) })}
       </AppText>

@@ -8,7 +8,6 @@ import { t } from '../../i18n';
 import { useFrom } from '../../state/AppStateProvider';
 import { EDGE, SPACE, TYPE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
-import { edged } from '../../theme/tints';
 import DataAge from '../shared/DataAge';
 import { failureText, noDataText, offlineText, resultSummary } from '../shared/resultText';
 import SampleLabel from '../shared/SampleLabel';
@@ -31,7 +30,7 @@ const ResultHeading = ({ onBack, onRefresh }) => {
     count > LIST_ROW_LIMIT && t('list_capped', { shown: LIST_ROW_LIMIT, count }),
   ];
   return (
-    <View style={[styles.heading, edged(palette.hairline)]}>
+    <View style={[styles.heading, { borderColor: palette.hairline }]}>
       <View style={styles.bar}>
         <RoundButton flat testID="back" icon="arrow-back" label={t('back')} onPress={onBack} />
         <View style={styles.titles}>

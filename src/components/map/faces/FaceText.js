@@ -1,11 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { BOLD } from '../../../theme/fonts';
-import { inked, sized } from '../../../theme/tints';
 import { Text } from './faceElements';
 
 /** A marker's box is fixed, so its text ignores the device's text size. The list follows it. */
 const FaceText = ({ size, colour, style, children }) => (
-  <Text allowFontScaling={false} style={[sized(size), styles.text, inked(colour), style]}>
+  <Text allowFontScaling={false} style={[styles.text, { fontSize: size, color: colour }, style]}>
     {children}
   </Text>
 );

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { CORNER } from '../../../theme/metrics';
 import { inkOn } from '../../../theme/palette';
-import { edged, filled } from '../../../theme/tints';
 import Glyph from '../../common/Glyph';
 import { View } from './faceElements';
 import FaceText from './FaceText';
@@ -23,13 +22,23 @@ const GroupFace = ({ bands: json, palette }) => {
   const bands = JSON.parse(json);
   const { glyph, figure, line } = SIZES[bands.length - 1];
   return (
-    <View style={[styles.ring, filled(fillOf(bands[0], palette) + RING_ALPHA[palette.scheme])]}>
-      <View style={[styles.disc, filled(palette.markerEdge), edged(palette.markerEdge)]}>
+    <View
+      style={[
+        styles.ring,
+        { backgroundColor: fillOf(bands[0], palette) + RING_ALPHA[palette.scheme] },
+      ]}
+    >
+      <View
+        style={[
+          styles.disc,
+          { backgroundColor: palette.markerEdge, borderColor: palette.markerEdge },
+        ]}
+      >
         {bands.map((band, index) => {
           const fill = fillOf(band, palette);
           const place = PLACES[bands.length - 1][index];
           return (
-            <View key={band.kind} style={[styles.band, place, filled(fill)]}>
+            <View key={band.kind} style={[styles.band, place, { backgroundColor: fill }]}>
               <Glyph name={band.kind} size={glyph} color={inkOn(fill)} />
               <FaceText size={figure} colour={inkOn(fill)} style={line}>
                 {Math.min(band.count, MOST_SHOWN)}

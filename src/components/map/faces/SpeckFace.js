@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { CORNER } from '../../../theme/metrics';
-import { edged, filled } from '../../../theme/tints';
 import Glyph from '../../common/Glyph';
 import { View } from './faceElements';
 
@@ -11,8 +10,7 @@ const SpeckFace = ({ kind, grey, several, palette }) => (
   <View
     style={[
       styles.speck,
-      filled(grey ? palette.hairline : palette.card),
-      edged(palette.speckEdge),
+      { backgroundColor: grey ? palette.hairline : palette.card, borderColor: palette.speckEdge },
       several ? { boxShadow: `3px -2px 0 ${palette.speckEdge}` } : null,
     ]}
   >

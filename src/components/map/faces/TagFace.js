@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { CORNER, TYPE } from '../../../theme/metrics';
-import { edged, filled } from '../../../theme/tints';
 import Glyph from '../../common/Glyph';
 import { Text, View } from './faceElements';
 import FaceText from './FaceText';
@@ -40,11 +39,11 @@ const TagFace = (face) => {
   const digits = figure.replace('%', '');
   return (
     <>
-      <View style={[styles.tag, frame, filled(head), edged(edge)]}>
+      <View style={[styles.tag, frame, { backgroundColor: head, borderColor: edge }]}>
         <FaceText size={isRoomy ? markSize : markSize - 0.5} colour={onHead} style={styles.mark}>
           {mark}
         </FaceText>
-        <View style={[styles.plate, filled(plate)]}>
+        <View style={[styles.plate, { backgroundColor: plate }]}>
           <Glyph name={kind} size={sizes.glyph * growth} color={onPlate} />
           {figure ? (
             <FaceText size={sizes.figure * growth} colour={onPlate} style={styles.figure}>
@@ -58,7 +57,7 @@ const TagFace = (face) => {
         <FaceText
           size={TYPE.mark}
           colour={palette.onChipOn}
-          style={[styles.more, filled(palette.chipOn)]}
+          style={[styles.more, { backgroundColor: palette.chipOn }]}
         >
           {`+${Math.min(more, MOST_MORE)}`}
         </FaceText>

@@ -7,7 +7,6 @@ import { localName } from '../../../i18n';
 import { useApp } from '../../../state/AppStateProvider';
 import { CORNER, SPACE, TOUCH, TYPE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/palette';
-import { filled } from '../../../theme/tints';
 import { describeHandOff } from '../../shared/handOffText';
 import CardText from './CardText';
 
@@ -29,7 +28,7 @@ const CardOpenButton = ({ provider, grey }) => {
       onPress={() => handOff.open(provider)}
       style={styles.target}
     >
-      <View style={[styles.button, filled(palette[ground])]}>
+      <View style={[styles.button, { backgroundColor: palette[ground] }]}>
         <Glyph name={ICONS[way]} size={16} color={palette[ink]} />
         <CardText bold tone={ink} size={TYPE.mark} allowFontScaling={false}>
           {hint}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useFrom } from '../../../state/AppStateProvider';
 import { CORNER, FLOATING } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/palette';
-import { filled } from '../../../theme/tints';
 import NearestRide from './NearestRide';
 import NoNearestRide from './NoNearestRide';
 
@@ -11,7 +10,7 @@ const NearestCard = ({ kind, width, height }) => {
   const palette = usePalette();
   const point = useFrom('guide', ({ cards }) => cards[kind]);
   return (
-    <View style={[styles.card, filled(palette.card), { width, height }]}>
+    <View style={[styles.card, { backgroundColor: palette.card }, { width, height }]}>
       {point ? <NearestRide point={point} /> : <NoNearestRide kind={kind} />}
     </View>
   );

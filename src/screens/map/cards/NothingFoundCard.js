@@ -5,7 +5,6 @@ import PillButton from '../../../components/common/PillButton';
 import { useFrom } from '../../../state/AppStateProvider';
 import { CORNER, FLOATING, SPACE, TOUCH } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/palette';
-import { filled } from '../../../theme/tints';
 import { resultSummary } from '../../shared/resultText';
 import { useWayOn } from '../../shared/useWayOn';
 
@@ -17,7 +16,7 @@ const NothingFoundCard = () => {
   const text = useFrom('result', emptyText);
   const wayOn = useWayOn();
   return text ? (
-    <View style={[styles.card, filled(palette.card)]}>
+    <View style={[styles.card, { backgroundColor: palette.card }]}>
       <AppText bold maxFontSizeMultiplier={1.5} style={styles.text}>
         {text}
       </AppText>

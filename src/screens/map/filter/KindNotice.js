@@ -7,7 +7,6 @@ import { useApp, useFrom } from '../../../state/AppStateProvider';
 import { refreshFor } from '../../../state/refreshPolicy';
 import { CORNER, FLOATING, SPACE, TOUCH, TYPE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/palette';
-import { edged, filled } from '../../../theme/tints';
 
 const retry = (app) => refreshFor(app, 'retry');
 const offerCities = (app, kind) => app.map.openSheet({ type: 'cities', kinds: [kind] });
@@ -31,12 +30,12 @@ const KindNotice = ({ kind }) => {
       testID={`notice-${kind}`}
       aria-label={`${t(`kind_${kind}`)}: ${t(text)}`}
       onPress={() => run(app, kind)}
-      style={[styles.notice, filled(palette[ground])]}
+      style={[styles.notice, { backgroundColor: palette[ground] }]}
     >
       <AppText size={TYPE.small} tone={tone} maxFontSizeMultiplier={1.35} style={styles.text}>
         {t(text)}
       </AppText>
-      <View style={[styles.chevron, edged(palette[tone])]} />
+      <View style={[styles.chevron, { borderColor: palette[tone] }]} />
     </Tappable>
   );
 };

@@ -4,7 +4,6 @@ import BatteryGauge from '../../../components/common/BatteryGauge';
 import { detailText, figureText } from '../../../components/common/pointText';
 import { CORNER, SPACE, TYPE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/palette';
-import { filled } from '../../../theme/tints';
 
 const PointAvailability = ({ point, grey }) => {
   const palette = usePalette();
@@ -12,8 +11,8 @@ const PointAvailability = ({ point, grey }) => {
   if (point.kind === 'car') return detail ? <AppText size={TYPE.lead}>{detail}</AppText> : null;
   const signal = grey ? palette.staleFill : point.usable ? palette.good : palette.bad;
   return (
-    <View style={[styles.panel, filled(palette.raised)]}>
-      <View style={[styles.dot, filled(signal)]} />
+    <View style={[styles.panel, { backgroundColor: palette.raised }]}>
+      <View style={[styles.dot, { backgroundColor: signal }]} />
       <AppText size={TYPE.lead} tone="secondary" style={styles.text}>
         <AppText size={TYPE.figure} bold tone={grey ? 'secondary' : 'text'}>
           {figureText(point)}
