@@ -10,7 +10,9 @@ const { loadKeys } = require('./dataKeys');
 
 const readConfigFile = (file) => {
   const text = readTextFile(typedPath(file));
-  const { config, problems } = appModule('api/config/regionConfigReader').readRegionConfigText(text);
+  const { config, problems } = appModule('api/config/regionConfigReader').readRegionConfigText(
+    text,
+  );
   if (!config) throw new Error(`${file}: ${problems.join('\n')}`);
   return config;
 };

@@ -2,7 +2,8 @@ import * as z from 'zod/mini';
 import { KINDS } from './kinds';
 import { isInKorea } from './korea';
 
-const LOWEST_USABLE_BATTERY = 10;
+/** The spec's least number of bikes, and least battery, for a point to be usable. */
+export const DEFAULT_MINIMUMS = { bike: 1, scooter: 10 };
 
 const text = z.string().check(z.minLength(1), z.maxLength(300));
 const count = z.int().check(z.gte(0));
@@ -20,7 +21,10 @@ export const POINT_FIELDS = {
   batteryPct: z.nullable(z.number().check(z.gte(0), z.lte(100))),
   address: z.nullable(text),
   updatedAt: z.iso.datetime({ offset: true }),
+  // Points saved by an earlier release lack any field added since, so these are optional.
   frozen: z.optional(z.literal(true)),
+  // The number on a station's sign.
+  signNumber: z.optional(text),
 };
 
 // Compiled, because without a JIT the plain schema costs fifteen times the JSON parse.
@@ -29,9 +33,10 @@ const pointSchema = z.compile(z.object(POINT_FIELDS).check(z.refine(isInKorea)))
 
 export const isValidPoint = (candidate) => z.validate(pointSchema, candidate);
 
-export const isUsable = (point) => {
+/** With a minimum of no bikes, as when returning one, a station will do whatever its count. */
+export const isUsable = (point, minimum = DEFAULT_MINIMUMS[point.kind]) => {
   if (point.frozen) return false;
-  if (point.kind === 'bike') return point.availableCount > 0;
-  if (point.kind === 'scooter') return point.batteryPct >= LOWEST_USABLE_BATTERY;
+  if (point.kind === 'bike') return (point.availableCount ?? 0) >= minimum;
+  if (point.kind === 'scooter') return point.batteryPct >= minimum;
   return true;
 };

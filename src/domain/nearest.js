@@ -19,7 +19,7 @@ export const nearestUsable = ({ batches, query }, kind, place) => {
       const east = (point.lng - place.lng) * squeeze;
       const squared = north * north + east * east;
       if (squared < least && isUsable(point)) {
-        [nearest, feedKey, least] = [point, batch.key, squared];
+        [nearest, feedKey, least] = [point, batch, squared];
       }
     }
   }
@@ -49,7 +49,7 @@ export const leadsAmong = (cards, { kinds }) =>
 export const latestOf = ({ batches, query }, { id, kind }) => {
   for (const batch of batches) {
     const point = batch.kind === kind && batch.points.find((listed) => listed.id === id);
-    if (point) return measurePoint(point, query.centre, batch.key);
+    if (point) return measurePoint(point, query.centre, batch);
   }
   return null;
 };

@@ -20,7 +20,7 @@ const byName = (a, b) => (a.name === b.name ? (a.id < b.id ? -1 : 1) : a.name < 
  * `feedKey` of the feed that it came in. The fields are written out, because without a JIT a spread
  * costs more than all the rest of the search; a test holds them to the schema.
  */
-const measured = (point, distanceM, measuredFrom, feedKey) => ({
+const measured = (point, distanceM, measuredFrom, batch) => ({
   id: point.id,
   providerId: point.providerId,
   kind: point.kind,
@@ -33,15 +33,16 @@ const measured = (point, distanceM, measuredFrom, feedKey) => ({
   address: point.address,
   updatedAt: point.updatedAt,
   frozen: point.frozen,
+  signNumber: point.signNumber,
   distanceM,
   measuredFrom,
-  usable: isUsable(point),
-  feedKey,
+  usable: isUsable(point, batch.minimum),
+  feedKey: batch.key,
 });
 
 /** One point in the ranked shape, at any distance. */
-export const measurePoint = (point, centre, feedKey) =>
-  measured(point, roundedMetresBetween(centre, point), centre, feedKey);
+export const measurePoint = (point, centre, batch) =>
+  measured(point, roundedMetresBetween(centre, point), centre, batch);
 
 /** One operator can report a vehicle in two neighbouring regions. Its best rank stays. */
 const withoutRepeats = (ranked, batches) => {
@@ -55,7 +56,7 @@ const withoutRepeats = (ranked, batches) => {
 
 /**
  * The points within the radius: usable first, then nearest first, then by name. Those with no name,
- * as scooters are, come first in their rank. `batches` are `{ key, points }`, one for each feed.
+ * as scooters are, come first in their rank. `batches` are `{ key, points, minimum }`, one for each feed.
  */
 export const rankPoints = (batches, { centre, radiusM }) => {
   const { lat: centreLat, lng: centreLng } = centre;
@@ -71,7 +72,8 @@ export const rankPoints = (batches, { centre, radiusM }) => {
   // Distances come in steps, so each point can go straight to its rank.
   const nameless = new Array(2 * reach);
   const named = new Array(2 * reach);
-  for (const { key, points } of batches) {
+  for (const batch of batches) {
+    const { points } = batch;
     for (let index = 0; index < points.length; index += 1) {
       const point = points[index];
       const { lat } = point;
@@ -88,7 +90,7 @@ export const rankPoints = (batches, { centre, radiusM }) => {
         step = roundedMetresBetween(centre, point) / STEP_M;
       }
       if (step > lastStep) continue;
-      const found = measured(point, step * STEP_M, centre, key);
+      const found = measured(point, step * STEP_M, centre, batch);
       ((found.name === null ? nameless : named)[found.usable ? step : step + reach] ??= []).push(
         found,
       );

@@ -1,9 +1,6 @@
 import { QueriesObserver, QueryClient, queryOptions } from '@tanstack/react-query';
-import { fetchFeed } from '../api/fetchFeed';
-import { sourceFor } from '../api/sources';
-import { createSavedPoints } from '../device/savedPoints';
+import { createFeedSupply } from '../api/feedSupply';
 import { ageAt, freshForMs, isFresh } from '../domain/freshness';
-import { startStopwatch } from '../utils/stopwatch';
 import { waitAtMost } from '../utils/timing';
 
 const RESTORE_WAIT_MS = 1000;
@@ -17,21 +14,11 @@ const DEFAULTS = {
   structuralSharing: false,
 };
 
-const withAge = ({ points, savedAt }) => ({
-  points,
-  savedAt,
-  age: startStopwatch(ageAt(Date.now(), savedAt)),
-});
-
 /** Each feed's points, fetched or saved, in react-query's cache. */
 export const createFeedCache = ({ services, connection }) => {
   const client = new QueryClient({ defaultOptions: { queries: DEFAULTS } });
-  const savedPoints = createSavedPoints();
-  const keptPages = new Map();
+  const supply = createFeedSupply(services);
   let requests = new AbortController();
-
-  // Filed under the origin, so that sample and real points never mix.
-  const nameOf = (feed) => `${feed.key}@${services[sourceFor(feed.sourceKey).service.name].origin}`;
 
   /**
    * A feed's state: the feed, its `points` and their `savedAt` if it has any, their `ageMs`, the
@@ -58,11 +45,9 @@ export const createFeedCache = ({ services, connection }) => {
       queryFn: async ({ queryKey }) => {
         const { replies } = connection.getState();
         const previous = client.getQueryData(queryKey);
-        const options = { signal: requests.signal, onReply: connection.noteReply, keptPages };
+        const options = { signal: requests.signal, onReply: connection.noteReply };
         try {
-          const fetched = await fetchFeed(feed, services, { ...options, previous });
-          savedPoints.save(nameOf(feed), feed, fetched);
-          return withAge(fetched);
+          return await supply.fetch(feed, { ...options, previous });
         } catch (fault) {
           connection.noteFault(fault, replies);
           throw fault;
@@ -75,11 +60,11 @@ export const createFeedCache = ({ services, connection }) => {
       queryKey: ['saved', feed.key],
       staleTime: Infinity,
       queryFn: async () => {
-        const saved = await savedPoints.load(nameOf(feed), feed);
+        const saved = await supply.load(feed);
         const query = client.getQueryCache().build(client, pointsQuery(feed));
         // Unlike setQueryData, this keeps the fault of a fetch that failed while storage was read.
         if (saved && !query.state.data) {
-          query.setState({ data: withAge(saved), dataUpdatedAt: saved.savedAt });
+          query.setState({ data: saved, dataUpdatedAt: saved.savedAt });
         }
         return null;
       },
@@ -87,7 +72,7 @@ export const createFeedCache = ({ services, connection }) => {
 
   return {
     stateOf,
-    listSaved: savedPoints.list,
+    listSaved: supply.listSaved,
     restore: (feed) => waitAtMost(RESTORE_WAIT_MS, client.query(savedQuery(feed))),
     /** Fetches a feed if it is stale or failed, or if `forced`. A fault stays in its state. */
     fetch: (feed, forced) => {
@@ -101,7 +86,7 @@ export const createFeedCache = ({ services, connection }) => {
     /** 'fresh', 'stale' or null, without reading storage. One that is on its way counts as fresh. */
     keptCopyOf: (feed) => {
       const state = stateOf(feed);
-      const savedAt = state.savedAt ?? savedPoints.savedAtOf(nameOf(feed));
+      const savedAt = state.savedAt ?? supply.savedAtOf(feed);
       if (savedAt === undefined) return state.fetching ? 'fresh' : null;
       return isFresh({ ...state, ageMs: ageAt(Date.now(), savedAt) }) ? 'fresh' : 'stale';
     },

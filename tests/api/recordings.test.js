@@ -78,7 +78,7 @@ describeWithRecordings('the recorded data', () => {
       const [gcoo, alpaca] = await readAll(feeds);
       expect([gcoo.tally.rows, alpaca.tally.rows]).toEqual([2797, 1368]);
       expect(new Set(alpaca.points.map(({ updatedAt }) => updatedAt))).toEqual(new Set([since]));
-      expect(alpaca.points.some(isUsable)).toBe(false);
+      expect(alpaca.points.some((point) => isUsable(point))).toBe(false);
       expect(count(gcoo.points, 'frozen', true)).toBe(0);
     });
 
@@ -92,7 +92,7 @@ describeWithRecordings('the recorded data', () => {
       change(rig.standIn.dataset.scooters['12-ALPACA']);
       const { points } = await readFeed(feeds[1], rig.services);
       expect(count(points, 'frozen', true)).toBe(0);
-      expect(points.some(isUsable)).toBe(true);
+      expect(points.some((point) => isUsable(point))).toBe(true);
     });
   });
 

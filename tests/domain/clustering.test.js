@@ -107,7 +107,7 @@ describe('leads', () => {
 
   test('may be any usable point, a copy of one, or one outside the result', () => {
     const points = rank([at('bike', 'near', 100), at('bike', 'next', 120)]);
-    const leads = [{ ...points[1] }, measurePoint(at('car', 'far', 3000), CENTRE)];
+    const leads = [{ ...points[1] }, measurePoint(at('car', 'far', 3000), CENTRE, {})];
     const clusters = createClusterer(points, leads).clustersIn(WALKING);
     expect(clusters.map((one) => idsIn([one]))).toEqual([['next', 'near'], ['far']]);
   });
@@ -126,7 +126,7 @@ describe('selecting', () => {
 
   test('a point under a marker draws it at its own place, and changes only what is by it', () => {
     const hidden = before.flatMap((cluster) => cluster.points.slice(1));
-    const stranger = measurePoint(at('bike', 'stranger', 200), CENTRE);
+    const stranger = measurePoint(at('bike', 'stranger', 200), CENTRE, {});
     expect(hidden.length).toBeGreaterThan(20);
     for (const point of [...hidden, stranger]) {
       const after = clusterer.clustersIn(WALKING, point);

@@ -110,5 +110,5 @@ test('a ranked point keeps every field of the schema, and names its feed', () =>
     feedKey: 'feed',
   };
   expect(rank([point])).toEqual([expected]);
-  expect(measurePoint(point, CENTRE, 'feed')).toEqual(expected);
+  expect(measurePoint(point, CENTRE, { key: 'feed' })).toEqual(expected);
 });
