@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { BUSAN, CITY_HALL, SEJONG, garage, northOf, station } from '../support/places';
 import { describeWithRecordings, recordings } from '../support/recordings';
 import {
+  eventually,
+  gone,
   happen,
   launchAt,
   markerIds,
@@ -88,6 +90,31 @@ test.each([
     expect(textIn('point-sheet').includes('The public data leaves out Socar')).toBe(says);
   },
 );
+
+test('a chip with no coverage leads to a real point of the nearest region', async () => {
+  await launchAt(BUSAN);
+  await tap('notice-scooter');
+  await tapText('Go to Sejong');
+  await eventually(() =>
+    expect(markerIds()).toEqual(expect.arrayContaining(['gcoo:G1', 'alpaca:A1'])),
+  );
+  expect(metresFromMapCentre(SEJONG)).toBeLessThan(1000);
+  await gone('Not available in this area');
+});
+
+test('outside Korea, it offers Seoul', async () => {
+  await launchAt({ lat: 35.68, lng: 139.76 });
+  expect(screen.getAllByText('Not available in this area')).toHaveLength(3);
+  await tapText(/Go to Seoul/);
+  expect(await see(/^marker-seoulbike:(NEAR|FAR)/)).toBeOnTheScreen();
+});
+
+test('with nothing found, it offers a wider radius', async () => {
+  await launchAt(northOf(CITY_HALL, 3200));
+  expect(screen.getByText('No rides nearby for the selected types.')).toBeOnTheScreen();
+  await tapText('Search within 2 km');
+  expect(await see('marker-seoulbike:FAR')).toBeOnTheScreen();
+});
 
 describeWithRecordings('on the recordings', () => {
   test.each([

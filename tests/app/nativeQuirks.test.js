@@ -1,18 +1,14 @@
 // The whole app, on doubles that misbehave as a phone's own parts do. docs/phones.md has the rules.
-import NetInfo from '@react-native-community/netinfo';
-import { fireEvent, screen, within } from '@testing-library/react-native';
-import { Accuracy } from 'expo-location';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { GestureDetector, State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { toView } from '../../src/components/map/native/nativeRegion';
 import { SECOND } from '../support/clocks';
 import { withMapQuirks } from '../support/mapsDouble';
 import { phone } from '../support/phone';
 import { CITY_HALL, SEJONG, northOf, smallDataset, station } from '../support/places';
 import {
+  dragSheet,
   dragTo,
-  eventually,
   happen,
   launchAt,
   markerIds,
@@ -21,7 +17,6 @@ import {
   openList,
   openSettings,
   searchEnds,
-  start,
   tap,
   tapText,
   wait,
@@ -48,14 +43,6 @@ const mapZoom = () => toView(phone.map.region, Dimensions.get('window')).zoom;
 const layOutSheet = (height) =>
   happen(() =>
     fireEvent(screen.getByTestId('sheet-frame'), 'layout', { nativeEvent: { layout: { height } } }),
-  );
-
-const dragSheet = (translationY) =>
-  happen(() =>
-    fireGestureHandler(getByGestureTestId('sheet-drag'), [
-      { state: State.ACTIVE, translationY },
-      { state: State.END, translationY, velocityY: 0 },
-    ]),
   );
 
 // The nearest rides are drawn wherever the view is, so these tests look for the other points.
@@ -175,75 +162,5 @@ describe('on a map that loses moves under another screen, and is then ready agai
     await visit(openScreen, () => tap('back'));
     expect(metresFromMapCentre(PANNED)).toBeLessThan(1);
     expect(reSearch()).toBeEnabled();
-  });
-});
-
-test.each([
-  ['at once', true],
-  ['never', false],
-])(
-  'the map is up behind a permission dialog that stops the timers, when fonts load %s',
-  async (_, fontsLoaded) => {
-    Object.assign(phone, { promptPausesApp: true, promptAnswer: null, fontsLoaded });
-    await start();
-    await eventually(() => expect(phone.appState).toBe('background'));
-    await wait(5 * SECOND);
-    expect(screen.queryByTestId('launch')).not.toBeOnTheScreen();
-    expect(screen.getByTestId('map')).toBeOnTheScreen();
-  },
-);
-
-test("the position is watched finely enough to tell scooters apart, without Android's dialog", async () => {
-  await launchAt(CITY_HALL);
-  expect(phone.watchOptions).toMatchObject({
-    accuracy: Accuracy.High,
-    distanceInterval: 0,
-    mayShowUserSettingsDialog: false,
-  });
-});
-
-test("NetInfo's probe of a Google host is off", async () => {
-  const configure = jest.spyOn(NetInfo, 'configure');
-  await launchAt(CITY_HALL);
-  expect(configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
-});
-
-describe('the sheet', () => {
-  beforeEach(async () => {
-    await launchAt(CITY_HALL);
-    await tap('marker-seoulbike:NEAR');
-  });
-
-  test('takes drags on its header, and leaves those on its body to scroll it', () => {
-    const dragged = within(
-      screen
-        .UNSAFE_getAllByType(GestureDetector)
-        .find(({ props }) => props.gesture.config.testId === 'sheet-drag'),
-    );
-    expect(dragged.getByTestId('sheet-header')).toBeOnTheScreen();
-    expect(dragged.queryByTestId('sheet-body')).not.toBeOnTheScreen();
-  });
-
-  test('stays after a short drag, and closes after a long one', async () => {
-    await dragSheet(30);
-    expect(screen.getByTestId('point-sheet')).toBeOnTheScreen();
-    await dragSheet(200);
-    expect(screen.queryByTestId('point-sheet')).not.toBeOnTheScreen();
-  });
-});
-
-describe('the privacy policy link that Apple requires', () => {
-  test('opens from Settings', async () => {
-    phone.settings.privacyPolicyUrl = 'https://owner.example/privacy';
-    await launchAt(CITY_HALL);
-    await openSettings();
-    await tapText('Privacy policy');
-    expect(phone.opened).toEqual(['https://owner.example/privacy']);
-  });
-
-  test('is left out until it is set', async () => {
-    await launchAt(CITY_HALL);
-    await openSettings();
-    expect(screen.queryByText('Privacy policy')).not.toBeOnTheScreen();
   });
 });

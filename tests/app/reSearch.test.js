@@ -143,6 +143,15 @@ describe('the button', () => {
   });
 });
 
+test('panning alone never searches', async () => {
+  await launchAt(CITY_HALL);
+  const calls = rig.standIn.dataCalls().length;
+  await dragTo(SEJONG);
+  expect(screen.getByTestId('re-search')).toBeEnabled();
+  expect(screen.getByTestId('re-search')).not.toBeBusy();
+  expect(rig.standIn.dataCalls()).toHaveLength(calls);
+});
+
 describe('location', () => {
   test('a prompt never answered holds nothing up, and is not raised again', async () => {
     phone.promptAnswer = null;

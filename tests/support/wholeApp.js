@@ -1,5 +1,7 @@
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions, RefreshControl } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import App from '../../App';
 import builtInFile from '../../config/regions.json';
 import { readSettings } from '../../scripts/lib/settings';
@@ -132,6 +134,14 @@ export const pullList = () => happen(screen.UNSAFE_getByType(RefreshControl).pro
 
 export const dragTo = (place) => happen(() => phone.map.dragTo(place));
 
+export const dragSheet = (translationY) =>
+  happen(() =>
+    fireGestureHandler(getByGestureTestId('sheet-drag'), [
+      { state: State.ACTIVE, translationY },
+      { state: State.END, translationY, velocityY: 0 },
+    ]),
+  );
+
 /** Pinches the map until it shows about 3 km each way, whatever zoom it opened at. */
 export const zoomOut = () => {
   const { map } = phone;
@@ -148,6 +158,11 @@ export const leaveAndReturn = async (meanwhile) => {
 
 export const searchEnds = () =>
   eventually(() => expect(screen.getByTestId('re-search', EVEN_IF_COVERED)).not.toBeBusy());
+
+export const returnToStaleData = async () => {
+  await leaveAndReturn(() => wait(61 * SECOND));
+  await searchEnds();
+};
 
 export const start = (options) => {
   render(<App />, options);
@@ -171,6 +186,8 @@ export const launchAt = (place, options) => {
 };
 
 export const savedFeeds = () => [...phone.stored.keys()].filter((key) => key.startsWith('points/'));
+
+export const storedPrefs = () => JSON.parse(phone.stored.get('prefs'));
 
 export const openSettings = async () => {
   await tap('menu');
@@ -196,6 +213,8 @@ const idsAfter = (prefix) =>
     .map(({ props }) => props.testID.slice(prefix.length));
 
 export const markerIds = () => idsAfter('marker-').sort();
+
+export const markersBecome = (ids) => eventually(() => expect(markerIds()).toEqual(ids));
 
 export const rowIds = () => idsAfter('row-');
 
