@@ -1,4 +1,3 @@
-import { disassemble } from 'es-hangul';
 import { metresBetween } from '../distance';
 import { latinFormOf, writtenFormOf } from './nameIndex';
 import { wordsOf } from './spelling';
@@ -10,9 +9,6 @@ const LONGEST_TEXT = 300;
 // Grades on either side of those that a name can earn.
 const SIGN_NUMBER = 0;
 const START_OF_SIGN_NUMBER = 10;
-
-// A keyboard merges two initials where it can: ㅂ, ㅅ comes out as ㅄ.
-const typedWords = (text) => wordsOf(text.replace(/[ㄱ-ㅎ]/g, (letter) => disassemble(letter)));
 
 const nameGrader = (words) => {
   const grade = graderFor(words);
@@ -61,7 +57,7 @@ const admit = (best, match, limit) => {
  * An id that several indexes hold is given once, from the earliest.
  */
 export const findByName = (indexes, text, from, limit) => {
-  const words = typedWords(text);
+  const words = wordsOf(text);
   if (words.length === 0 || words.join('').length > LONGEST_TEXT) return [];
   const gradeOf = entryGrader(words);
   const best = [];

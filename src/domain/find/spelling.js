@@ -1,7 +1,10 @@
-import { romanize, standardizePronunciation } from 'es-hangul';
+import { disassemble, romanize, standardizePronunciation } from 'es-hangul';
 
 // A run of digits, of Latin letters, or of Hangul (syllables and loose letters) and Hanja.
 const WORDS = /\d+|[a-z]+|[가-힣\u1100-\u1112\u1161-\u1175\u4e00-\u9fff]+/g;
+
+// A keyboard merges two initials where it can: ㅂ, ㅅ comes out as ㅄ.
+const MERGED_INITIALS = /[ㄳㄵㄶㄺ-ㅀㅄ]/g;
 
 // In decomposed Hangul: a syllable's last consonant, and the consonant and vowel that follow it.
 const JOINTS = /[\u11a8-\u11c2][\u1100-\u1112][\u1161-\u1175]/g;
@@ -14,7 +17,12 @@ const SIGN_WORDS = [
 ];
 
 /** The words of a name or of typed text, whatever their case, width, composition or punctuation. */
-export const wordsOf = (text) => text.normalize('NFKC').toLowerCase().match(WORDS) ?? [];
+export const wordsOf = (text) =>
+  text
+    .replace(MERGED_INITIALS, (pair) => disassemble(pair))
+    .normalize('NFKC')
+    .toLowerCase()
+    .match(WORDS) ?? [];
 
 /** A name as it is matched: each word follows a space. */
 export const writtenForm = (name) => ` ${wordsOf(name).join(' ')}`;
