@@ -8,7 +8,8 @@ import { MARKER_SIZE } from '../../src/components/map/markers';
 import { toCoordinate } from '../../src/components/map/native/nativeRegion';
 import { tileUrlFor } from '../../src/components/map/tileSource';
 import { PALETTES } from '../../src/theme/palette';
-import { withMapQuirks } from '../support/mapsDouble';
+import '../support/clocks';
+import { Marker, withMapQuirks } from '../support/mapsDouble';
 import { phone } from '../support/phone';
 import { BUSAN, CITY_HALL, northOf } from '../support/places';
 
@@ -149,22 +150,39 @@ describe('after a covering screen', () => {
   });
 });
 
+const heightOf = (id) => screen.getByTestId(id).props.zIndex;
+const RAISED_BY_A_TAP = 999;
+
+test.each([
+  ['rider', (place) => ({ rider: riderAt(place) })],
+  ['rider-halo', (place) => ({ rider: riderAt(place) })],
+  ['searched-spot', (place) => ({ spot: { ...place, label: 'Searched spot' } })],
+])('%s hands a tap to the nearest marker that it touches, or else to the map', async (id, at) => {
+  // At this zoom a point is 1.9 m, so both markers reach the sign's edge and neither its middle.
+  const markers = [markerAt('A', northOf(STATION, -56)), markerAt('B', northOf(STATION, 50))];
+  await show({ ...at(STATION), markers });
+  fireEvent.press(screen.getByTestId(id));
+  expect(props.onPressMarker.mock.calls).toEqual([['B']]);
+  expect(props.onPressMap).not.toHaveBeenCalled();
+
+  await change(at(CITY_HALL));
+  fireEvent.press(screen.getByTestId(id));
+  expect(props.onPressMap).toHaveBeenCalledTimes(1);
+});
+
+test('a searched spot is marked under the markers, only while there is one', async () => {
+  await show({ spot: { ...CITY_HALL, label: 'Searched spot' } });
+  expect(screen.getByLabelText('Searched spot').props.coordinate).toEqual(toCoordinate(CITY_HALL));
+  expect(heightOf('searched-spot') + RAISED_BY_A_TAP).toBeLessThan(heightOf('marker-A'));
+  await change({ spot: null });
+  expect(screen.queryByTestId('searched-spot')).toBeNull();
+});
+
 describe("the rider's dot", () => {
-  test('lies under the markers, even when iOS has raised it for a tap', async () => {
+  test('lies over the markers and its halo under them, whichever iOS has raised', async () => {
     await show({ rider: riderAt(STATION) });
-    const heightOf = (id) => screen.getByTestId(id).props.zIndex;
-    expect(heightOf('rider') + 999).toBeLessThan(heightOf('marker-A'));
-  });
-
-  test('hands a tap to the marker at its place, or else to the map', async () => {
-    await show({ rider: riderAt(northOf(STATION, 5)) });
-    fireEvent.press(screen.getByTestId('rider'));
-    expect(props.onPressMarker.mock.calls).toEqual([['A']]);
-    expect(props.onPressMap).not.toHaveBeenCalled();
-
-    await change({ rider: riderAt(CITY_HALL) });
-    fireEvent.press(screen.getByTestId('rider'));
-    expect(props.onPressMap).toHaveBeenCalledTimes(1);
+    expect(heightOf('rider-halo') + RAISED_BY_A_TAP).toBeLessThan(heightOf('marker-A'));
+    expect(heightOf('marker-A') + RAISED_BY_A_TAP).toBeLessThan(heightOf('rider'));
   });
 
   test('moves with its line, and no marker renders', async () => {
@@ -175,6 +193,46 @@ describe("the rider's dot", () => {
     expect(screen.getByTestId('rider').props.coordinate).toEqual(toCoordinate(here));
     expect(screen.getByTestId('line').props.coordinates[0]).toEqual(toCoordinate(here));
     expect(phone.renderedMarkers.size).toBe(0);
+  });
+});
+
+describe('the picture that the rider sees', () => {
+  const pinOf = (testID) =>
+    screen.UNSAFE_getAllByType(Marker).find((pin) => pin.props.testID === testID).instance;
+  const nextTurn = () => happen(() => jest.advanceTimersByTime(0));
+  const withFace = (changes) => [{ ...markerAt('A', STATION), face: { ...FACE, ...changes } }];
+
+  test.each([
+    ['a new count', { markers: withFace({ figure: '2' }) }, { figure: '2' }],
+    ['going grey', { markers: withFace({ grey: true }) }, { grey: true }],
+    ['dark mode', { scheme: 'dark' }, { scheme: 'dark' }],
+  ])('follows %s', async (_, changes, face) => {
+    await show();
+    await nextTurn();
+    await change(changes);
+    await nextTurn();
+    expect(pinOf('marker-A').shown.props).toMatchObject(face);
+  });
+
+  test('is taken again once the fonts have come', async () => {
+    phone.fontsLoaded = false;
+    await show();
+    await nextTurn();
+    const { redraws } = pinOf('marker-A');
+    phone.fontsLoaded = true;
+    await change({ markers: withFace() });
+    await nextTurn();
+    expect(pinOf('marker-A').redraws).toBe(redraws + 1);
+  });
+
+  test('is not taken again for an equal marker, or for a step of the rider', async () => {
+    await show({ rider: riderAt(CITY_HALL) });
+    await nextTurn();
+    const redraws = () => ['marker-A', 'rider'].map((id) => pinOf(id).redraws);
+    const before = redraws();
+    await change({ markers: withFace(), rider: riderAt(northOf(CITY_HALL, 3)) });
+    await nextTurn();
+    expect(redraws()).toEqual(before);
   });
 });
 

@@ -1,5 +1,5 @@
 import { Component, createContext, useContext, useState } from 'react';
-import { Dimensions, View } from 'react-native';
+import { Dimensions, Platform, View } from 'react-native';
 import { RADIANS } from '../../src/domain/distance';
 import { phone } from './phone';
 
@@ -117,10 +117,28 @@ const useDrawnOptions = (options) => {
   return { ...first, ...Object.fromEntries(changed) };
 };
 
-export const Marker = (props) => {
-  if (props.testID !== 'rider') phone.renderedMarkers.add(props.identifier);
-  return <View {...props} />;
-};
+/**
+ * On Android a marker shows a snapshot of its child, taken as it mounts and at each `redraw`.
+ * `tracksViewChanges` takes none while the child keeps its size. `shown` is what the rider sees.
+ */
+export class Marker extends Component {
+  snapshot = this.props.children;
+  redraws = 0;
+
+  redraw() {
+    this.snapshot = this.props.children;
+    this.redraws += 1;
+  }
+
+  get shown() {
+    return Platform.OS === 'android' ? this.snapshot : this.props.children;
+  }
+
+  render() {
+    if (this.props.role === 'button') phone.renderedMarkers.add(this.props.identifier);
+    return <View {...this.props} />;
+  }
+}
 
 export const Circle = (props) => <View testID="circle" {...useDrawnOptions(props)} />;
 

@@ -7,8 +7,9 @@
  * camera   { id, centre, zoom, animate }: one move for each id
  * ring     { centre, radiusM }
  * rider    null, or { lat, lng, haloM, label }
+ * spot     null, or { lat, lng, label }: a searched spot that is not the rider's
  * line     null, or { from, to }
- * markers  [{ id, lat, lng, label, testID, face }], where a face holds only primitives
+ * markers  [{ id, lat, lng, label, testID, face }], each drawn again only when its contents differ
  *
  * It calls onTouch(), onPressMap(), onPressMarker(id) and onViewSettled({ centre, zoom, width,
  * height }). A native map may repeat the last of these, or leave it out after a commanded move.

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PALETTES } from '../../../theme/palette';
 import GroupFace from './GroupFace';
@@ -6,10 +5,12 @@ import { MARKER_SIZE } from '../markers';
 import SpeckFace from './SpeckFace';
 import TagFace from './TagFace';
 
-/** Drawn on every map. They use no context, since a DOM component has none of the app's. */
-export const FACES = { tag: memo(TagFace), group: memo(GroupFace), speck: memo(SpeckFace) };
+const FACES = { tag: TagFace, group: GroupFace, speck: SpeckFace };
 
-/** A face in the box of fixed size that a native marker needs. */
+/**
+ * A face in the box of fixed size that a native marker needs. It is drawn on every map, and uses
+ * none of the app's contexts, since a DOM component has none of them.
+ */
 const MarkerFace = ({ scheme, shape, ...face }) => {
   const Face = FACES[shape];
   return (
@@ -23,4 +24,4 @@ const styles = StyleSheet.create({
   box: { width: MARKER_SIZE, height: MARKER_SIZE, alignItems: 'center', justifyContent: 'center' },
 });
 
-export default memo(MarkerFace);
+export default MarkerFace;

@@ -1,20 +1,19 @@
+import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
-import { pinnedAt } from './leafletPins';
-import { FACES } from '../faces/MarkerFace';
+import MarkerFace from '../faces/MarkerFace';
 import { MARKER_SIZE } from '../markers';
+import { pinnedAt } from './leafletPins';
 
-const LeafletMarker = ({ map, id, lat, lng, label, testID, shape, ...face }) => {
-  const Face = FACES[shape];
-  return (
-    <button
-      aria-label={label}
-      data-testid={testID}
-      value={id}
-      {...pinnedAt(map, { lat, lng }, MARKER_SIZE)}
-    >
-      <Face {...face} />
-    </button>
-  );
-};
+const LeafletMarker = ({ map, marker: { id, lat, lng, label, testID, face }, scheme }) => (
+  <button
+    aria-label={label}
+    data-testid={testID}
+    value={id}
+    {...pinnedAt(map, { lat, lng }, MARKER_SIZE)}
+  >
+    <MarkerFace {...face} scheme={scheme} />
+  </button>
+);
 
-export default memo(LeafletMarker);
+// Each redraw of the map makes its markers anew, and most are the same as before.
+export default memo(LeafletMarker, isEqual);

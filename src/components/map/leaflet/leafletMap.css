@@ -23,10 +23,16 @@
   contain: size layout;
 }
 
-/* The rider's dot lies under the markers. */
-.vehicle-pin[role='img'] {
-  z-index: -1;
+.vehicle-pin[data-layer] {
   pointer-events: none;
+}
+
+.vehicle-pin[data-layer='under'] {
+  z-index: -1;
+}
+
+.vehicle-pin[data-layer='over'] {
+  z-index: 1;
 }
 
 .vehicle-grid {

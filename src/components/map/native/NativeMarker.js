@@ -1,40 +1,14 @@
-import { memo, useEffect, useState } from 'react';
-import { Marker } from 'react-native-maps';
+import isEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import MarkerFace from '../faces/MarkerFace';
-import { toCoordinate } from './nativeRegion';
-import RiderDot from '../faces/RiderDot';
+import NativePin from './NativePin';
 
-const CENTRE = { x: 0.5, y: 0.5 };
-const REDRAW_MS = 500;
-// iOS raises a tapped marker by 999, and even then the rider's dot must stay underneath.
-const ABOVE_THE_RIDER = 1000;
+const NativeMarker = ({ marker: { face, ...pin }, scheme, fontsSettled, onPress }) => (
+  <NativePin {...pin} layer="markers" role="button" onPress={() => onPress(pin.id)}>
+    {/* Text that was laid out before its font came keeps the wrong one. */}
+    <MarkerFace key={fontsSettled} {...face} scheme={scheme} />
+  </NativePin>
+);
 
-/** Without a face, it is the rider's dot. `look` is the face as JSON, so that props stay flat. */
-const NativeMarker = ({ id, lat, lng, label, testID, look, fontsSettled, onPress }) => {
-  // Android draws a marker to a bitmap: always tracking is slow, and never tracking leaves blanks.
-  const appearance = `${look}/${fontsSettled}`;
-  const [drawn, setDrawn] = useState(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawn(appearance), REDRAW_MS);
-    return () => clearTimeout(timer);
-  }, [appearance]);
-
-  return (
-    <Marker
-      identifier={id}
-      testID={testID}
-      accessibilityRole={look ? 'button' : 'image'}
-      accessibilityLabel={label}
-      coordinate={toCoordinate({ lat, lng })}
-      anchor={CENTRE}
-      zIndex={look ? ABOVE_THE_RIDER : 0}
-      tracksViewChanges={drawn !== appearance}
-      stopPropagation
-      onPress={() => onPress(id)}
-    >
-      {look ? <MarkerFace {...JSON.parse(look)} /> : <RiderDot />}
-    </Marker>
-  );
-};
-
-export default memo(NativeMarker);
+// Each redraw of the map makes its markers anew, and most are the same as before.
+export default memo(NativeMarker, isEqual);
