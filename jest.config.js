@@ -1,3 +1,4 @@
+const os = require('node:os');
 const expoPreset = require('jest-expo/jest-preset');
 
 const phone = (platform) => ({
@@ -14,8 +15,10 @@ const phone = (platform) => ({
 });
 
 module.exports = {
-  testTimeout: 60000,
-  maxWorkers: 3,
+  // Only a guard against a hang: a test of random acts takes half a minute on an idle machine.
+  testTimeout: 5 * 60 * 1000,
+  // Jest's default leaves a core idle. On a cold cache each worker compiles React Native for itself.
+  maxWorkers: Math.min(os.availableParallelism(), 4),
   projects: [
     phone('ios'),
     phone('android'),

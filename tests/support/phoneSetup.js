@@ -42,6 +42,8 @@ Object.assign(BackHandler, backHandler);
 Object.assign(Linking, linking);
 // As on a phone, it is React's scheduler that runs these, and not a timer.
 globalThis.requestIdleCallback = (work) => unstable_scheduleCallback(unstable_IdlePriority, work);
+// The preset's is a `jest.fn`, which would keep a record of each of React's calls, several a fibre.
+performance.now = Date.now;
 
 for (const level of ['info', 'warn', 'error']) jest.spyOn(log, level).mockImplementation(() => {});
 
