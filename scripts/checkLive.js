@@ -29,14 +29,16 @@ runCommand(async () => {
   const { values } = parseArgs({ options: { record: { type: 'string' } } });
   const envFile = loadEnvFile();
   const services = chooseServices(readSettings(), false);
-  const scrub = keyScrubber(SERVICES.map(({ name }) => services[name].key));
+  // Seoul's "sample" key is no secret, and its cure names it.
+  const secrets = SERVICES.map(({ name }) => services[name].key).filter((key) => key !== 'sample');
+  const scrub = keyScrubber(secrets);
   const record = values.record ? createRecorder(typedPath(values.record), scrub) : null;
 
   const counts = { ok: 0, WARN: 0, FAIL: 0 };
   const report = (verdict, line) => {
     counts[verdict] += 1;
     // A line can hold a service's own text, which must not steer the terminal.
-    console.log(`${verdict.padEnd(4)} ${scrub(line).replace(/\p{Cc}/gu, ' ')}`);
+    console.log(`${verdict.padEnd(4)} ${scrub(line).replace(/[\p{Cc}\p{Cf}]/gu, ' ')}`);
   };
   services.missingSettings.forEach((setting) =>
     report('FAIL', `${setting} is not set, so its sources are skipped. See docs/keys.md.`),

@@ -2,6 +2,9 @@ const { asJson, asXml, seoulResult } = require('./replies');
 const { SEOUL_LISTS } = require('./sources');
 
 const MAX_ROWS = 1000;
+// The service's documented key for a first look.
+const SAMPLE_KEY = 'sample';
+const SAMPLE_ROWS = 5;
 const SEOUL_PATH = /^\/([^/]+)\/(json|xml)\/(\w+)\/([^/]+)\/([^/]+)\/?$/;
 
 /**
@@ -17,7 +20,9 @@ const routeSeoul = ({ pathname }, keys) => {
 
   const answer = (dataset, { xml, endless }) => {
     const send = xml || format === 'xml' ? asXml : asJson;
-    if (key !== encodeURIComponent(keys.seoul)) return asXml(seoulResult('INFO-100'));
+    const isSample = key === SAMPLE_KEY;
+    if (isSample && last > SAMPLE_ROWS) return send(seoulResult('ERROR-335'));
+    if (!isSample && key !== encodeURIComponent(keys.seoul)) return asXml(seoulResult('INFO-100'));
     if (!list) return send(seoulResult('ERROR-310'));
     if (!(first >= 1 && last >= first)) return send(seoulResult('ERROR-334'));
     if (last - first >= MAX_ROWS) return send(seoulResult('ERROR-336'));

@@ -38,13 +38,13 @@ const createRecorder = (folder, scrub) => {
   if (fs.existsSync(folder) && fs.readdirSync(folder).length > 0) {
     throw new Error(`${folder} is not empty. Record into a new folder.`);
   }
-  return (feed, pages) => {
+  return (feed, texts) => {
     const sourceFolder = path.join(folder, feed.sourceKey);
     fs.mkdirSync(sourceFolder, { recursive: true });
-    pages.forEach((text, pageNo) => {
+    texts.forEach((text, index) => {
       // Parsing first undoes JSON's and XML's own escapes, and makes a reply in XML readable too.
       const json = scrub(JSON.stringify(parseDocument(text)));
-      fs.writeFileSync(path.join(sourceFolder, `${stemOf(feed)}-page-${pageNo}.json`), json);
+      fs.writeFileSync(path.join(sourceFolder, `${stemOf(feed)}-page-${index + 1}.json`), json);
     });
   };
 };

@@ -1,10 +1,12 @@
 // Holds the config's codes against the portal's own lists of places.
 const { appModule } = require('../lib/appModules');
+const { describeHours } = require('./hours');
 
 const { explainFailure } = appModule('api/feedReport');
 const { toCode, toName, toNumber, toText } = appModule('api/fieldValues');
-const { readEveryPage } = appModule('api/paging');
+const { readEveryPage, rowsDue, sumOfRows } = appModule('api/paging');
 const { portalService } = appModule('api/portalService');
+const { missingRows } = appModule('api/replyRules');
 const { respell } = appModule('api/rowsToPoints');
 const { fetchPage } = appModule('api/servicePage');
 const { SourceFault } = appModule('api/sourceFault');
@@ -18,6 +20,8 @@ const readList = async (endpoint, fields, services) => {
   const pages = await readEveryPage((pageNo) =>
     fetchPage({ ...call, pageNo }, (page) => ({ ...page, rowCount: page.rows.length })),
   );
+  const fault = missingRows({ rowsRead: sumOfRows(pages), rowsDue: rowsDue(pages) });
+  if (fault) throw fault;
   return pages.flatMap(({ rows }) => rows).map((row) => respell(row, fields));
 };
 
@@ -49,16 +53,18 @@ const checkScooterCities = async (config, { services, report }) => {
 };
 
 const readStations = async (services) => {
-  const fields = ['lcgvmnInstCd', 'lcgvmnInstNm', 'lat', 'lot'];
+  const fields = ['lcgvmnInstCd', 'lcgvmnInstNm', 'lat', 'lot', 'operBgngHrCn', 'operEndHrCn'];
   const stations = (await readList(STATION_LIST_ENDPOINT, fields, services))
     .map((row) => ({
       code: toText(row.lcgvmnInstCd),
       city: toName(row.lcgvmnInstNm),
       lat: toNumber(row.lat),
       lng: toNumber(row.lot),
+      opens: toName(row.operBgngHrCn),
+      closes: toName(row.operEndHrCn),
     }))
     .filter(({ code }) => code);
-  if (stations.length === 0) throw new SourceFault('invalidRows', 'none has a code');
+  if (stations.length === 0) throw new SourceFault('unreadable', 'no station has a code');
   return stations;
 };
 
@@ -110,6 +116,10 @@ const checkBikeCodes = async (config, { services, report }) => {
     .forEach((group) => warnings.push(`the config lacks the bike code ${describeGroup(group)}`));
 
   report('ok', `bike codes: ${stations.length} stations listed nationwide`);
+  for (const region of regions.filter(({ enabled }) => enabled)) {
+    const own = stations.filter((station) => accountsFor(region, station));
+    if (own.length > 0) report('ok', `hours of ${region.id}: ${describeHours(own)}`);
+  }
   warnings.forEach((warning) => report('WARN', warning));
 };
 

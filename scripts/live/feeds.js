@@ -43,10 +43,8 @@ const judge = ({ points, tally }, ifEmpty) => {
 
 /** Resolves with whether the feed was read and had no rows. */
 const checkFeed = async ({ feed, name, ifEmpty }, { services, report, record }) => {
-  const pages = new Map();
-  const onPage = (pageNo, text) => pages.set(pageNo, text);
   const { outcome, traffic } = await measureTraffic(() =>
-    readFeed(feed, services, { onPage }).catch((error) => ({ error })),
+    readFeed(feed, services, { keepsTexts: true }).catch((error) => ({ error })),
   );
   if (outcome.error) {
     const failure = explainFailure(outcome.error, sourceFor(feed.sourceKey).service);
@@ -55,7 +53,7 @@ const checkFeed = async ({ feed, name, ifEmpty }, { services, report, record }) 
   }
   const [verdict, advice] = judge(outcome, ifEmpty);
   report(verdict, `${name}: ${summariseFeed(outcome)}.${advice ? ` ${advice}` : ''} [${traffic}]`);
-  record?.(feed, pages);
+  record?.(feed, outcome.texts);
   return outcome.tally.rows === 0;
 };
 

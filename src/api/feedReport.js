@@ -14,6 +14,7 @@ export const summariseFeed = ({ points, tally }) => {
     `${tally.rows} rows read`,
     `${points.length} kept`,
     `${tally.invalid} dropped as invalid`,
+    tally.withoutFigure > 0 && `${tally.withoutFigure} with no count or battery`,
     tally.closed > 0 && `${tally.closed} closed`,
     tally.unlisted > 0 &&
       `${tally.unlisted} of operators not in the config (${operators.join(' ')})`,

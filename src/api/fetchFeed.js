@@ -1,94 +1,98 @@
 import { markIfFrozen } from '../domain/frozenFeed';
 import { log } from '../utils/log';
+import { startStopwatch } from '../utils/stopwatch';
 import { explainFailure, nameFeed, summariseFeed } from './feedReport';
-import { refuseFalseEnd, refuseLostStations, refuseRepeatedPage } from './holes';
-import { openPageStore } from './keptPages';
-import { MAX_WAIT_MS } from './limits';
-import { pagesFilledBy, readEveryPage, sumOfRows } from './paging';
-import { emptyTally, rowsToPoints, sumOfTallies } from './rowsToPoints';
+import { MAX_WAIT_MS, PAGE_ROWS } from './limits';
+import { endsEarly, pagesFilledBy, readEveryPage, rowsDue, sumOfRows } from './paging';
+import { objectionTo } from './replyRules';
+import { emptyTally, rowsToPoints } from './rowsToPoints';
 import { fetchPage } from './servicePage';
 import { sourceFor } from './sources';
 
-const isoTime = (ms) => new Date(ms).toISOString();
-
-/** The whole feed is as old as its oldest page. */
-const joinPages = (feed, pages) => {
-  const savedAt = Math.min(...pages.map(({ askedAt }) => askedAt));
-  const updatedAt = isoTime(savedAt);
-  // Scooters move between pages while they are read, so the later sighting wins.
+/** Each id counts once. Scooters move between pages while they are read, so the later sighting wins. */
+const joinPages = (pages) => {
   const byId = new Map();
-  pages.forEach(({ points, askedAt }) =>
-    points.forEach((point) =>
-      byId.set(point.id, askedAt === savedAt ? point : { ...point, updatedAt }),
-    ),
-  );
-  const tally = sumOfTallies(pages.map((page) => page.tally));
-  tally.repeated = pages.reduce((sum, { points }) => sum + points.length, 0) - byId.size;
-  const points = markIfFrozen(Array.from(byId.values()), tally.rows, feed.providers[0]);
-  return { points, savedAt, tally };
+  let crossed = 0;
+  for (const { points } of pages) {
+    if (byId.size > 0) crossed += points.filter(({ id }) => byId.has(id)).length;
+    points.forEach((point) => byId.set(point.id, point));
+  }
+  const repeated = pages.reduce((sum, { points }) => sum + points.length, 0) - byId.size;
+  return { points: Array.from(byId.values()), repeated, crossed };
 };
 
-/** `fetchFeed` without the log. `onPage(pageNo, text)` also gets each good reply. */
-export const readFeed = async (feed, services, options = {}) => {
-  const { signal, onReply, onPage, previous, keptPages } = options;
-  const { giveUpAt = performance.now() + MAX_WAIT_MS } = options;
-  const source = sourceFor(feed.sourceKey);
-  const { service, openingPages = pagesFilledBy(previous) } = source;
+/** Repeats that swell a page past the rows asked for take up no place in the service's list. */
+const rowCountOf = (rows, points) =>
+  rows.length > PAGE_ROWS ? rows.length - joinPages([{ points }]).repeated : rows.length;
 
-  const requests = new AbortController();
-  // The signal outlives every read, and a listener left on it would keep this one's points.
-  const cancel = () => {
-    requests.abort();
-    signal?.removeEventListener('abort', cancel);
+/** Reads every page once, and gives the reply that replyRules.js describes. */
+const readReply = async (feed, call, { expectedRows, keepsTexts }) => {
+  const source = sourceFor(feed.sourceKey);
+  const age = startStopwatch();
+  const updatedAt = new Date().toISOString();
+  const tally = emptyTally();
+
+  const readPage = (pageNo) =>
+    fetchPage({ ...call, pageNo }, ({ rows, ...totals }, { text }) => {
+      const points = rowsToPoints(rows, { source, feed, updatedAt, tally });
+      return { ...totals, rowCount: rowCountOf(rows, points), points, ...(keepsTexts && { text }) };
+    });
+  const pages = await readEveryPage(readPage, source.openingPages ?? pagesFilledBy(expectedRows));
+  const { points, repeated, crossed } = joinPages(pages);
+
+  return {
+    kind: feed.kind,
+    points: markIfFrozen(points, tally.rows - repeated, feed.providers[0]),
+    tally: { ...tally, repeated },
+    rowsRead: sumOfRows(pages) - crossed,
+    rowsDue: rowsDue(pages),
+    endsEarly: await endsEarly(call, sumOfRows(pages)),
+    age,
+    texts: pages.map(({ text }) => text),
   };
+};
+
+/** `fetchFeed` without the log. With `keepsTexts`, the outcome's `texts` are its pages as they came. */
+export const readFeed = async (feed, services, options = {}) => {
+  const { signal, onReply, history } = options;
+  const { service, endpoint } = sourceFor(feed.sourceKey);
+  const requests = new AbortController();
+  const cancel = () => requests.abort();
   if (signal?.aborted) cancel();
   signal?.addEventListener('abort', cancel);
-  const store = openPageStore(keptPages ?? new Map(), feed.key, cancel);
 
-  const askedAt = Date.now();
   const call = {
     service,
     access: services[service.name],
-    endpoint: source.endpoint(feed),
+    endpoint: endpoint(feed),
     signal: requests.signal,
-    giveUpAt,
-    mayRetry: () => !store.hasFailed(),
+    giveUpAt: performance.now() + MAX_WAIT_MS,
     onReply,
   };
-  const readPage = (pageNo) =>
-    fetchPage({ ...call, pageNo }, ({ rows, ...totals }, reply) => {
-      onPage?.(pageNo, reply.text);
-      const tally = emptyTally();
-      const points = rowsToPoints(rows, { source, feed, updatedAt: isoTime(askedAt), tally });
-      return { ...totals, rowCount: rows.length, points, tally, askedAt };
-    });
+  const read = async (isFirst) => {
+    const reply = await readReply(feed, call, options);
+    const objection = objectionTo(reply, history);
+    if (!objection) return reply;
+    if (isFirst && objection.readsAgain) return read(false);
+    throw objection.fault;
+  };
 
   try {
-    const pages = await readEveryPage((pageNo) => store.page(pageNo, readPage), openingPages);
-    await refuseFalseEnd(call, sumOfRows(pages), (endpoint) => fetchPage({ ...call, endpoint }));
-    const outcome = joinPages(feed, pages);
-    refuseRepeatedPage(outcome.tally);
-    refuseLostStations(feed, outcome.points, previous);
-    store.drop();
-    return outcome;
-  } catch (fault) {
-    if (keptPages && !fault.spoilsPages) store.keep();
-    else store.drop();
-    // The kept pages may be what disagrees with the new ones, so the verdict waits for a clean read.
-    if (fault.spoilsPages && store.inherited) {
-      return readFeed(feed, services, { ...options, giveUpAt });
-    }
-    throw fault;
+    return await read(true);
+  } finally {
+    // Once one page has failed, the others are of no use.
+    cancel();
+    signal?.removeEventListener('abort', cancel);
   }
 };
 
 /**
- * Reads every page of a feed, and logs one line. Resolves with `{ points, savedAt, tally }`, or
- * rejects with a SourceFault if any page fails or the list has a hole. Every option is optional:
+ * Reads every page of a feed, and logs one line. Resolves with `{ points, tally, age }`, where
+ * `age()` gives the ms since the pages were asked for. Rejects with a SourceFault if a page fails or
+ * the reply breaks a rule. Every option is optional:
  * - `signal` cancels the read, and `onReply` hears of each HTTP reply.
- * - `previous` is the feed's last good `{ points, savedAt }`, which says how long a list to expect.
- * - `keptPages` is a Map that the caller makes once and always passes. The pages of a failed read
- *   wait there for a retry.
+ * - `expectedRows` says how many pages to ask for at once.
+ * - `history` is what the reply is held against; see replyRules.js.
  */
 export const fetchFeed = async (feed, services, options = {}) => {
   try {

@@ -1,3 +1,6 @@
+import { MAX_TEXT_LENGTH } from '../domain/mobilityPoint';
+import { plainText, shortened } from '../utils/plainText';
+
 /** Null for a blank, and NaN for anything else that is not a number. */
 export const toNumber = (value) => {
   if (typeof value === 'string') return value.trim() === '' ? null : Number(value);
@@ -19,4 +22,5 @@ export const toText = (value) => {
 /** A code, spelt so that two can be compared: 1, "1" and "01" are the same. */
 export const toCode = (value) => toText(value)?.replace(/^0+(?=\d+$)/, '') ?? null;
 
-export const toName = (value) => toText(toText(value)?.replace(/[\s_]{2,}|[_\t\n\r]/g, ' '));
+/** Text that a rider will read. */
+export const toName = (value) => shortened(plainText(toText(value) ?? ''), MAX_TEXT_LENGTH) || null;

@@ -1,13 +1,11 @@
 import { MAX_PAGES, MAX_ROWS, PAGE_ROWS, PARALLEL_PAGES } from './limits';
+import { fetchPage } from './servicePage';
 import { SourceFault } from './sourceFault';
-
-// A live list can shift a little between pages.
-const LEAST_SHARE_OF_ROWS = 0.99;
 
 export const sumOfRows = (pages) => pages.reduce((sum, { rowCount }) => sum + rowCount, 0);
 
-/** Asking for these at once spares a refresh the wait for the first page's total. */
-export const pagesFilledBy = (copy) => Math.ceil((copy?.points.length || 1) / PAGE_ROWS);
+/** Asking for these at once spares the wait for the first page's total. */
+export const pagesFilledBy = (rows) => Math.ceil((rows || 1) / PAGE_ROWS);
 
 const highestTotal = (pages) => Math.max(0, ...pages.map(({ total }) => total ?? 0));
 
@@ -23,7 +21,7 @@ const pagesToAsk = (pages, openingPages) => {
 };
 
 /** The most rows that any page vouches for. One with no total vouches for full pages before it. */
-const rowsDue = (pages) =>
+export const rowsDue = (pages) =>
   Math.max(
     ...pages.map(({ total, pageTotal, rowCount }, index) => {
       const own = Math.max(rowCount, pageTotal ?? 0);
@@ -32,8 +30,20 @@ const rowsDue = (pages) =>
   );
 
 /**
- * Reads a list to its end, and rejects if it has a hole. `readPage(pageNo)` resolves with
- * `{ rowCount, total, pageTotal }` and any more; services.js explains the totals.
+ * With no total, a list that ends with a full page looks like one whose next page was lost. Asking
+ * for its last row and the next tells them apart: only a list that ends there gives one row.
+ */
+export const endsEarly = async (call, rowCount) => {
+  const { service, endpoint } = call;
+  if (!service.rowRange || rowCount === 0 || rowCount % PAGE_ROWS !== 0) return false;
+  const lastAndNext = service.rowRange(endpoint, rowCount, rowCount + 1);
+  const { rows } = await fetchPage({ ...call, endpoint: lastAndNext });
+  return rows.length !== 1;
+};
+
+/**
+ * Reads a list to its end. `readPage(pageNo)` resolves with `{ rowCount, total, pageTotal }` and
+ * any more; services.js explains the totals.
  */
 export const readEveryPage = async (readPage, openingPages = 1) => {
   const pages = [];
@@ -45,9 +55,6 @@ export const readEveryPage = async (readPage, openingPages = 1) => {
     );
     pages.push(...(await Promise.all(batch)));
     if (sumOfRows(pages) > MAX_ROWS) throw new SourceFault('tooLarge', `over ${MAX_ROWS} rows`);
-  }
-  if (sumOfRows(pages) < rowsDue(pages) * LEAST_SHARE_OF_ROWS) {
-    throw new SourceFault('incomplete', `${sumOfRows(pages)} of ${rowsDue(pages)} rows`);
   }
   return pages;
 };

@@ -1,9 +1,8 @@
 import { isValidPoint } from '../domain/mobilityPoint';
 import { toCode } from './fieldValues';
-import { SourceFault } from './sourceFault';
 
-// So many bad rows with no good one means that the format has changed, not that no rides exist.
-const BROKEN_REPLY_ROWS = 10;
+// The field that says whether a point can be rented. Garages have none.
+const FIGURES = { bike: 'availableCount', scooter: 'batteryPct' };
 
 const hasEveryField = (row, fields) => {
   for (let index = 0; index < fields.length; index += 1) {
@@ -27,11 +26,13 @@ export const respell = (row, fields, missingFields) => {
 
 /**
  * What became of a feed's rows. `unlisted` counts those of `otherOperators`, the codes that no
- * provider has, and `missingFields` names the fields that some row lacked.
+ * provider has. `withoutFigure` counts valid rows with no count or battery, and `missingFields`
+ * names the fields that some row lacked.
  */
 export const emptyTally = () => ({
   rows: 0,
   invalid: 0,
+  withoutFigure: 0,
   closed: 0,
   unlisted: 0,
   repeated: 0,
@@ -39,18 +40,11 @@ export const emptyTally = () => ({
   missingFields: new Set(),
 });
 
-export const sumOfTallies = (tallies) => {
-  const sum = emptyTally();
-  for (const [name, value] of tallies.flatMap(Object.entries)) {
-    sum[name] = value instanceof Set ? new Set([...sum[name], ...value]) : sum[name] + value;
-  }
-  return sum;
-};
-
 /** Turns one page's rows into valid MobilityPoints, and counts the rest in `tally`. */
 export const rowsToPoints = (rows, { source, feed, updatedAt, tally }) => {
   const { fields, kind, readRow, isClosed } = source;
   const providerByCode = new Map(feed.providers.map((each) => [toCode(each.sourceName), each]));
+  const figure = FIGURES[kind];
   const points = [];
   let valid = 0;
   let invalid = 0;
@@ -79,11 +73,13 @@ export const rowsToPoints = (rows, { source, feed, updatedAt, tally }) => {
       batteryPct: read.batteryPct ?? null,
       address: read.address ?? null,
       updatedAt,
+      signNumber: read.signNumber,
     };
     if (read.sourceName === null || !isValidPoint(point)) {
       invalid += 1;
     } else {
       valid += 1;
+      if (figure && point[figure] === null) tally.withoutFigure += 1;
       if (!isClosed?.(point)) points.push(point);
     }
   }
@@ -92,9 +88,5 @@ export const rowsToPoints = (rows, { source, feed, updatedAt, tally }) => {
   tally.invalid += invalid;
   tally.closed += valid - points.length;
   tally.unlisted += rows.length - invalid - valid;
-  if (valid === 0 && invalid >= BROKEN_REPLY_ROWS) {
-    const missing = Array.from(tally.missingFields).join(', ');
-    throw new SourceFault('invalidRows', `${invalid} rows${missing && `, missing ${missing}`}`);
-  }
   return points;
 };

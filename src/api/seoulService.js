@@ -5,6 +5,7 @@ import { SourceFault } from './sourceFault';
 
 const FAULTS = {
   'INFO-100': 'badKey',
+  'ERROR-335': 'sampleKey',
   'ERROR-337': 'quota',
   'ERROR-500': 'serverFault',
   'ERROR-600': 'serverFault',

@@ -16,16 +16,14 @@ const readReply = (service, reply) => {
 
 /**
  * Fetches one page and hands it to `take` in a turn of the event loop of its own. A passing fault is
- * retried for this page alone, to spare the quota, while `mayRetry()` holds and until `giveUpAt`,
- * a time on `performance.now()`.
+ * retried for this page alone, to spare the quota, until `giveUpAt`, a time on `performance.now()`.
  */
 export const fetchPage = async (call, take = (page) => page) => {
   const { service, access, endpoint, pageNo, signal, onReply } = call;
-  const { giveUpAt = performance.now() + MAX_WAIT_MS, mayRetry = () => true } = call;
+  const { giveUpAt = performance.now() + MAX_WAIT_MS } = call;
   if (!access.key) throw new SourceFault('missingKey');
   const { url, params } = service.request(access, endpoint, pageNo);
   const timeLeft = () => giveUpAt - performance.now();
-  const isWanted = () => !signal?.aborted && mayRetry();
 
   const attempt = async (earlierFaults) => {
     try {
@@ -33,9 +31,9 @@ export const fetchPage = async (call, take = (page) => page) => {
       return await inOwnTurn(() => take(readReply(service, reply), reply));
     } catch (fault) {
       const waitMs = fault instanceof SourceFault ? fault.waitBeforeRetry(earlierFaults) : null;
-      if (waitMs === null || waitMs >= timeLeft() || !isWanted()) throw fault;
+      if (waitMs === null || waitMs >= timeLeft() || signal?.aborted) throw fault;
       await pause(waitMs);
-      if (!isWanted()) throw fault;
+      if (signal?.aborted) throw fault;
       return attempt([...earlierFaults, fault]);
     }
   };

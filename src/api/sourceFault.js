@@ -1,10 +1,13 @@
 // `waitsMs` lists the wait before each retry, and `jitter` is the share by which a wait may vary.
-// `spoilsPages` marks a fault of the list as a whole, after which none of its pages is trusted.
 const REASONS = {
   missingKey: { cause: 'no key is set', cure: 'Set {setting}.' },
   badKey: {
     cause: 'the key was refused',
     cure: 'Check {setting}, and that the key is approved for this dataset and has not expired.',
+  },
+  sampleKey: {
+    cause: 'the "sample" key allows five rows',
+    cure: 'Set {setting} to a key of your own.',
   },
   quota: {
     cause: "the day's quota is spent",
@@ -21,12 +24,13 @@ const REASONS = {
     cause: 'the request was refused',
     cure: "Compare its path and parameters with the service's reference.",
   },
-  tooLarge: { cause: 'the reply is past a limit', spoilsPages: true },
-  incomplete: { cause: 'part of the list is missing', spoilsPages: true },
+  tooLarge: { cause: 'the reply is past a limit' },
+  incomplete: { cause: 'part of the list is missing' },
   invalidRows: {
-    cause: 'no row is valid',
+    cause: 'most rows are invalid, or lack their count or battery',
     cure: "Compare the fields with the service's reference.",
   },
+  shrunk: { cause: 'the list has shrunk too far to be believed' },
 };
 
 /** Whether the network, and not the service, may be to blame. */
@@ -38,10 +42,9 @@ export const wentUnanswered = (fault) => ['noReply', 'timeout'].includes(fault?.
  */
 export class SourceFault extends Error {
   constructor(reason, detail) {
-    const { cause, spoilsPages = false } = REASONS[reason];
+    const { cause } = REASONS[reason];
     super(detail ? `${cause} (${detail})` : cause);
     this.reason = reason;
-    this.spoilsPages = spoilsPages;
   }
 
   /** How long to wait before asking again, given the page's earlier faults, or null to give up. */

@@ -5,7 +5,9 @@ import { isInKorea } from './korea';
 /** The spec's least number of bikes, and least battery, for a point to be usable. */
 export const DEFAULT_MINIMUMS = { bike: 1, scooter: 10 };
 
-const text = z.string().check(z.minLength(1), z.maxLength(300));
+export const MAX_TEXT_LENGTH = 300;
+
+const text = z.string().check(z.minLength(1), z.maxLength(MAX_TEXT_LENGTH));
 const count = z.int().check(z.gte(0));
 
 /** The fields of a MobilityPoint, as a source gives it and as it is saved. */

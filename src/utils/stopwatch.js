@@ -11,3 +11,9 @@ export const startStopwatch = (elapsedMs = 0) => {
     return elapsedMs + uptime - uptimeStart;
   };
 };
+
+/** As `startStopwatch`, by the monotonic clock alone: it may run slow, but never fast. */
+export const startUptimeWatch = (elapsedMs = 0) => {
+  const uptimeStart = performance.now();
+  return () => elapsedMs + performance.now() - uptimeStart;
+};

@@ -14,6 +14,10 @@ const bikeRow = ({ id, name, lat, lng, bikes, code, city }) => ({
 const select = ({ bikes }, { lcgvmnInstCd }) =>
   lcgvmnInstCd ? (bikes[lcgvmnInstCd] ?? []) : Object.values(bikes).flat();
 
+// A row may bring hours of its own. These are made up.
+const selectStations = (dataset, params) =>
+  select(dataset, params).map((row) => ({ operBgngHrCn: '05:00', operEndHrCn: '23:59', ...row }));
+
 module.exports = {
   key: 'portal-bike',
   field: 'bikes',
@@ -24,7 +28,7 @@ module.exports = {
     '/B551982/pbdo_v2/inf_101_00010001_v2': {
       source: 'bike-stations',
       envelope: BIKE_ENVELOPE,
-      select,
+      select: selectStations,
     },
   },
   seedRegion: (region, seeding) => ({

@@ -30,6 +30,8 @@ test.each([
   ['regions', 'daejeon', 'boundsRadiusKm', 0],
   ['regions', 'daejeon', 'boundsRadiusKm', '1,5'],
   ['regions', 'daejeon', 'id', 'seoul'],
+  ['regions', 'daejeon', 'name', '\u200b'],
+  ['providers', 'gcoo', 'displayName', '가'.repeat(21)],
   ['providers', 'gcoo', 'kind', 'tram'],
   ['providers', 'gcoo', 'sourceName', null],
   ['providers', 'socar', 'regions', ['seoul']],
@@ -47,6 +49,8 @@ test.each([
   ['iosStoreUrl', 'https://apps.apple.com.example.com/app'],
   ['androidStoreUrl', 'http://play.google.com/store/apps'],
   ['colour', 'red'],
+  ['displayNameEn', 'W'.repeat(41)],
+  ['fleetSizes', 1280],
 ])('%s %s is ignored, and the provider stays', (field, value) => {
   const { entries, problem } = readWith('providers', 'socar', { [field]: value });
   expect(entries.find(({ id }) => id === 'socar')[field]).toBeNull();
@@ -59,6 +63,8 @@ const { frozenFeed } = file.providers.find(({ id }) => id === 'alpaca');
 test.each([
   ['regions', 'seoul', { kind: ' Bike ', sourceKey: 'Seoul-Bike' }],
   ['regions', 'seoul', { centre: { lat: `${seoul.centre.lat}`, lng: ` ${seoul.centre.lng}` } }],
+  ['regions', 'seoul', { name: `\u202e${seoul.name.normalize('NFD')}` }],
+  ['providers', 'tashu', { fleetSizes: { daejeon: '1280' } }],
   ['regions', 'seoul', { boundsRadiusKm: `${seoul.boundsRadiusKm}` }],
   ['providers', 'alpaca', { frozenFeed: { ...frozenFeed, since: '2026-06-12 15:35:00+0900' } }],
 ])('%s %s with %j reads as the clean entry does', (list, id, changes) => {
@@ -67,6 +73,17 @@ test.each([
 
 test('a mistyped region id is reported', () => {
   expect(readWith('providers', 'tashu', { regions: ['dajeon'] }).problem).toContain('"dajeon"');
+  expect(readWith('providers', 'tashu', { fleetSizes: { dajeon: 9 } }).problem).toContain(
+    '"dajeon"',
+  );
+});
+
+test('a region whose name would not fit on a button is refused by name', () => {
+  const longest = { name: '가'.repeat(20), nameEn: 'a'.repeat(40) };
+  expect(readWith('regions', 'daejeon', longest).problem).toBeUndefined();
+  expect(readWith('regions', 'daejeon', { name: '가'.repeat(21) }).problem).toBe(
+    'regions[3] "daejeon" name: must be a name of up to 40 letters, or 20 in Hangul. The entry is skipped.',
+  );
 });
 
 test.each([

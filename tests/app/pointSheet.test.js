@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { phone, pressBack, standAt } from '../support/phone';
-import { CITY_HALL, SEJONG } from '../support/places';
+import { CITY_HALL, SEJONG, northOf, scooter } from '../support/places';
 import {
   dragSheet,
   happen,
@@ -42,7 +42,7 @@ test('says when the scooter has gone', async () => {
   await launchAt(SEJONG);
   await tap('marker-gcoo:G1');
   expect(sheet().getByText('Battery 45%')).toBeOnTheScreen();
-  rig.standIn.dataset.scooters['12-GBIKE'] = [];
+  rig.standIn.dataset.scooters['12-GBIKE'] = [scooter('G2', northOf(SEJONG, 600), 70)];
   await returnToStaleData();
   expect(sheet().getByText(/This scooter has gone/)).toBeOnTheScreen();
 });

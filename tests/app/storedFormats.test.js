@@ -1,7 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import builtInFile from '../../config/regions.json';
 import { phone } from '../support/phone';
-import { isGreyMarker, launch, markerIds, see, tap, withServices } from '../support/wholeApp';
+import {
+  isGreyMarker,
+  launch,
+  markerIds,
+  openList,
+  quit,
+  rowIds,
+  savedFeeds,
+  see,
+  tap,
+  withServices,
+} from '../support/wholeApp';
 
 const rig = withServices();
 
@@ -36,4 +47,34 @@ test('format 1 preferences, points and config open whole, with no network', asyn
   expect(screen.getByTestId('point-sheet')).toHaveTextContent(
     /논현역.*Cached name.*4 bikes · 10 docks/,
   );
+});
+
+const PART_KEYS = ['1of2', '2of2', 'doubt'].map(
+  (piece) => `points/1799236800000/700/${piece}/seoul-bike/seoul//seoulbike=`,
+);
+const PARTS = [
+  '{"format":2,"sourceKey":"seoul-bike","regionId":"seoul","payload":{"id":["seoulbike:ST-1","seoulbike:ST-2"],"providerId":"seoulbike","kind":"bike","lat":[37.511,37.487],"lng":127.0276,"name":["논현역",null],"availableCount":[4,0],"dockCount":10,"batteryPct":null,"address":null,"updatedAt":"2027-01-06T12:00:00.000Z","signNumber":["2301",null]},"savedAt":"2027-01-06T12:00:00.000Z"}',
+  '{"format":2,"sourceKey":"seoul-bike","regionId":"seoul","payload":{"id":["seoulbike:ST-3"],"providerId":"seoulbike","kind":"bike","lat":37.4979,"lng":127.04,"name":"역삼역","availableCount":1,"dockCount":5,"batteryPct":null,"address":null,"updatedAt":"2027-01-06T12:00:00.000Z"},"savedAt":"2027-01-06T12:00:00.000Z"}',
+  '{"format":1,"count":0,"since":"2027-01-06T12:02:00.000Z"}',
+];
+
+test('format 2 points open whole, with no network', async () => {
+  phone.stored.set('prefs', PREFS);
+  PART_KEYS.forEach((key, index) =>
+    phone.stored.set(`${key}@${phone.settings.standIn.url}`, PARTS[index]),
+  );
+  rig.goOffline();
+
+  await launch();
+  await openList();
+  expect(rowIds()).toEqual(['seoulbike:ST-3', 'seoulbike:ST-1', 'seoulbike:ST-2']);
+  expect(screen.getByTestId('row-seoulbike:ST-1')).toHaveTextContent(/논현역.*4 bikes · 10 docks/);
+});
+
+test('a format 1 entry gives way to the new copy of its feed', async () => {
+  const oldKey = `${POINTS_KEY}@${phone.settings.standIn.url}`;
+  phone.stored.set('prefs', PREFS).set(oldKey, POINTS);
+  await launch();
+  await quit();
+  expect(savedFeeds()).toEqual([expect.stringContaining('/1of1/seoul-bike/')]);
 });

@@ -85,6 +85,37 @@ test.each([
   expect(await checkLive()).toEqual({ code, output: expect.stringMatching(line) });
 });
 
+test('a doubtful reply gets the verdict that the app gives it', async () => {
+  const { bikes, scooters } = standIn.dataset;
+  scooters['12-GBIKE'].forEach((row) => (row.battery = ''));
+  bikes[4812000000].slice(1).forEach((row) => Object.assign(row, { lat: '0', lot: '0' }));
+  bikes[3611000000] = bikes[3611000000].flatMap((row) => [row, row]);
+  bikes[3000000000].splice(1000, 250, ...bikes[3000000000].slice(750, 1000));
+  const { code, output } = await checkLive([], { SEOUL_API_KEY: 'sample' });
+  expect(code).toBe(1);
+  expect(output.match(/^FAIL .*\)\./gm)).toEqual([
+    'FAIL seoul-bike seoul seoulbike: the "sample" key allows five rows (ERROR-335).',
+    'FAIL portal-bike daejeon tashu: part of the list is missing (1030 of 1280 rows).',
+    'FAIL portal-bike changwon nubija: most rows are invalid, or lack their count or battery (279 of 280).',
+    'FAIL portal-scooter sejong-scooter gcoo: most rows are invalid, or lack their count or battery (2800 of 2800).',
+  ]);
+  expect(output).toMatch(/ok +portal-bike sejong eoulling: 1300 rows read, 650 kept/);
+});
+
+test("each bike region's operating hours are printed, commonest first", async () => {
+  const { bikes } = standIn.dataset;
+  const hours = (operBgngHrCn, operEndHrCn) => (row) =>
+    Object.assign(row, { operBgngHrCn, operEndHrCn });
+  bikes[4812000000].slice(80).forEach(hours('04:00', '01:00'));
+  bikes[4415000000].forEach(hours('', null));
+  const { output } = await checkLive();
+  expect(output).toContain(
+    'hours of changwon: 04:00 to 01:00 (200 of 280 stations), 05:00 to 23:59 (80 of 280 stations)\n',
+  );
+  expect(output).toContain('hours of gongju: not given (45 of 45 stations)');
+  expect(output.match(/hours of /g)).toHaveLength(10);
+});
+
 test('changed and unknown bike codes are named, and Seoul needs none', async () => {
   const { bikes } = standIn.dataset;
   const under = (code, rows, changes) => {

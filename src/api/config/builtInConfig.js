@@ -10,3 +10,9 @@ export const BUILT_IN_PACKAGES = BUILT_IN_CONFIG.providers.map(androidPackageOf)
 /** A hosted copy is used unless its version is lower, as it is after an update of the app. */
 export const chooseConfig = (hosted) =>
   hosted.version < BUILT_IN_CONFIG.version ? BUILT_IN_CONFIG : hosted;
+
+/** About how many rows a feed has, if known. The built-in figure serves a hosted copy that has none. */
+export const fleetSizeOf = ({ area, providers: [provider] }) => {
+  const builtIn = BUILT_IN_CONFIG.providers.find(({ id }) => id === provider.id);
+  return (provider.fleetSizes ?? builtIn?.fleetSizes)?.[area.id];
+};

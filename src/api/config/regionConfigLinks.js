@@ -66,6 +66,11 @@ export const looseEnds = (config, listedRegions) => {
         .filter(Boolean)
         .map((fault) => `provider "${provider.id}" regions: ${fault}.`),
     ),
+    ...config.providers.flatMap(({ id, regions, fleetSizes }) =>
+      Object.keys(fleetSizes ?? {})
+        .filter((regionId) => !regionsById.has(regionId) && !regions.includes(regionId))
+        .map((regionId) => `provider "${id}" fleetSizes: no region has the id "${regionId}".`),
+    ),
     ...config.regions
       .filter((region) => region.enabled && providersOf(config, region).length === 0)
       .map(

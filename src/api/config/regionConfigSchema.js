@@ -2,8 +2,9 @@ import * as z from 'zod/mini';
 import { KINDS } from '../../domain/kinds';
 import { isInKorea } from '../../domain/korea';
 import { isAppLink, isAppStoreUrl, isPlayStoreUrl } from '../../domain/operatorLinks';
+import { plainText } from '../../utils/plainText';
 import { toNumber } from '../fieldValues';
-import { MAX_CONFIG_PROVIDERS, MAX_CONFIG_REGIONS } from '../limits';
+import { MAX_CONFIG_PROVIDERS, MAX_CONFIG_REGIONS, MAX_NAME_WIDTH, MAX_ROWS } from '../limits';
 
 // Each rule is a schema and what to tell the person who edits the file.
 
@@ -26,8 +27,18 @@ const time = z.pipe(
   z.iso.datetime({ offset: true }),
 );
 
+// Hangul is about twice as wide as a Latin letter.
+const widthOf = (name) => name.length + (name.match(/[\u1100-\uffff]/g)?.length ?? 0);
+const name = text.check(
+  z.overwrite((value) => plainText(value.normalize())),
+  z.refine((value) => value !== '' && widthOf(value) <= MAX_NAME_WIDTH),
+);
+
 const ID = [id, 'up to 60 letters, digits, "-", "_" or "."'];
-const NAME = [text, 'a name'];
+const NAME = [
+  name,
+  `a name of up to ${MAX_NAME_WIDTH} letters, or ${MAX_NAME_WIDTH / 2} in Hangul`,
+];
 const KIND = [z.pipe(keyword, z.enum(KINDS)), `one of ${KINDS.join(', ')}`];
 const CODE = [code, "the data source's code for it"];
 
@@ -64,6 +75,10 @@ export const PROVIDER_FIELDS = {
     androidStoreUrl: [
       text.check(z.refine(isPlayStoreUrl)),
       'a URL on https://play.google.com/store/',
+    ],
+    fleetSizes: [
+      z.record(id, orQuoted(z.int().check(z.gte(0), z.lte(MAX_ROWS)))),
+      `{ "<region id>": a whole number up to ${MAX_ROWS} }`,
     ],
     frozenFeed: [
       z.object({

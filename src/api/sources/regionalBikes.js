@@ -3,6 +3,9 @@ import { portalService } from '../portalService';
 
 const DATASET_PATH = '/B551982/pbdo_v2';
 
+// Daejeon lists one. Real names hold 시험 too, as a driving test centre's does.
+const TEST_STATION = /(시험용|테스트용?) ?대여소/;
+
 /** Lists every station in the country with its region's code. Only the live check asks for it. */
 export const STATION_LIST_ENDPOINT = {
   path: `${DATASET_PATH}/inf_101_00010001_v2`,
@@ -28,4 +31,6 @@ export const regionalBikes = {
     name: toName(row.rntstnNm),
     availableCount: toCount(row.bcyclTpkctNocs),
   }),
+
+  isClosed: ({ name }) => TEST_STATION.test(name),
 };

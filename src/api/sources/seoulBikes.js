@@ -1,7 +1,8 @@
 import { toCount, toName, toNumber, toText } from '../fieldValues';
 import { seoulService } from '../seoulService';
 
-const STATION_NUMBER = /^\d+ ?\. ?/;
+// A name opens with the number on the station's sign.
+const SIGN_NUMBER = /^(\d+) ?\. ?/;
 
 export const seoulBikes = {
   key: 'seoul-bike',
@@ -20,12 +21,17 @@ export const seoulBikes = {
 
   endpoint: () => ({ path: 'bikeList' }),
 
-  readRow: (row) => ({
-    sourceId: toText(row.stationId),
-    lat: toNumber(row.stationLatitude),
-    lng: toNumber(row.stationLongitude),
-    name: toName(row.stationName)?.replace(STATION_NUMBER, '') || null,
-    availableCount: toCount(row.parkingBikeTotCnt),
-    dockCount: toCount(row.rackTotCnt),
-  }),
+  readRow: (row) => {
+    const title = toName(row.stationName) ?? '';
+    const sign = SIGN_NUMBER.exec(title);
+    return {
+      sourceId: toText(row.stationId),
+      lat: toNumber(row.stationLatitude),
+      lng: toNumber(row.stationLongitude),
+      name: (sign ? title.slice(sign[0].length) : title) || null,
+      signNumber: sign?.[1],
+      availableCount: toCount(row.parkingBikeTotCnt),
+      dockCount: toCount(row.rackTotCnt),
+    };
+  },
 };

@@ -1,15 +1,20 @@
 import { screen } from '@testing-library/react-native';
-import { HOUR, MINUTE } from '../support/clocks';
-import { CITY_HALL, smallDataset } from '../support/places';
+import { DAY, HOUR, MINUTE, SECOND, shiftWallClock } from '../support/clocks';
+import { standAt } from '../support/phone';
+import { CITY_HALL, SEJONG, smallDataset } from '../support/places';
 import { describeWithRecordings, recordings } from '../support/recordings';
 import {
+  ageText,
+  happen,
   isGrey,
   launch,
   launchAt,
+  open,
   openList,
   pullList,
   quit,
   rowIds,
+  searchEnds,
   seeText,
   tap,
   textIn,
@@ -40,6 +45,52 @@ test('"no data" on every page does not wipe a saved city', () =>
     form: 'seoul-json',
     code: 'INFO-200',
   }));
+
+describe('when every scooter is gone from the reply', () => {
+  beforeEach(async () => {
+    await launchAt(SEJONG);
+    await quit();
+    rig.standIn.dataset.scooters = {};
+    rig.standIn.calls.length = 0;
+    await wait(DAY);
+    await launch();
+  });
+
+  test('the saved ones stay, the rider is told, and no more calls are spent', async () => {
+    await seeText(/Scooter data unavailable/);
+    expect([usableOf('scooter'), isGrey('nearest-scooter')]).toEqual(['2', true]);
+    await wait(10 * MINUTE);
+    expect(rig.callsTo('portal-scooter')).toBe(2);
+  });
+
+  test('a rider who opens the app once a day is rid of them the next day', async () => {
+    await quit();
+    await wait(DAY);
+    await launch();
+    expect(usableOf('scooter')).toBe('0');
+    expect(screen.queryByText(/data unavailable/)).toBeNull();
+  });
+});
+
+test('with the clock set back three hours, an empty Seoul is still not believed', async () => {
+  await launchAt(CITY_HALL);
+  await quit();
+  shiftWallClock(-3 * HOUR);
+  rig.standIn.dataset.seoul = [];
+  await launch();
+  await seeText(/Public bike data unavailable/);
+  expect(usableOf('bike')).toBe('1');
+});
+
+test('a clock that steps back during a fetch does not grey the reply', async () => {
+  standAt(CITY_HALL);
+  rig.holdReplies();
+  await open();
+  await happen(() => shiftWallClock(-5 * SECOND));
+  await rig.answerAll();
+  await searchEnds();
+  expect([isGrey('nearest-bike'), ageText()]).toEqual([false, null]);
+});
 
 describeWithRecordings('on the recordings', () => {
   test('"no data" on page 3 does not take the 122 scooters of Jochiwon', () => {
