@@ -97,6 +97,15 @@ test('every distance is the rounded haversine, also a hair from where the roundi
   );
 });
 
+test('a vehicle that two feeds report keeps its best rank', () => {
+  const feed = (key, metres) => ({ key, points: [at('scooter', 'twice', metres)] });
+  const ranked = rankPoints([feed('far', 300), feed('near', 100)], {
+    centre: CENTRE,
+    radiusM: 500,
+  });
+  expect(ranked).toMatchObject([{ id: 'twice', feedKey: 'near' }]);
+});
+
 test('a ranked point keeps every field of the schema, and names its feed', () => {
   const point = {
     ...Object.fromEntries(Object.keys(POINT_FIELDS).map((field) => [field, `the ${field}`])),

@@ -1,37 +1,40 @@
 import { KINDS } from '../kinds';
+import { byRank } from '../ranking';
 import { createMarkerGrid } from './markerGrid';
 import {
+  dotOf,
+  isBlockedBy,
   isWithin,
   seatLeads,
   seatOf,
   spacingAt,
   spotOf,
-  spotsOf,
   unitsPerPoint,
 } from './markerSpacing';
 
 // A layout is { leads, others, spacing, reach }: the clusters of the whole result at one zoom, each
 // with its spot, and how far a point may lie from the marker that holds it.
 
-// With the leads, the selected point and the rider's dot, 100 markers.
-const MOST_OTHERS = 100 - KINDS.length - 2;
+// With the leads, the selected point, the rider's dot and the searched spot, 100 markers.
+const MOST_OTHERS = 100 - KINDS.length - 3;
 
 const WIDER_REACH = 1.4;
 const COLUMNS_IN_WINDOW = 8;
+const COLUMN_STEPS = Array.from({ length: COLUMNS_IN_WINDOW + 1 }, (_, step) => step);
 
 /** The points other than the leads, with their spots, worked out once for all zooms. */
 export const plot = (points, leads) => {
-  const rest = points.slice();
-  for (const lead of leads) {
-    const index = rest.findIndex(({ id }) => id === lead.id);
-    if (index >= 0) rest.splice(index, 1);
-  }
-  return { leads, points: rest, ...spotsOf(rest) };
+  const leadIds = new Set(leads.map(({ id }) => id));
+  const rest = points.filter(({ id }) => !leadIds.has(id));
+  return { leads, points: rest, spots: rest.map(spotOf) };
 };
 
-/** In rank order, each point joins the first marker within reach, or else stands as a new one. */
-const group = ({ points, xs, ys }, seats, reach) => {
-  const { add, firstInReach } = createMarkerGrid(reach, seats.length + points.length);
+/**
+ * In rank order, each point joins the first marker within reach, or else stands as a new one. One
+ * that would stand under the dot steps out, and does the same there.
+ */
+const group = ({ points, spots }, seats, spacing, reach) => {
+  const { add, firstInReach } = createMarkerGrid(reach);
   const leads = seats.map((seat) => add({ ...seat, points: [...seat.points] }));
   // Under one lead, a point goes with its own kind's instead if that is, or was nudged from, here.
   const ownKinds = new Map(
@@ -44,19 +47,21 @@ const group = ({ points, xs, ys }, seats, reach) => {
   };
 
   const others = [];
-  for (let index = 0; index < points.length; index += 1) {
-    const point = points[index];
-    const x = xs[index];
-    const y = ys[index];
-    let home = firstInReach(x, y);
-    if (home === null) {
-      const { id: key, lat, lng } = point;
-      others.push(add({ key, x, y, lat, lng, points: [point], isLead: false }));
+  const dot = points.length > 0 && dotOf(points[0], spacing);
+  const settle = (point, spot, { lat, lng }) => {
+    const home = firstInReach(spot);
+    if (home) {
+      const ownLead = home.isLead && ownLeadBy(point.kind, spot);
+      (ownLead || home).points.push(point);
+    } else if (isBlockedBy(dot, spot)) {
+      const seat = seatOf(point, spacing, []);
+      settle(point, seat, seat);
     } else {
-      if (home.isLead) home = ownLeadBy(point.kind, { x, y }) ?? home;
-      home.points.push(point);
+      const { x, y } = spot;
+      others.push(add({ key: point.id, x, y, lat, lng, points: [point], isLead: false }));
     }
-  }
+  };
+  points.forEach((point, index) => settle(point, spots[index], point));
   return { leads, others };
 };
 
@@ -66,22 +71,16 @@ const isCrowded = (clusters, { width, height }) => {
   // A window lies across at most this many columns and one more.
   const columnWidth = Math.ceil(width / COLUMNS_IN_WINDOW);
   const columns = new Map();
-  for (let index = 0; index < clusters.length; index += 1) {
-    const { x, y } = clusters[index];
-    const column = (x / columnWidth) | 0;
-    if (columns.get(column)?.push(y) === undefined) columns.set(column, [y]);
+  for (const { x, y } of clusters) {
+    const column = Math.floor(x / columnWidth);
+    if (columns.has(column)) columns.get(column).push(y);
+    else columns.set(column, [y]);
   }
   return Array.from(columns.keys()).some((left) => {
-    const across = [];
-    for (let step = 0; step <= COLUMNS_IN_WINDOW; step += 1)
-      across.push(columns.get(left + step) ?? []);
-    const strip = [].concat(...across);
-    if (strip.length <= MOST_OTHERS) return false;
-    const ys = new Int32Array(strip).sort();
-    for (let last = MOST_OTHERS; last < ys.length; last += 1) {
-      if (ys[last] - ys[last - MOST_OTHERS] <= height) return true;
-    }
-    return false;
+    const ys = [].concat(...COLUMN_STEPS.map((step) => columns.get(left + step) ?? []));
+    if (ys.length <= MOST_OTHERS) return false;
+    ys.sort((a, b) => a - b);
+    return ys.slice(MOST_OTHERS).some((last, first) => last - ys[first] <= height);
   });
 };
 
@@ -96,7 +95,7 @@ export const layOut = (plotted, zoom, widestView) => {
   const spacing = spacingAt(zoom);
   const seats = seatLeads(plotted.leads, spacing);
   for (let reach = spacing; ; reach = Math.ceil(reach * WIDER_REACH)) {
-    const { leads, others } = group(plotted, seats, reach);
+    const { leads, others } = group(plotted, seats, spacing, reach);
     if (!isCrowded(others, windowOf(widestView, reach))) return { leads, others, spacing, reach };
   }
 };
@@ -115,8 +114,6 @@ export const clustersInView = (layout, view) => {
 
 export const holderOf = ({ leads, others }, { id }) =>
   leads.concat(others).find(({ points }) => points.some((point) => point.id === id));
-
-const byRank = (a, b) => b.usable - a.usable || a.distanceM - b.distanceM;
 
 /**
  * The layout with a marker for one more point, which is kept among the leads. Leads in its way step

@@ -1,18 +1,19 @@
 import { placeInWorld, worldSize, worldX, worldY } from './projection';
 
-// A spot is { x, y } in whole units of about 3 cm, the same at every zoom. Whole numbers, because
-// without a JIT their arithmetic is much the quickest.
+// A spot is { x, y } in whole units of about 3 cm, the same at every zoom. Whole numbers, so that
+// a marker nudged to one spacing from another is exactly clear of it.
 const WORLD_UNITS = 2 ** 30;
 
 /** Markers stand at least this far apart on screen, across or down, so their boxes never overlap. */
 export const MARKER_SPACING = 44;
 
+/** The rider's dot, or the mark on a searched spot, which no marker's box may touch. */
+export const DOT_SIZE = 18;
+
 /** Markers are laid out afresh only at multiples of this zoom. */
 export const ZOOM_STEP = 0.25;
 
-const NEAR_DEGREES = 0.05;
-
-// Where a nudged marker may stand beside another, in spacings.
+// Where a nudged marker may stand beside an obstacle, in its reaches.
 const BESIDE = [-1, -0.5, 0, 0.5, 1];
 
 export const unitsPerPoint = (zoom) => WORLD_UNITS / worldSize(zoom);
@@ -21,34 +22,9 @@ export const unitsPerPoint = (zoom) => WORLD_UNITS / worldSize(zoom);
 export const spacingAt = (zoom) => Math.ceil(MARKER_SPACING * unitsPerPoint(zoom)) + 1;
 
 export const spotOf = ({ lat, lng }) => ({
-  x: (worldX(lng) * WORLD_UNITS) | 0,
-  y: (worldY(lat) * WORLD_UNITS) | 0,
+  x: Math.floor(worldX(lng) * WORLD_UNITS),
+  y: Math.floor(worldY(lat) * WORLD_UNITS),
 });
-
-/**
- * `spotOf` for many places, as `{ xs, ys }`. Near the first place, a parabola through three
- * latitudes follows the projection to well under a unit, and costs far less.
- */
-export const spotsOf = (places) => {
-  const xs = new Int32Array(places.length);
-  const ys = new Int32Array(places.length);
-  const middleLat = places[0]?.lat ?? 0;
-  const [south, middle, north] = [-NEAR_DEGREES, 0, NEAR_DEGREES].map(
-    (offset) => worldY(middleLat + offset) * WORLD_UNITS,
-  );
-  const slope = (north - south) / (2 * NEAR_DEGREES);
-  const bend = (north + south - 2 * middle) / (2 * NEAR_DEGREES ** 2);
-  const meridian = worldX(0) * WORLD_UNITS;
-  const perDegree = worldX(1) * WORLD_UNITS - meridian;
-  for (let index = 0; index < places.length; index += 1) {
-    const place = places[index];
-    const offset = place.lat - middleLat;
-    const isNear = offset < NEAR_DEGREES && offset > -NEAR_DEGREES;
-    xs[index] = meridian + place.lng * perDegree;
-    ys[index] = isNear ? middle + offset * (slope + offset * bend) : spotOf(place).y;
-  }
-  return { xs, ys };
-};
 
 const { abs } = Math;
 
@@ -56,43 +32,58 @@ export const isWithin = (reach, a, b) => abs(a.x - b.x) < reach && abs(a.y - b.y
 
 const gap = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 
+// An obstacle is a spot with a `reach`, within which no marker may stand.
+export const isBlockedBy = (obstacle, spot) => isWithin(obstacle.reach, obstacle, spot);
+
+/** The obstacle at the centre of a ranked point's search. */
+export const dotOf = ({ measuredFrom }, spacing) => ({
+  ...spotOf(measuredFrom),
+  reach: Math.ceil((spacing * (MARKER_SPACING + DOT_SIZE)) / (2 * MARKER_SPACING)) + 1,
+});
+
 /**
- * The free spot closest to `own` that is no further from the rider, so that a nudge never makes
- * another marker look nearer. Failing that, the free spot closest to the rider.
+ * The free spot closest to `own` that is no further from the dot, so that a nudge never makes
+ * another marker look nearer. Failing that, the free spot closest to the dot. A tie goes north.
  */
-const freeSpot = (own, rider, spacing, taken) => {
+const freeSpot = (own, dot, obstacles) => {
   const along = (axis) => [
     own[axis],
-    rider[axis],
-    ...taken.flatMap((other) => BESIDE.map((step) => (other[axis] + step * spacing) | 0)),
+    ...obstacles.flatMap((other) =>
+      BESIDE.map((step) => Math.floor(other[axis] + step * other.reach)),
+    ),
   ];
-  const [xs, ys] = [along('x'), along('y')];
-  const reach = gap(own, rider);
+  const reach = gap(own, dot);
+  const ys = along('y');
   let best = { excess: Infinity };
-  for (const x of xs) {
+  for (const x of along('x')) {
     for (const y of ys) {
       const spot = { x, y };
-      const excess = Math.max(gap(spot, rider) - reach, 0);
+      const excess = Math.max(gap(spot, dot) - reach, 0);
       if (excess > best.excess) continue;
       const moved = gap(spot, own);
       if (excess === best.excess && moved >= best.moved) continue;
-      if (!taken.some((other) => isWithin(spacing, spot, other))) best = { spot, excess, moved };
+      if (!obstacles.some((other) => isBlockedBy(other, spot))) best = { spot, excess, moved };
     }
   }
   return best.spot;
 };
 
-/** Where a ranked point is drawn, as `{ x, y, lat, lng }`: at its place, or beside what is there. */
+const nudgedTo = ({ x, y }) => ({ x, y, ...placeInWorld(x / WORLD_UNITS, y / WORLD_UNITS) });
+
+/**
+ * Where a ranked point is drawn, as `{ x, y, lat, lng }`: at its place, or beside the dot and the
+ * markers `taken` if they are in its way.
+ */
 export const seatOf = (point, spacing, taken) => {
   const own = spotOf(point);
-  if (!taken.some((other) => isWithin(spacing, own, other))) {
-    return { ...own, lat: point.lat, lng: point.lng };
-  }
-  const spot = freeSpot(own, spotOf(point.measuredFrom), spacing, taken);
-  return { ...spot, ...placeInWorld(spot.x / WORLD_UNITS, spot.y / WORLD_UNITS) };
+  const dot = dotOf(point, spacing);
+  const obstacles = [dot, ...taken.map(({ x, y }) => ({ x, y, reach: spacing }))];
+  return obstacles.some((other) => isBlockedBy(other, own))
+    ? nudgedTo(freeSpot(own, dot, obstacles))
+    : { ...own, lat: point.lat, lng: point.lng };
 };
 
-/** A cluster for each lead. The nearest keeps its place, and any that overlap it are nudged. */
+/** A cluster for each lead. The nearest has first choice, and any that overlap it are nudged. */
 export const seatLeads = (leads, spacing) => {
   const seated = [];
   for (const lead of [...leads].sort((a, b) => a.distanceM - b.distanceM)) {
