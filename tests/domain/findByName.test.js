@@ -153,8 +153,10 @@ describe('preparation', () => {
     const index = createNameIndex(many('합정'));
     expect(namesIn([index], 'hapjeong')).toEqual([]);
     expect(index.prepareSome()).toBe(true);
-    expect(namesIn([index], 'hapjeong 0')).toEqual(['합정 0']);
+    expect(namesIn([index], 'hapjeong 499')).toEqual([]);
     expect(namesIn([index], '합정 499')).toEqual(['합정 499']);
+    while (index.prepareSome());
+    expect(namesIn([index], 'hapjeong 499')).toEqual(['합정 499']);
   });
 
   test('is not done again for a refresh with the same names', () => {

@@ -64,7 +64,7 @@ export const findByName = (indexes, text, from, limit) => {
   for (const index of indexes) {
     for (const entry of index.entries) {
       const grade = entry.name ? gradeOf(entry) : Infinity;
-      if (grade === Infinity) continue;
+      if (grade === Infinity || grade > best[limit - 1]?.grade) continue;
       admit(best, { entry, index, grade, metres: metresBetween(from, entry) }, limit);
     }
   }

@@ -1,7 +1,8 @@
 import { withRomanisations, writtenForm } from './spelling';
 
-// About 3 ms without a JIT.
-const NAMES_IN_SLICE = 80;
+// Each about 2 ms without a JIT.
+const WRITTEN_IN_SLICE = 400;
+const ROMANISED_IN_SLICE = 50;
 
 // Kept by name, because each refresh brings new points with the same names.
 const writtenForms = new Map();
@@ -16,22 +17,29 @@ export const writtenFormOf = (name) => {
 /** What text with Latin letters is matched against. It never waits for a romanisation. */
 export const latinFormOf = (name) => latinForms.get(name) ?? writtenFormOf(name);
 
-/**
- * The names of one feed's points, or of the cities. An entry is `{ lat, lng, name }`, and may have
- * `id`, `nameEn` and `signNumber`. `prepareSome` romanises a slice, and says whether more remain.
- */
-export const createNameIndex = (entries) => {
+/** Gives a function that fills in the next `size` missing forms, and says whether entries remain. */
+const filler = (entries, forms, size, formOf) => {
   let next = 0;
-
-  const prepareSome = () => {
-    for (let prepared = 0; next < entries.length && prepared < NAMES_IN_SLICE; next += 1) {
+  return () => {
+    for (let filled = 0; next < entries.length && filled < size; next += 1) {
       const { name } = entries[next];
-      if (!name || latinForms.has(name)) continue;
-      latinForms.set(name, withRomanisations(writtenFormOf(name)));
-      prepared += 1;
+      if (!name || forms.has(name)) continue;
+      forms.set(name, formOf(name));
+      filled += 1;
     }
     return next < entries.length;
   };
+};
 
-  return { entries, prepareSome };
+const romanised = (name) => withRomanisations(writtenFormOf(name));
+
+/**
+ * The names of one feed's points, or of the cities. An entry is `{ lat, lng, name }`, and may have
+ * `id`, `nameEn` and `signNumber`. `prepareSome` does a slice of work, and says whether more remains.
+ * Written forms come first, since a keystroke has to make any that are missing.
+ */
+export const createNameIndex = (entries) => {
+  const writeSome = filler(entries, writtenForms, WRITTEN_IN_SLICE, writtenForm);
+  const romaniseSome = filler(entries, latinForms, ROMANISED_IN_SLICE, romanised);
+  return { entries, prepareSome: () => writeSome() || romaniseSome() };
 };

@@ -15,13 +15,13 @@ const isLoneConsonant = (character) => /[\u1100-\u1112]/.test(character);
 const consonantOf = (lone) =>
   disassembleCompleteCharacter((lone + JOINING_VOWEL).normalize('NFC')).choseong;
 
-const withInitial = (consonant) =>
-  `[${combineCharacter(consonant, 'ㅏ')}-${combineCharacter(consonant, 'ㅣ', 'ㅎ')}]`;
+const syllablesFrom = (consonant) =>
+  `${combineCharacter(consonant, 'ㅏ')}-${combineCharacter(consonant, 'ㅣ', 'ㅎ')}`;
+
+const withInitial = (consonant) => `[${syllablesFrom(consonant)}]`;
 
 const asTyped = (character) =>
-  isLoneConsonant(character)
-    ? `(?:${withInitial(consonantOf(character))}|${character})`
-    : character;
+  isLoneConsonant(character) ? `[${character}${syllablesFrom(consonantOf(character))}]` : character;
 
 /**
  * What a syllable may be on its way to. Its vowel may grow and take a consonant (우 to 원), and its
@@ -65,7 +65,7 @@ export const graderFor = (words) => {
     const isWholeNumber = place < words.length - 1 && /\d/.test(word);
     return new RegExp(anywhere(word) + (isWholeNumber ? '(?!\\d)' : ''));
   });
-  const starts = [exactly(text), loosely(text), loosely(words[0])].map(atStart);
+  const starts = Array.from(new Set([exactly(text), loosely(text), loosely(words[0])]), atStart);
 
   return (form) => {
     const matches =
