@@ -19,12 +19,17 @@ import {
 
 const rig = withServices();
 
+// Out of reach. Without them, a pile that leaves is a loss too great to be believed.
+const ACROSS_TOWN = Array.from({ length: 30 }, (_, index) =>
+  scooter(`FAR${index}`, northOf(SEJONG, 5000), 50),
+);
+
 /** Scooters at so many metres north of the rider, with batteries from 50% up. */
 const park = (...distances) => {
   rig.standIn.dataset.scooters = {
-    '12-GBIKE': distances.map((metres, index) =>
-      scooter(`P${index}`, northOf(SEJONG, metres), 50 + index),
-    ),
+    '12-GBIKE': distances
+      .map((metres, index) => scooter(`P${index}`, northOf(SEJONG, metres), 50 + index))
+      .concat(ACROSS_TOWN),
   };
 };
 
