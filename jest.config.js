@@ -19,6 +19,8 @@ module.exports = {
   testTimeout: 5 * 60 * 1000,
   // Jest's default leaves a core idle. On a cold cache each worker compiles React Native for itself.
   maxWorkers: Math.min(os.availableParallelism(), 4),
+  // Jest gives a worker half a second to exit, and one grown large needs more to free its memory.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     phone('ios'),
     phone('android'),
