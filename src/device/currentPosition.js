@@ -1,30 +1,33 @@
-import { FIX_CURRENT_MS } from '../domain/fix';
+import { currentForMs } from '../domain/fix';
 import { after } from '../utils/timing';
 import { watchPosition } from './position';
 
 // Just past the age at which a new watch would hand back the same position.
-const SILENCE_MS = FIX_CURRENT_MS + 1000;
+const MARGIN_MS = 1000;
 const ANSWER_MS = 15000;
 
 /**
  * Reports each position, and null once the last is too old, as it gets underground. A watch may
- * also fall silent because the rider stands still, so a new one gets to answer first.
+ * also fall silent because the rider stands still, so a new one gets to answer first. `coarse` means
+ * that the rider shares only an approximate position.
  */
-export const watchCurrentPosition = (onCoords) => {
-  let stopTimer;
-  const hear = (coords) => {
-    stopTimer?.();
-    stopTimer = after(SILENCE_MS, watchAgain);
+export const watchCurrentPosition = (onCoords, { coarse = false } = {}) => {
+  const currentMs = currentForMs({ coarse });
+  const hear = (coords, ageMs) => {
+    stopTimer();
+    stopTimer = after(currentMs - ageMs + MARGIN_MS, watchAgain);
     onCoords(coords);
   };
   const watchAgain = () => {
     stopWatch();
     stopTimer = after(ANSWER_MS, () => onCoords(null));
-    stopWatch = watchPosition(hear);
+    stopWatch = watchPosition(hear, currentMs);
   };
-  let stopWatch = watchPosition(hear);
+  // A position from before a short absence must run out too, if nothing follows it.
+  let stopTimer = after(currentMs + MARGIN_MS, watchAgain);
+  let stopWatch = watchPosition(hear, currentMs);
   return () => {
     stopWatch();
-    stopTimer?.();
+    stopTimer();
   };
 };

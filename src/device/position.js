@@ -1,5 +1,4 @@
 import * as Location from 'expo-location';
-import { FIX_CURRENT_MS } from '../domain/fix';
 
 // Scooters stand 10 m apart. With no least distance, a rider who stands still also gets a new fix.
 const WATCH_OPTIONS = {
@@ -9,22 +8,28 @@ const WATCH_OPTIONS = {
   mayShowUserSettingsDialog: false,
 };
 
-/** A recent last-known fix first, then the watch. `getCurrentPositionAsync` can hang for good. */
-export const watchPosition = (onCoords) => {
+const ageOf = ({ timestamp }) => Math.max(Date.now() - timestamp, 0);
+
+/**
+ * Calls `onPosition(coords, ageMs)` with a last-known position up to `maxAgeMs` old, and then from a
+ * watch. `getCurrentPositionAsync` can hang for good.
+ */
+export const watchPosition = (onPosition, maxAgeMs) => {
   let stopped = false;
   let deliveries = 0;
   let live = false;
 
-  Location.getLastKnownPositionAsync({ maxAge: FIX_CURRENT_MS })
-    .then((known) => known && !live && !stopped && onCoords(known.coords))
+  Location.getLastKnownPositionAsync({ maxAge: maxAgeMs })
+    .then((known) => known && !live && !stopped && onPosition(known.coords, ageOf(known)))
     .catch(() => {});
 
-  const subscription = Location.watchPositionAsync(WATCH_OPTIONS, ({ coords, timestamp }) => {
+  const subscription = Location.watchPositionAsync(WATCH_OPTIONS, (position) => {
     deliveries += 1;
     // A watch can open with a cached position. Later ones are trusted, as the clock may be wrong.
-    if (stopped || (deliveries === 1 && Date.now() - timestamp > FIX_CURRENT_MS)) return;
+    const ageMs = deliveries === 1 ? ageOf(position) : 0;
+    if (stopped || ageMs > maxAgeMs) return;
     live = true;
-    onCoords(coords);
+    onPosition(position.coords, ageMs);
   }).catch(() => null);
 
   return () => {

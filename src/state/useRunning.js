@@ -53,6 +53,7 @@ export const useRunning = (app) => {
   const restingSince = useStore(search, (state) => state.restingSince);
   const inForeground = useStore(location, (state) => state.inForeground);
   const watching = useStore(location, ({ access }) => access === 'granted') && inForeground;
+  const coarse = useStore(location, (state) => state.coarse);
   const fixless = useStore(location, ({ access, fix }) => !fix && /granted|unknown/.test(access));
   const hintedOffline = useStore(connection, (state) => state.hintedOffline);
   const tries = useStore(connection, (state) => state.recoveryTries);
@@ -71,8 +72,8 @@ export const useRunning = (app) => {
   useEffect(() => watchOfflineHint(connection.takeHint), [connection]);
 
   useEffect(
-    () => (watching ? watchCurrentPosition(location.takeCoords) : undefined),
-    [location, watching],
+    () => (watching ? watchCurrentPosition(location.takeCoords, { coarse }) : undefined),
+    [location, watching, coarse],
   );
 
   useEffect(() => {

@@ -1,9 +1,20 @@
+import { Platform } from 'react-native';
 import { listenTo, phone, setAppState } from './phone';
 
 const FIRST_FIX_MS = 20;
+const COARSE_FIX_MS = 15 * 60 * 1000;
 export const CANCEL_MS = 2500;
 
-const permission = () => ({ status: phone.permission, canAskAgain: phone.permission !== 'denied' });
+const accuracyShared = () =>
+  Platform.OS === 'ios'
+    ? { ios: { accuracy: phone.coarse ? 'reduced' : 'full' } }
+    : { android: { accuracy: phone.coarse ? 'coarse' : 'fine' } };
+
+const permission = () => ({
+  status: phone.permission,
+  canAskAgain: phone.permission !== 'denied',
+  ...accuracyShared(),
+});
 
 export const location = {
   Accuracy: { Balanced: 3, High: 4 },
@@ -25,7 +36,8 @@ export const location = {
     const watch = listenTo('position', listener);
     const findFix = () => {
       if (!phone.position || !phone.watchFindsFix) return;
-      phone.position = { ...phone.position, timestamp: Date.now() };
+      const isKept = phone.coarse && Date.now() - phone.position.timestamp < COARSE_FIX_MS;
+      if (!isKept) phone.position = { ...phone.position, timestamp: Date.now() };
       listener(phone.position);
     };
     const timers = [

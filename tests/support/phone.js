@@ -13,6 +13,8 @@ export const resetPhone = () =>
     prompts: 0,
     // As on Android, where the dialog sends the app to the background and so stops its timers.
     promptPausesApp: false,
+    // The rider shares only an approximate position, which is renewed four times an hour.
+    coarse: false,
     locationSwitchedOn: true,
     position: null,
     // False leaves a new watch without a fix until the rider walks.
@@ -34,6 +36,8 @@ export const resetPhone = () =>
     renderedMarkers: new Set(),
     mapFault: null,
     map: null,
+    // On Android, none of them is ever destroyed.
+    mapsMade: 0,
     listeners: { position: new Set(), network: new Set(), appState: new Set(), back: new Set() },
   });
 

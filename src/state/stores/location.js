@@ -1,5 +1,5 @@
 import { readLocationAccess } from '../../device/locationAccess';
-import { FIX_CURRENT_MS, toFix } from '../../domain/fix';
+import { currentForMs, toFix } from '../../domain/fix';
 import { defineStore } from './defineStore';
 
 export const isLocationOff = ({ access }) => access !== 'granted' && access !== 'unknown';
@@ -34,6 +34,8 @@ export const createLocation = () =>
     noteOverdue: () => set({ fixOverdue: true }),
     noteSearch: () => set({ grantedSinceSearch: false }),
     leave: () => set({ inForeground: false }),
-    comeBack: (absentMs) =>
-      set({ inForeground: true, fix: absentMs > FIX_CURRENT_MS ? null : get().fix }),
+    comeBack: (absentMs) => {
+      const { fix } = get();
+      set({ inForeground: true, fix: fix && absentMs <= currentForMs(fix) ? fix : null });
+    },
   }));
