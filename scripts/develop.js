@@ -1,8 +1,10 @@
-// Runs an Expo development command, with the stand-in beside it when no keys are set.
+// Runs an Expo development command, with the stand-in beside it when no keys are set. Every flag
+// but `--data` and `--config` is Expo's.
 const os = require('node:os');
 const { listen, mount } = require('../stand-in/server');
 const { runCommand } = require('./lib/command');
 const { runExpo } = require('./lib/expoCli');
+const { splitSampleArgs } = require('./lib/sampleArgs');
 const { chooseSampleData } = require('./lib/sampleData');
 
 const STAND_IN_PORT = 8090;
@@ -16,7 +18,8 @@ const localNetworkAddress = () =>
 
 runCommand(async () => {
   const [platform, ...args] = process.argv.slice(2);
-  const sample = chooseSampleData(args);
+  const { own, others } = splitSampleArgs(args);
+  const sample = chooseSampleData(own);
   const notFound = (_, response) => response.writeHead(404).end();
   const server =
     sample &&
@@ -24,6 +27,6 @@ runCommand(async () => {
       port: STAND_IN_PORT,
       host: platform === 'web' ? undefined : localNetworkAddress(),
     }));
-  await runExpo(COMMANDS[platform], { env: sample?.envFor(server.url) });
+  await runExpo([...COMMANDS[platform], ...others], { env: sample?.envFor(server.url) });
   await server?.close();
 });

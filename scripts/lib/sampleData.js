@@ -1,5 +1,4 @@
 const { createHash } = require('node:crypto');
-const { parseArgs } = require('node:util');
 const builtInFile = require('../../config/regions.json');
 const { loadRecordings } = require('../../stand-in/recordings');
 const { seedDataset } = require('../../stand-in/seededData');
@@ -7,6 +6,7 @@ const { createStandIn } = require('../../stand-in/standIn');
 const { appModule } = require('./appModules');
 const { readTextFile, typedPath } = require('./command');
 const { loadKeys } = require('./dataKeys');
+const { readSampleArgs } = require('./sampleArgs');
 
 const readConfigFile = (file) => {
   const text = readTextFile(typedPath(file));
@@ -22,19 +22,16 @@ const readConfigFile = (file) => {
  * serve, or null when the keys call for the real services.
  */
 const chooseSampleData = (args) => {
-  const { values, tokens } = parseArgs({
-    args,
-    options: { data: { type: 'string' }, config: { type: 'string' } },
-    tokens: true,
-  });
-  const hasKey = loadKeys({ quiet: tokens.length > 0 });
-  if (tokens.length === 0 && hasKey) return null;
+  const values = readSampleArgs(args);
+  const hasFlags = Object.keys(values).length > 0;
+  const hasKey = loadKeys({ quiet: hasFlags });
+  if (hasKey && !hasFlags) return null;
 
   const config = values.config ? readConfigFile(values.config) : builtInFile;
   const dataset = values.data ? loadRecordings(typedPath(values.data)) : seedDataset(config);
   // The app files what it saves under the address it came from, so each dataset gets its own.
   const digest = createHash('sha256').update(JSON.stringify({ config, dataset })).digest('hex');
-  const prefix = tokens.length === 0 ? '/stand-in' : `/stand-in-${digest.slice(0, 8)}`;
+  const prefix = hasFlags ? `/stand-in-${digest.slice(0, 8)}` : '/stand-in';
   return {
     standIn: createStandIn({ dataset, config }),
     prefix,
