@@ -6,8 +6,8 @@ const LAUNCH_GROUND = '#0F0F1A';
 
 const NAMES = { en: 'Shared Vehicle Map', ko: '공유 모빌리티 지도' };
 const LOCATION_PROMPTS = {
-  en: 'Your location is used on this device to show the bikes, scooters and cars near you.',
-  ko: '주변의 자전거, 킥보드, 차량을 보여 드리기 위해 기기 안에서만 현재 위치를 사용합니다.',
+  en: 'Your location is used to show the bikes, scooters and cars near you. To load them and the map, the area around you is sent to the public data and map services.',
+  ko: '주변의 자전거, 킥보드, 차량을 보여 드리기 위해 현재 위치를 사용합니다. 이 정보와 지도를 불러올 때 주변 지역의 범위가 공공데이터 및 지도 서비스에 전송됩니다.',
 };
 
 // expo-location links Apple's motion framework, and the App Store refuses an upload with no text.

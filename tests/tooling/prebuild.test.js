@@ -178,8 +178,8 @@ describe('iOS', () => {
   });
 
   test.each([
-    ['LocationWhenInUse', 'en', 'Your location'],
-    ['LocationWhenInUse', 'ko', '현재 위치'],
+    ['LocationWhenInUse', 'en', 'Your location.*is sent to'],
+    ['LocationWhenInUse', 'ko', '현재 위치.*전송됩니다'],
     ['Motion', 'en', 'does not use'],
     ['Motion', 'ko', '사용하지 않'],
   ])('the %s text is there in %s', (use, language, words) => {
