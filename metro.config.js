@@ -3,10 +3,6 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const appConfig = require('./app.config');
 
-// Tree shaking, set here so that native release builds get it too.
-process.env.EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH ??= '1';
-process.env.EXPO_UNSTABLE_TREE_SHAKING ??= '1';
-
 // Paper's default icon font is 1.3 MB, and the app gives Paper its own icons.
 const UNUSED_ICON_FONT = /MaterialCommunityIcons$|material-design-icons$/;
 
