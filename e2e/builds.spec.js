@@ -5,23 +5,74 @@ const { sampleEnv, serveSampleSite } = require('../scripts/lib/sampleSite');
 const { exportWeb } = require('../scripts/lib/webBuild');
 const keys = require('../stand-in/keys');
 const { listen } = require('../stand-in/server');
-const { PLACES, expect, isUncovered, test } = require('./rider');
+const { PLACES, expect, isUncovered, middleOf, test } = require('./rider');
 const { only, station } = require('./stubs');
+const { openWebViewMap } = require('./webViewMap');
 
 const MAPBOX = 'https://api.mapbox.com';
 const BUILD_MS = 15 * 60 * 1000;
 
 test.describe.configure({ mode: 'default', timeout: BUILD_MS });
 
-test('both phone bundles export, with only the fonts in use', async () => {
-  const folder = test.info().outputPath('phones');
-  await exportApp(['ios', 'android'], folder, { env: sampleEnv(), quiet: true });
-  const { fileMetadata } = JSON.parse(fs.readFileSync(path.join(folder, 'metadata.json')));
-  for (const { bundle } of [fileMetadata.ios, fileMetadata.android]) {
-    expect(bundle).toMatch(/\.hbc$/);
-  }
-  const fonts = fileMetadata.ios.assets.map(({ ext }) => ext).filter((ext) => /[ot]tf/.test(ext));
-  expect(fonts.sort()).toEqual(['otf', 'otf', 'ttf', 'ttf']);
+test.describe('the phone bundles', () => {
+  const folder = path.join(ROOT, '.expo', 'phone-bundles');
+
+  test.beforeAll(() => {
+    test.setTimeout(BUILD_MS);
+    return exportApp(['ios', 'android'], folder, { env: sampleEnv(), quiet: true });
+  });
+
+  test('export, with only the fonts in use', () => {
+    const { fileMetadata } = JSON.parse(fs.readFileSync(path.join(folder, 'metadata.json')));
+    for (const { bundle } of [fileMetadata.ios, fileMetadata.android]) {
+      expect(bundle).toMatch(/\.hbc$/);
+    }
+    const fonts = fileMetadata.ios.assets.map(({ ext }) => ext).filter((ext) => /[ot]tf/.test(ext));
+    expect(fonts.sort()).toEqual(['otf', 'otf', 'ttf', 'ttf']);
+  });
+
+  test.describe("hold a map for Android's web view", () => {
+    const open = (page, props) => openWebViewMap(page, folder, props);
+
+    test('whose dot lies over a marker, and whose dot and spot leave it its tap', async ({
+      page,
+    }) => {
+      const place = { ...PLACES.cityHall, label: 'Here' };
+      const calls = await open(page, { rider: place, spot: place });
+      const middle = await middleOf(page.getByTestId('marker-A'));
+      for (const sign of ['rider', 'searched-spot'])
+        expect(await middleOf(page.getByTestId(sign))).toEqual(middle);
+
+      await page.mouse.click(...middle);
+      await expect.poll(calls).toContainEqual({ name: 'onPressMarker', args: ['A'] });
+
+      await page.addStyleTag({ content: '.vehicle-pin { pointer-events: auto !important }' });
+      const fromTheTop = await page.evaluate(
+        (at) => document.elementsFromPoint(...at).flatMap(({ dataset }) => dataset.testid ?? []),
+        middle,
+      );
+      expect(fromTheTop).toEqual(['rider', 'marker-A', 'rider-halo', 'searched-spot']);
+    });
+
+    test('whose faces ask for half the size when the system doubles it', async ({ context }) => {
+      const sizesAt = async (textZoom) => {
+        const page = await context.newPage();
+        await open(page, { textZoom });
+        return page.locator('button *').evaluateAll((nodes) =>
+          nodes
+            .filter(({ firstChild }) => firstChild?.nodeType === Node.TEXT_NODE)
+            .flatMap((node) =>
+              ['fontSize', 'lineHeight'].map((name) => getComputedStyle(node)[name]),
+            )
+            .map(parseFloat)
+            .filter(Number.isFinite),
+        );
+      };
+      const plain = await sizesAt(1);
+      expect(plain.length).toBeGreaterThan(8);
+      expect(await sizesAt(2)).toEqual(plain.map((size) => expect.closeTo(size / 2)));
+    });
+  });
 });
 
 test.describe('a second build, with a Mapbox token and one data key', () => {
@@ -76,7 +127,7 @@ test.describe('a second build, with a Mapbox token and one data key', () => {
       expect(asked.length).toBeLessThanOrEqual(6);
 
       const expectCreditsClear = async () => {
-        await expect(page.getByRole('link')).toHaveText([
+        await expect(page.getByRole('link', { name: /©|Improve/ })).toHaveText([
           '© Mapbox',
           '© OpenStreetMap',
           'Improve this map',

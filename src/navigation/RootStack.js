@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 import { t } from '../i18n';
 import LaunchScreen from '../screens/launch/LaunchScreen';
 import { useLaunched } from '../screens/launch/useLaunched';
@@ -9,7 +10,12 @@ import MapDrawer from './MapDrawer';
 
 const Stack = createNativeStackNavigator();
 
-const OPTIONS = { headerShown: false, animation: 'slide_from_right' };
+const OPTIONS = {
+  headerShown: false,
+  animation: 'slide_from_right',
+  // Under an opaque screen Android detaches the map, and on the return leaks it and makes another.
+  presentation: Platform.OS === 'android' ? 'transparentModal' : 'card',
+};
 
 const loadSettings = () => require('../screens/settings/RiderSettingsScreen').default;
 
@@ -22,7 +28,7 @@ const RootStack = () => {
       theme={{ ...DefaultTheme, dark: scheme === 'dark', colors }}
       documentTitle={{ formatter: () => t('app_name') }}
     >
-      <Stack.Navigator screenOptions={OPTIONS}>
+      <Stack.Navigator screenOptions={{ ...OPTIONS, contentStyle: { backgroundColor: page } }}>
         <Stack.Screen name="Home" component={MapDrawer} />
         <Stack.Screen name="List" component={NearbyListScreen} />
         <Stack.Screen name="Settings" getComponent={loadSettings} />

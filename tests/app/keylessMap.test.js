@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { phone } from '../support/phone';
 import { CITY_HALL, northOf } from '../support/places';
 import { happen, launchAt, searchEnds, tap, withServices } from '../support/wholeApp';
@@ -52,6 +52,12 @@ if (Platform.OS === 'android') {
 
     await pan();
     expect(screen.getByTestId('re-search')).toBeEnabled();
+  });
+
+  test('the web view is told the font scale that it will apply', async () => {
+    await launchWithoutKey();
+    expect(Dimensions.get('window').fontScale).not.toBe(1);
+    expect(webView().given.textZoom).toBe(Dimensions.get('window').fontScale);
   });
 
   test('a killed web view opens again where the rider left it, and obeys later moves', async () => {

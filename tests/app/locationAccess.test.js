@@ -6,6 +6,7 @@ import { phone } from '../support/phone';
 import { CITY_HALL } from '../support/places';
 import {
   eventually,
+  happen,
   launch,
   launchAt,
   leaveAndReturn,
@@ -56,12 +57,15 @@ test.each([
   ['at once', true],
   ['never', false],
 ])(
-  'the map is up behind a permission dialog that stops the timers, when fonts load %s',
+  'the map is up as soon as a permission dialog that stops the timers goes, when fonts load %s',
   async (_, fontsLoaded) => {
-    Object.assign(phone, { promptPausesApp: true, promptAnswer: null, fontsLoaded });
+    let answer;
+    const promptAnswer = new Promise((resolve) => (answer = resolve));
+    Object.assign(phone, { promptPausesApp: true, promptAnswer, fontsLoaded });
     await start();
     await eventually(() => expect(phone.appState).toBe('background'));
     await wait(5 * SECOND);
+    await happen(() => answer('denied'));
     expect(screen.queryByTestId('launch')).not.toBeOnTheScreen();
     expect(screen.getByTestId('map')).toBeOnTheScreen();
   },

@@ -75,6 +75,11 @@ const tapMapAt = (place) =>
   phone.map.props.onPress({ nativeEvent: { coordinate: toCoordinate(place) } });
 
 describe('the camera', () => {
+  test("opens at its place and zoom, though Google's map has no size yet", async () => {
+    await show({ camera: cameraAt(1, BUSAN, 14.5) });
+    expect(lastView()).toMatchObject({ centre: BUSAN, zoom: expect.closeTo(14.5, 5) });
+  });
+
   test('comes back at the zoom that was asked for, though the map fits inside its safe area', async () => {
     await show();
     await change({ camera: cameraAt(2, STATION, 14.5) });
@@ -259,15 +264,20 @@ test('a marker keeps one size whatever its face, or iOS would draw it off its pl
   }
 });
 
-test('the ring has no fill, and the line is dashed alike on both maps', async () => {
+test('the ring has no fill, and it and the line are drawn alike on both maps', async () => {
+  const inPixelsOnAndroid = (points) => points * (Platform.OS === 'android' ? PixelRatio.get() : 1);
   await show();
-  expect(screen.getByTestId('circle').props.fillColor).toBe('transparent');
+  expect(screen.getByTestId('circle').props).toMatchObject({
+    fillColor: 'transparent',
+    strokeWidth: inPixelsOnAndroid(2),
+  });
   expect(screen.queryByTestId('line')).toBeNull();
 
   await change({ line: { from: CITY_HALL, to: STATION } });
-  const dash = Platform.OS === 'android' ? 6 * PixelRatio.get() : 6;
+  const dash = inPixelsOnAndroid(6);
   expect(screen.getByTestId('line').props).toMatchObject({
     strokeColor: PALETTES.light.rider,
+    strokeWidth: 3,
     lineCap: 'butt',
     lineDashPattern: [dash, dash],
   });
@@ -283,6 +293,17 @@ test("the base map follows the device's scheme, and Google's logo clears the sys
 test('a tap on a marker gets no toolbar and no move from the map itself', async () => {
   await show();
   expect(phone.map.props).toMatchObject({ toolbarEnabled: false, moveOnMarkerPress: false });
+});
+
+test("neither map's own places show, or take a tap", async () => {
+  await show();
+  expect(phone.map.props).toMatchObject({
+    showsPointsOfInterests: false,
+    customMapStyle: [
+      { featureType: 'poi', elementType: 'labels', stylers: [{ visibility: 'off' }] },
+    ],
+    poiClickEnabled: false,
+  });
 });
 
 test('tiles are asked for at the size at which they are laid', async () => {

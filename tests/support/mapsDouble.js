@@ -1,7 +1,9 @@
 import { Component, createContext, useContext, useState } from 'react';
 import { Dimensions, Platform, View } from 'react-native';
 import { RADIANS } from '../../src/domain/distance';
+import { worldSize } from '../../src/domain/map/projection';
 import { phone } from './phone';
+import { InWindow } from './screensDouble';
 
 const WELL_BEHAVED = {
   // iOS: an animated move to beyond the present view ends with no report.
@@ -39,6 +41,13 @@ const fitted = (region) => {
   return { ...region, longitude, longitudeDelta, latitudeDelta: longitudeDelta * shape };
 };
 
+/** Google's map shows a camera at its zoom. Apple's ignores the zoom. */
+const regionOf = ({ center, zoom }) => {
+  if (Platform.OS !== 'android') throw new Error("Apple's map takes no zoom.");
+  const longitudeDelta = (360 * Dimensions.get('window').width) / worldSize(zoom);
+  return { ...center, longitudeDelta, latitudeDelta: 0 };
+};
+
 const isBeyond = (view, { latitude, longitude }) =>
   Math.abs(latitude - view.latitude) > view.latitudeDelta ||
   Math.abs(longitude - view.longitude) > view.longitudeDelta;
@@ -47,16 +56,45 @@ const Returns = createContext(0);
 
 /** Stands for react-native-maps. Like a real map, it reports where each move came to rest. */
 export default class MapView extends Component {
+  static contextType = InWindow;
+
   state = { returns: 0 };
-  region = fitted(this.props.initialRegion);
   /** The duration of each commanded move. */
   durations = [];
   inWindow = true;
+  isStacked = true;
+  /** Google's own view gets its size some time after the map is ready. */
+  hasSize = Platform.OS !== 'android';
+
+  constructor(props) {
+    super(props);
+    const { initialRegion, initialCamera } = props;
+    // Android reads both as numbers, and throws without them.
+    if (initialCamera && [initialCamera.pitch, initialCamera.heading].includes(undefined))
+      throw new Error('NoSuchKeyException');
+    this.region = fitted(initialCamera ? regionOf(initialCamera) : this.toFit(initialRegion));
+  }
 
   componentDidMount() {
+    if (phone.map !== this) phone.mapsMade += 1;
     phone.map = this;
     // The real one is ready some time after its ref is set.
-    this.setState({}, () => this.props.onMapReady());
+    this.setState({}, () => {
+      this.props.onMapReady();
+      this.hasSize = true;
+    });
+  }
+
+  componentDidUpdate() {
+    if (this.isStacked === this.context) return;
+    this.isStacked = this.context;
+    if (this.isStacked) this.returnToWindow();
+    else this.leaveWindow();
+  }
+
+  toFit(region) {
+    if (!this.hasSize) throw new Error("Error using newLatLngBounds: Map size can't be 0.");
+    return region;
   }
 
   settle() {
@@ -64,7 +102,19 @@ export default class MapView extends Component {
     if (quirks.repeatsSettle) this.props.onRegionChangeComplete({ ...this.region });
   }
 
-  animateToRegion(region, duration) {
+  animateToRegion(region, duration = 500) {
+    this.moveTo(this.toFit(region), duration);
+  }
+
+  animateCamera(camera, options) {
+    this.moveTo(regionOf(camera), options?.duration || 500);
+  }
+
+  setCamera(camera) {
+    this.moveTo(regionOf(camera), 0);
+  }
+
+  moveTo(region, duration) {
     this.durations.push(duration);
     if (!this.inWindow) return;
     const silent =
@@ -81,13 +131,14 @@ export default class MapView extends Component {
     this.settle();
   }
 
-  /** Android, under a covering screen: moves are lost until `returnToWindow`. */
+  /** Android, under an opaque screen: moves are lost until `returnToWindow`. */
   leaveWindow() {
     this.inWindow = false;
   }
 
-  /** Android, uncovered: shapes go back to their first options, and the map is ready again. */
+  /** Android, uncovered: a new map is made beside the last, with the shapes' first options. */
   returnToWindow() {
+    phone.mapsMade += 1;
     this.inWindow = true;
     this.setState(
       ({ returns }) => ({ returns: returns + 1 }),

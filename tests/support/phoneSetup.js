@@ -20,6 +20,7 @@ jest.mock(
 );
 jest.mock('@react-native-community/netinfo', () => require('./nativeDoubles').netInfo);
 jest.mock('react-native-maps', () => require('./mapsDouble'));
+jest.mock('react-native-screens', () => require('./screensDouble').screensDouble);
 jest.mock('../../src/theme/fontFiles', () => ({ REGULAR_FILE: 1, BOLD_FILE: 2 }));
 jest.mock(
   'react-native-safe-area-context',

@@ -1,8 +1,9 @@
-import { Linking, StyleSheet, View } from 'react-native';
+import { Image, Linking, Pressable, StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { CORNER, SPACE, TYPE } from '../../theme/metrics';
-import { usePalette } from '../../theme/palette';
+import { inkOn, usePalette } from '../../theme/palette';
 import AppText from '../common/AppText';
+import { MAPBOX_LOGO } from './mapboxLogo';
 
 const MapCredits = () => {
   const palette = usePalette();
@@ -12,31 +13,54 @@ const MapCredits = () => {
     [t('improve_map'), 'https://apps.mapbox.com/feedback/'],
   ];
   return (
-    <View style={[styles.row, { backgroundColor: palette.card }]}>
-      {links.map(([label, url]) => (
-        <AppText
-          key={url}
+    <View testID="map-credits" style={[styles.row, { backgroundColor: palette.card }]}>
+      {MAPBOX_LOGO ? (
+        <Pressable
           role="link"
-          size={TYPE.small}
-          tone="secondary"
-          allowFontScaling={false}
-          onPress={() => Linking.openURL(url)}
+          aria-label="Mapbox"
+          onPress={() => Linking.openURL('https://www.mapbox.com/')}
         >
-          {label}
-        </AppText>
-      ))}
+          <Image
+            source={MAPBOX_LOGO}
+            resizeMode="contain"
+            tintColor={inkOn(palette.card)}
+            style={styles.logo}
+          />
+        </Pressable>
+      ) : null}
+      <View style={[styles.links, MAPBOX_LOGO ? styles.inTwoLines : null]}>
+        {links.map(([label, url]) => (
+          <AppText
+            key={url}
+            role="link"
+            size={TYPE.small}
+            tone="secondary"
+            allowFontScaling={false}
+            style={styles.link}
+            onPress={() => Linking.openURL(url)}
+          >
+            {label}
+          </AppText>
+        ))}
+      </View>
     </View>
   );
 };
 
+// With the logo this is 280 by 28, which fits the strip under the controls of a phone 320 wide.
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    alignItems: 'center',
     alignSelf: 'flex-end',
     gap: SPACE.snug,
     paddingHorizontal: SPACE.snug,
-    borderRadius: CORNER.pill,
+    borderRadius: CORNER.tag,
   },
+  logo: { width: 88, height: 23 },
+  links: { flexDirection: 'row', columnGap: SPACE.snug },
+  inTwoLines: { width: 168, flexWrap: 'wrap' },
+  link: { lineHeight: 14 },
 });
 
 export default MapCredits;

@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CORNER } from '../../../theme/metrics';
 import { inkOn } from '../../../theme/palette';
-import Glyph from '../../common/Glyph';
-import { View } from './faceElements';
+import FaceGlyph from './FaceGlyph';
 import FaceText from './FaceText';
 import { MARKER_SIZE } from '../markers';
 
@@ -20,7 +19,7 @@ const fillOf = ({ colour, grey }, palette) =>
  */
 const GroupFace = ({ bands: json, palette }) => {
   const bands = JSON.parse(json);
-  const { glyph, figure, line } = SIZES[bands.length - 1];
+  const { glyph, figure, line, gap } = SIZES[bands.length - 1];
   return (
     <View
       style={[
@@ -39,8 +38,8 @@ const GroupFace = ({ bands: json, palette }) => {
           const place = PLACES[bands.length - 1][index];
           return (
             <View key={band.kind} style={[styles.band, place, { backgroundColor: fill }]}>
-              <Glyph name={band.kind} size={glyph} color={inkOn(fill)} />
-              <FaceText size={figure} colour={inkOn(fill)} style={line}>
+              <FaceGlyph kind={band.kind} size={glyph} colour={inkOn(fill)} />
+              <FaceText size={figure} line={line} colour={inkOn(fill)} style={gap}>
                 {Math.min(band.count, MOST_SHOWN)}
               </FaceText>
             </View>
@@ -58,17 +57,15 @@ const styles = StyleSheet.create({
   whole: { flexDirection: 'column' },
   top: { paddingTop: 3 },
   bottom: { paddingBottom: 3 },
-  wholeLine: { lineHeight: 15 },
-  halfLine: { lineHeight: 13, marginLeft: 1 },
-  thirdLine: { lineHeight: 9, marginLeft: 1 },
+  besideGlyph: { marginLeft: 1 },
 });
 
 // Both go by the number of bands. The outer ones keep their figures out of the disc's curve.
 const PLACES = [[styles.whole], [styles.top, styles.bottom], [styles.top, null, styles.bottom]];
 const SIZES = [
-  { glyph: 13, figure: 14, line: styles.wholeLine },
-  { glyph: 10, figure: 11, line: styles.halfLine },
-  { glyph: 8, figure: 9, line: styles.thirdLine },
+  { glyph: 13, figure: 14, line: 15 },
+  { glyph: 10, figure: 11, line: 13, gap: styles.besideGlyph },
+  { glyph: 8, figure: 9, line: 9, gap: styles.besideGlyph },
 ];
 
 export default GroupFace;

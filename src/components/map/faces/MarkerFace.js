@@ -9,7 +9,7 @@ const FACES = { tag: TagFace, group: GroupFace, speck: SpeckFace };
 
 /**
  * A face in the box of fixed size that a native marker needs. It is drawn on every map, and uses
- * none of the app's contexts, since a DOM component has none of them.
+ * none of the app's own contexts, which do not reach into a DOM component.
  */
 const MarkerFace = ({ scheme, shape, ...face }) => {
   const Face = FACES[shape];

@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CORNER } from '../../../theme/metrics';
-import Glyph from '../../common/Glyph';
-import { View } from './faceElements';
+import FaceGlyph from './FaceGlyph';
 
 const SIZE = 20;
 
@@ -14,7 +13,7 @@ const SpeckFace = ({ kind, grey, several, palette }) => (
       several ? { boxShadow: `3px -2px 0 ${palette.speckEdge}` } : null,
     ]}
   >
-    <Glyph name={kind} size={12} color={palette.secondary} />
+    <FaceGlyph kind={kind} size={12} colour={palette.secondary} />
   </View>
 );
 

@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CORNER, TYPE } from '../../../theme/metrics';
-import Glyph from '../../common/Glyph';
-import { Text, View } from './faceElements';
+import FaceGlyph from './FaceGlyph';
 import FaceText from './FaceText';
 import { MARKER_SIZE } from '../markers';
 
@@ -40,15 +39,24 @@ const TagFace = (face) => {
   return (
     <>
       <View style={[styles.tag, frame, { backgroundColor: head, borderColor: edge }]}>
-        <FaceText size={isRoomy ? markSize : markSize - 0.5} colour={onHead} style={styles.mark}>
+        <FaceText
+          size={isRoomy ? markSize : markSize - 0.5}
+          line={12}
+          colour={onHead}
+          style={styles.mark}
+        >
           {mark}
         </FaceText>
         <View style={[styles.plate, { backgroundColor: plate }]}>
-          <Glyph name={kind} size={sizes.glyph * growth} color={onPlate} />
+          <FaceGlyph kind={kind} size={sizes.glyph * growth} colour={onPlate} />
           {figure ? (
-            <FaceText size={sizes.figure * growth} colour={onPlate} style={styles.figure}>
+            <FaceText size={sizes.figure * growth} line={18} colour={onPlate}>
               {digits}
-              {digits === figure ? null : <Text style={styles.unit}>%</Text>}
+              {digits === figure ? null : (
+                <FaceText size={8} colour={onPlate}>
+                  %
+                </FaceText>
+              )}
             </FaceText>
           ) : null}
         </View>
@@ -56,6 +64,7 @@ const TagFace = (face) => {
       {more > 0 ? (
         <FaceText
           size={TYPE.mark}
+          line={12}
           colour={palette.onChipOn}
           style={[styles.more, { backgroundColor: palette.chipOn }]}
         >
@@ -77,13 +86,10 @@ const styles = StyleSheet.create({
     borderRadius: 12,
     borderWidth: 3,
   },
-  mark: { lineHeight: 12, marginTop: 1 },
+  mark: { marginTop: 1 },
   plate: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 1 },
-  figure: { lineHeight: 18 },
-  unit: { fontSize: 8 },
   more: {
     flexShrink: 0,
-    lineHeight: 12,
     marginTop: -4,
     paddingHorizontal: 4,
     borderRadius: CORNER.tag / 2,

@@ -6,13 +6,25 @@ import { createPortal } from 'react-dom';
 import { useFontsSettled } from '../../../theme/fonts';
 import { PALETTES } from '../../../theme/palette';
 import { signsOf } from '../faces/signs';
+import { TextZoom } from '../faces/textZoom';
 import { useLeafletShapes, useLeafletTiles } from './leafletLayers';
 import LeafletMarker from './LeafletMarker';
 import LeafletSign from './LeafletSign';
 import { useLeaflet } from './useLeaflet';
 
 /** The map in a browser, and on Android without a Google key, where it runs in a web view. */
-const LeafletMap = ({ scheme, tileUrl, camera, ring, rider, spot, line, markers, ...events }) => {
+const LeafletMap = ({
+  scheme,
+  tileUrl,
+  camera,
+  ring,
+  rider,
+  spot,
+  line,
+  markers,
+  textZoom = 1,
+  ...events
+}) => {
   const palette = PALETTES[scheme];
   // A DOM component loads its own fonts.
   useFontsSettled();
@@ -29,14 +41,14 @@ const LeafletMap = ({ scheme, tileUrl, camera, ring, rider, spot, line, markers,
       />
       {map
         ? createPortal(
-            <>
+            <TextZoom value={textZoom}>
               {signsOf({ rider, spot }).map((sign) => (
                 <LeafletSign key={sign.id} map={map} sign={sign} scheme={scheme} />
               ))}
               {markers.map((marker) => (
                 <LeafletMarker key={marker.id} map={map} marker={marker} scheme={scheme} />
               ))}
-            </>,
+            </TextZoom>,
             map.getPane('markerPane'),
           )
         : null}

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import LeafletMap from './LeafletMap';
 
 /**
@@ -7,6 +7,7 @@ import LeafletMap from './LeafletMap';
  * front. That web view is then dead for good, so a new one opens where the rider left the map.
  */
 const WebViewMap = ({ camera, onViewSettled, ...props }) => {
+  const { fontScale } = useWindowDimensions();
   const settled = useRef(null);
   const [{ deaths, left }, setLife] = useState({ deaths: 0, left: null });
 
@@ -20,6 +21,7 @@ const WebViewMap = ({ camera, onViewSettled, ...props }) => {
     <LeafletMap
       key={deaths}
       {...props}
+      textZoom={fontScale}
       dom={{ style: styles.webView, scrollEnabled: false, onRenderProcessGone }}
       camera={left?.id === camera.id ? left : camera}
       onViewSettled={remember}

@@ -1,5 +1,4 @@
-// Pins React's own elements to places on the map, so no text is ever read as HTML. Leaflet's markers
-// would each add wrappers and listeners, and make a redraw about a quarter slower.
+// Pins React's own elements to places on the map, so that no text is ever read as HTML.
 import L from 'leaflet';
 
 const places = new WeakMap();

@@ -14,6 +14,13 @@ import NativeSign from './NativeSign';
 import { nativeTiles } from '../tileSource';
 import { useNativeCamera } from './useNativeCamera';
 
+// Shops and sights would compete with the markers. Apple's map reads the first, Google's the others.
+const WITHOUT_PLACES = {
+  showsPointsOfInterests: false,
+  customMapStyle: [{ featureType: 'poi', elementType: 'labels', stylers: [{ visibility: 'off' }] }],
+  poiClickEnabled: false,
+};
+
 /**
  * Lifts Google's logo into the strip that the controls leave above the safe area, where Apple's
  * stands by itself. The same padding at the top keeps the centre in the middle.
@@ -63,7 +70,7 @@ const NativeMap = ({ scheme, tileUrl, camera, ring, rider, spot, line, markers, 
       moveOnMarkerPress={false}
       rotateEnabled={false}
       pitchEnabled={false}
-      showsPointsOfInterests={false}
+      {...WITHOUT_PLACES}
       onPress={onPress}
     >
       {tileUrl ? <UrlTile {...nativeTiles(tileUrl)} shouldReplaceMapContent zIndex={-1} /> : null}

@@ -7,7 +7,7 @@ export const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng }
 export const toPlace = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
 
 /**
- * A map fits a region inside its safe area and padding, so one of the map's own height would come
+ * Apple's map fits a region inside its safe area, so one of the map's own height would come
  * back zoomed out. This one is a thin band, and its width alone decides the zoom.
  */
 export const toRegion = ({ centre, zoom }, { width }) => {

@@ -1,10 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { toRegion, toView } from './nativeRegion';
-
-const MOVE_MS = 300;
-// On iOS any other duration animates.
-const JUMP_MS = 0;
+import { toView } from './nativeRegion';
+import { STEERING } from './steering';
 
 /** Gives the props that make a MapView obey `camera` and report to `events`, and its present zoom. */
 export const useNativeCamera = (camera, events) => {
@@ -13,24 +10,24 @@ export const useNativeCamera = (camera, events) => {
   const zoom = useRef(camera.zoom);
   const overruled = useRef(false);
   const [size, setSize] = useState(useWindowDimensions());
-  const [initialRegion] = useState(() => toRegion(camera, size));
+  const [openingProps] = useState(() => STEERING.openAt(camera, size));
 
-  const move = (duration) => {
+  const move = (animate) => {
     // A long move may end with no report.
     zoom.current = camera.zoom;
-    map.current.animateToRegion(toRegion(camera, size), duration);
+    (animate ? STEERING.glide : STEERING.jump)(map.current, camera, size);
   };
 
   const obey = useEffectEvent(() => {
     overruled.current = false;
-    if (ready.current) move(camera.animate ? MOVE_MS : JUMP_MS);
+    if (ready.current) move(camera.animate);
   });
   useEffect(() => obey(), [camera.id]);
 
-  // Android is ready again after each covering screen, and has lost any move sent meanwhile.
+  // A move is lost until the map is ready, which on Android it is anew after leaving its window.
   const onMapReady = () => {
     ready.current = true;
-    if (!overruled.current) move(JUMP_MS);
+    if (!overruled.current) move(false);
   };
 
   const onRegionChangeComplete = (region) => {
@@ -49,7 +46,7 @@ export const useNativeCamera = (camera, events) => {
     zoomNow: () => zoom.current,
     cameraProps: {
       ref: map,
-      initialRegion,
+      ...openingProps,
       onMapReady,
       onRegionChangeComplete,
       onLayout: ({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout),
