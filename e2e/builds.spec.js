@@ -54,6 +54,15 @@ test.describe('the phone bundles', () => {
       expect(fromTheTop).toEqual(['rider', 'marker-A', 'rider-halo', 'searched-spot']);
     });
 
+    test('that loads its own fonts', async ({ page }) => {
+      await open(page);
+      const loaded = () =>
+        [...document.fonts].filter(({ status }) => status === 'loaded').map(({ family }) => family);
+      await expect
+        .poll(() => page.evaluate(loaded))
+        .toEqual(expect.arrayContaining(['Pretendard-Bold', 'material']));
+    });
+
     test('whose faces ask for half the size when the system doubles it', async ({ context }) => {
       const sizesAt = async (textZoom) => {
         const page = await context.newPage();

@@ -40,6 +40,10 @@ const installBridge = (initialProps) => {
 const openWebViewMap = async (page, folder, props) => {
   const pages = path.join(folder, 'www.bundle');
   const html = fs.readdirSync(pages).find((name) => name.endsWith('.html'));
+  // An export files each asset under its hash, and a phone's build puts it beside the page.
+  await page.route(/\.(ttf|woff2)$/, (route) =>
+    route.fulfill({ path: path.join(folder, 'assets', path.parse(route.request().url()).name) }),
+  );
   await page.addInitScript(installBridge, { names: CALLBACKS, props: { ...PROPS, ...props } });
   await page.goto(pathToFileURL(path.join(pages, html)).href);
   await page.getByTestId('marker-A').waitFor();

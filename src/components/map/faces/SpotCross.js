@@ -2,28 +2,31 @@ import { StyleSheet, View } from 'react-native';
 import { CORNER } from '../../../theme/metrics';
 import { PALETTES } from '../../../theme/palette';
 
-export const SPOT_SIZE = 24;
+export const SPOT_SIZE = 22;
 
-/** A cross-hair, for a searched spot that is not the rider's. */
+const RIM = 1.5;
+const STROKE = 3;
+
+/** A searched spot that is not the rider's. It has no ring, or it would pass for the locate control. */
 const SpotCross = ({ scheme }) => {
-  const { text: ink, card } = PALETTES[scheme];
+  const { text, card } = PALETTES[scheme];
+  const strokes = (length, thickness, backgroundColor) => (
+    <>
+      <View style={[styles.stroke, { width: length, height: thickness, backgroundColor }]} />
+      <View style={[styles.stroke, { width: thickness, height: length, backgroundColor }]} />
+    </>
+  );
   return (
     <View collapsable={false} style={styles.box}>
-      <View style={[styles.part, styles.across, { backgroundColor: ink }]} />
-      <View style={[styles.part, styles.down, { backgroundColor: ink }]} />
-      <View style={[styles.part, styles.ring, { borderColor: ink, backgroundColor: card }]} />
-      <View style={[styles.part, styles.middle, { backgroundColor: ink }]} />
+      {strokes(SPOT_SIZE, STROKE + 2 * RIM, card)}
+      {strokes(SPOT_SIZE - 2 * RIM, STROKE, text)}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   box: { width: SPOT_SIZE, height: SPOT_SIZE, alignItems: 'center', justifyContent: 'center' },
-  part: { position: 'absolute', borderRadius: CORNER.pill },
-  across: { width: SPOT_SIZE, height: 2 },
-  down: { width: 2, height: SPOT_SIZE },
-  ring: { width: 16, height: 16, borderWidth: 2 },
-  middle: { width: 4, height: 4 },
+  stroke: { position: 'absolute', borderRadius: CORNER.pill },
 });
 
 export default SpotCross;
