@@ -85,6 +85,7 @@ module.exports = () => {
       './plugins/withSeoulCleartext',
       './plugins/withoutAndroidBackup',
     ],
+    experiments: { reactCompiler: true },
     extra: { settings: readSettings() },
   };
 };

@@ -20,6 +20,12 @@ const zones = [
     target: folders(layer),
     from: folders(LAYERS.slice(0, index + 1).flat()),
   })),
+  // A screen reads with selectors and changes things with acts. It never meets a store.
+  {
+    target: folders(['navigation', 'screens']),
+    from: './src/state',
+    except: ['./hooks.js', './selectors', './acts'],
+  },
   { target: './src/components', from: './src/api' },
   { target: './src/components', from: './src/device', except: ['./haptics.js'] },
 ];
@@ -35,6 +41,18 @@ module.exports = [
       'import/no-named-as-default-member': 'off',
       // A leaked 0 crashes a phone.
       'react/jsx-no-leaked-render': 'error',
+    },
+  },
+  {
+    files: ['src/{navigation,screens}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "CallExpression[callee.name='act'] > :function:first-child",
+          message: 'Pass an act from src/state/acts. A screen may not reach the stores itself.',
+        },
+      ],
     },
   },
   {

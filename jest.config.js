@@ -7,6 +7,13 @@ const phone = (platform) => ({
   testMatch: ['<rootDir>/tests/app/**/*.test.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js'],
   resolver: 'react-native-worklets/jest/resolver.js',
+  // As in the bundles that ship, the app's components go through the React Compiler.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   // The build of axios for phones needs a native XMLHttpRequest.
   moduleNameMapper: { '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs' },
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>

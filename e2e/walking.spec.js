@@ -35,7 +35,7 @@ const ridesIn = ({ seoul, garages }) => ({
 const squeezed = (text) => text.replace(/[\s_]/g, '');
 
 const expectDistance = (text, trueM) => {
-  if (text.includes("You're here")) return expect(trueM).toBeLessThan(15.5);
+  if (text.includes('Right here')) return expect(trueM).toBeLessThan(15.5);
   const [, figure, unit] = text.match(/([\d.]+) (m|km)\b/);
   const [shownM, slackM] = unit === 'km' ? [1000 * figure, 55] : [Number(figure), 5.5];
   expect(Math.abs(shownM - trueM), text).toBeLessThan(slackM);
@@ -73,7 +73,7 @@ test('every distance on the cards and the sheet is true along a walk, at no call
 
   for (let half = 0; half < 2; half += 1) await rider.drag([290, 300], [80, 240]);
   await page.getByRole('button', { name: /명동성당 앞/ }).click();
-  await expect(rider.byId('point-distance')).toHaveText("You're here");
+  await expect(rider.byId('point-distance')).toHaveText('Right here');
   await expect(rider.byId('usable-offer')).toContainText('270 m');
   const { stationLatitude, stationLongitude } = standIn.dataset.seoul.find((row) =>
     row.stationName.includes('명동성당 앞'),

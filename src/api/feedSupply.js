@@ -71,6 +71,7 @@ export const createFeedSupply = (services) => {
     /** Reads which feeds are saved, for `savedAtOf`. */
     listSaved: savedPoints.list,
     savedAtOf: (feed) => savedPoints.savedAtOf(nameOf(feed)),
+    savedKeys: () => savedPoints.names().map((name) => name.slice(0, name.lastIndexOf('@'))),
     /** The saved copy, or null. */
     load,
     /** A new copy, or a SourceFault. The reply is held against the last copy loaded or fetched. */

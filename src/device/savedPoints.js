@@ -132,6 +132,7 @@ export const createSavedPoints = () => {
   return {
     list,
     load,
+    names: () => index.map(({ name }) => name),
     savedAtOf: (name) => find(name)?.savedAt,
     save: (name, feed, copy) =>
       write(

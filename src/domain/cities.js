@@ -1,8 +1,10 @@
 import { metresOutside, servedRegions } from './coverage';
-import { nearestTo } from './distance';
 import { regionFeeds } from './feeds';
+import { isWanted } from './filters';
 import { SEOUL_CITY_HALL, isInKorea } from './korea';
-import { isUsable } from './mobilityPoint';
+
+// About an hour's journey.
+const NEARBY_CITY_M = 50000;
 
 /**
  * The places that a rider can choose. A city is its first region, plus all the `regions` of that
@@ -23,21 +25,13 @@ export const citiesWith = (config, kinds, centre) => {
   );
 };
 
-/** The feeds to look for a landing in: those of the kinds that are on, if the city has any. */
-export const cityFeeds = (config, { regions }, isOn) =>
-  (regions.some(isOn) ? regions.filter(isOn) : regions).flatMap((one) => regionFeeds(config, one));
+/** From abroad every city is far, and the map is only for looking. */
+export const isHoursAway = (city, centre) =>
+  isInKorea(centre) && metresOutside(city, centre) > NEARBY_CITY_M;
 
-const median = (values) => Float64Array.from(values).sort()[Math.floor(values.length / 2)];
-
-/**
- * Where to take a rider who asks to see a region: a usable vehicle in the thick of it, or null.
- * The region's own centre can be kilometres from any.
- */
-export const landingPoint = (region, points) => {
-  const usable = points.filter((point) => isUsable(point) && metresOutside(region, point) <= 0);
-  const middle = {
-    lat: median(usable.map(({ lat }) => lat)),
-    lng: median(usable.map(({ lng }) => lng)),
-  };
-  return nearestTo(middle, usable);
+/** The feeds to look for a landing in: those that the rider has on, if the city has any. */
+export const cityFeeds = (config, { regions }, { kinds, filters }) => {
+  const feeds = regions.flatMap((region) => regionFeeds(config, region));
+  const on = feeds.filter((feed) => kinds.includes(feed.kind) && isWanted(feed, filters));
+  return on.length > 0 ? on : feeds;
 };

@@ -1,6 +1,10 @@
 const EARTH_RADIUS_M = 6371008.8;
 const WALKING_M_PER_MINUTE = 67;
+const LONGEST_WALK_MINUTES = 30;
 const ARRIVED_M = 15;
+
+// A fix this good can back a figure in steps of 10 m.
+const SHARP_FIX_M = 20;
 
 export const RADIANS = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
@@ -22,9 +26,28 @@ export const formatDistance = (metres, gap = ' ') =>
   metres < 1000 ? `${metres}${gap}m` : `${(round(metres / 100) / 10).toFixed(1)}${gap}km`;
 
 export const hasArrived = (fix, place) =>
-  !fix.approximate && metresBetween(fix, place) <= ARRIVED_M;
+  !fix.approximate && fix.accuracyM <= SHARP_FIX_M && metresBetween(fix, place) <= ARRIVED_M;
 
-export const walkingMinutes = (metres) => Math.max(1, round(metres / WALKING_M_PER_MINUTE));
+/**
+ * A distance from a fix, no finer than its accuracy. `bound` is 'exact', 'about', or 'within' for
+ * a place that the fix cannot tell from the rider's own.
+ */
+export const distanceFromFix = (fix, place) => {
+  if (fix.approximate || fix.accuracyM <= SHARP_FIX_M) {
+    return { metres: roundedMetresBetween(fix, place), bound: 'exact' };
+  }
+  const step = fix.accuracyM <= 75 ? 50 : 100;
+  const metres = metresBetween(fix, place);
+  return metres <= fix.accuracyM
+    ? { metres: Math.ceil(fix.accuracyM / step) * step, bound: 'within' }
+    : { metres: Math.max(1, round(metres / step)) * step, bound: 'about' };
+};
+
+/** Null for a walk that nobody would make. */
+export const walkingMinutes = (metres) => {
+  const minutes = Math.max(1, round(metres / WALKING_M_PER_MINUTE));
+  return minutes <= LONGEST_WALK_MINUTES ? minutes : null;
+};
 
 export const nearestTo = (centre, places) => {
   let nearest = null;

@@ -1,5 +1,5 @@
-import { garageProviders, providersOf, regionsInReach } from './coverage';
-import { cellsCovering } from './garageCells';
+import { garageProviders, providersOf, regionsInReach, servedRegions } from './coverage';
+import { cellsCovering, cellsNamedIn } from './garageCells';
 import { isInKorea } from './korea';
 
 export const GARAGE_SOURCE_KEY = 'portal-car';
@@ -26,13 +26,26 @@ export const regionFeeds = (config, region) =>
     feedOf(region.sourceKey, region.kind, region, [provider]),
   );
 
-const garageFeeds = (config, query, keptCopyOf) => {
+const cellFeeds = (config, cells) => {
   const providers = garageProviders(config);
-  if (providers.length === 0 || !isInKorea(query.centre)) return [];
+  return providers.length > 0
+    ? cells.map((cell) => feedOf(GARAGE_SOURCE_KEY, 'car', cell, providers))
+    : [];
+};
 
-  const choices = cellsCovering(query).map((cell) =>
-    feedOf(GARAGE_SOURCE_KEY, 'car', cell, providers),
-  );
+/** Every garage feed whose reply would hold a search at `centre`, nearest first. */
+export const garageFeedsRound = (config, centre, radiusM = 0) =>
+  isInKorea(centre) ? cellFeeds(config, cellsCovering({ centre, radiusM })) : [];
+
+/** The feeds whose points have names: every region's stations, and the garages among `keys`. */
+export const namedFeeds = (config, keys) => [
+  ...servedRegions(config, 'bike').flatMap((region) => regionFeeds(config, region)),
+  ...cellFeeds(config, keys.flatMap(cellsNamedIn)).filter(({ key }) => keys.includes(key)),
+];
+
+const garageFeeds = (config, { centre, radiusM }, keptCopyOf) => {
+  const choices = garageFeedsRound(config, centre, radiusM);
+  if (choices.length === 0) return [];
   const held = (state) => choices.find((feed) => keptCopyOf(feed) === state);
   return [held('fresh') ?? held('stale') ?? choices[0]];
 };

@@ -17,6 +17,12 @@ const cellAt = (row, column) => ({
   },
 });
 
+/** The cell whose id stands in a feed's key, as a list of one or none. */
+export const cellsNamedIn = (key) => {
+  const [, row, column] = /\/cell-(\d+)-(\d+)\//.exec(key) ?? [];
+  return row ? [cellAt(Number(row), Number(column))] : [];
+};
+
 /** Every cell whose reply holds the whole search, nearest first. */
 export const cellsCovering = ({ centre, radiusM }) => {
   const row = Math.round(centre.lat / CELL_DEGREES.lat);

@@ -1,29 +1,34 @@
 import { looksGrey, minutesToShow } from './freshness';
 import { nearestUsable } from './nearest';
 import { rankPoints } from './ranking';
+import { isQuotaSpent } from './rests';
 import { RADIUS_CHOICES_M } from './userPrefs';
 
 const unique = (values) => Array.from(new Set(values));
 
+const kindsAmong = (feeds) => unique(feeds.map(({ kind }) => kind));
+
 const hasFailed = ({ fault, loading }) => Boolean(fault) && !loading;
 
 /**
- * The costly part of a result, which depends only on the place and the points. `found` has
- * `{ usableCount, first }` for each kind, where `first` may lie beyond the radius.
+ * The costly part of a result, which depends only on the query and the batches. Besides those it
+ * has the ranked `points`, the keys of the `feedsInRing`, and `byKind`, a `{ usableCount, first }`
+ * for each kind, where `first` may lie beyond the radius.
  */
 export const findPoints = (batches, query) => {
   const points = rankPoints(batches, query);
-  const found = Object.fromEntries(query.kinds.map((kind) => [kind, { usableCount: 0 }]));
+  const byKind = Object.fromEntries(query.kinds.map((kind) => [kind, { usableCount: 0 }]));
   const feedsInRing = new Set();
-  for (let index = 0; index < points.length; index += 1) {
-    const point = points[index];
+  for (const point of points) {
     feedsInRing.add(point.feedKey);
-    if (point.usable && found[point.kind].usableCount++ === 0) found[point.kind].first = point;
+    if (!point.usable) continue;
+    byKind[point.kind].usableCount += 1;
+    byKind[point.kind].first ??= point;
   }
   for (const kind of query.kinds) {
-    found[kind].first ??= nearestUsable({ batches, query }, kind, query.centre);
+    byKind[kind].first ??= nearestUsable({ batches, query }, kind, query.centre);
   }
-  return { batches, points, found, feedsInRing };
+  return { query, batches, points, byKind, feedsInRing };
 };
 
 export const searchStatus = (feeds, offline) => {
@@ -42,12 +47,15 @@ const kindState = (feeds, offline, noData) => {
   return noData ? 'noData' : 'ready';
 };
 
+// A kind whose operators here are all off.
+const FILTERED_OUT = { state: 'filteredOut', usableCount: 0, nearest: null, beyond: false };
+
 /**
  * What a kind's chip and card need: its `state`, its `usableCount` (null while unknown), its
  * `nearest` usable point, and whether that lies `beyond` the radius.
  */
-const describeKind = (kind, feeds, { found, feedsInRing }, offline) => {
-  const { usableCount, first } = found[kind];
+const describeKind = (kind, feeds, { byKind, feedsInRing }, offline) => {
+  const { usableCount, first } = byKind[kind];
   const inRing = feeds.some(({ key }) => feedsInRing.has(key));
   const noData = kind === 'bike' && !inRing && feeds.some(({ points }) => points?.length === 0);
   // With a feed missing, "none here" and "the nearest is far off" might both be false.
@@ -61,14 +69,25 @@ const describeKind = (kind, feeds, { found, feedsInRing }, offline) => {
   };
 };
 
-/** What failed, as `{ kind, provider }`. An operator is named while another of its kind shows. */
+/**
+ * What failed, as `{ kind, provider, quotaSpent }`. An operator is named only while another of its
+ * kind shows.
+ */
 const failuresOf = (kind, feeds) => {
   const failed = feeds.filter(hasFailed);
+  const failure = (provider, ofFeeds) => ({
+    kind,
+    provider,
+    quotaSpent: ofFeeds.every(({ fault }) => isQuotaSpent(fault)),
+  });
   if (failed.length === 0) return [];
-  const operators = unique(failed.map(({ providers }) => providers[0]));
-  return failed.length === feeds.length
-    ? [{ kind, provider: null }]
-    : operators.map((provider) => ({ kind, provider }));
+  if (failed.length === feeds.length) return [failure(null, failed)];
+  return unique(failed.map(({ providers }) => providers[0])).map((provider) =>
+    failure(
+      provider,
+      failed.filter(({ providers }) => providers.includes(provider)),
+    ),
+  );
 };
 
 /** The oldest fetch of the live kinds that are shown, else the garages'. */
@@ -82,15 +101,21 @@ const oldestFetch = (shown, feeds) => {
 };
 
 /** The rest of a result, which is cheap to work out again as feeds load, fail and age. */
-export const describeSearch = ({ query, feeds, offline }, ranked) => {
+export const describeSearch = ({ query, feeds, feedsInReach = feeds, offline }, ranked) => {
   const feedsOf = (kind) => feeds.filter((feed) => feed.kind === kind);
+  const isFilteredOut = (kind) =>
+    feedsOf(kind).length === 0 && feedsInReach.some((feed) => feed.kind === kind);
   const kinds = Object.fromEntries(
-    query.kinds.map((kind) => [kind, describeKind(kind, feedsOf(kind), ranked, offline)]),
+    query.kinds.map((kind) => [
+      kind,
+      isFilteredOut(kind) ? FILTERED_OUT : describeKind(kind, feedsOf(kind), ranked, offline),
+    ]),
   );
   const beyond = Object.values(kinds).flatMap((kind) => (kind.beyond ? [kind.nearest] : []));
   const shown = feeds.filter(
     ({ key }) => ranked.feedsInRing.has(key) || beyond.some(({ feedKey }) => feedKey === key),
   );
+  const oldKinds = kindsAmong(shown.filter((feed) => minutesToShow([feed]) !== null));
   const reaches = (radiusM) => beyond.some(({ distanceM }) => distanceM <= radiusM);
   return {
     status: searchStatus(feeds, offline),
@@ -104,6 +129,8 @@ export const describeSearch = ({ query, feeds, offline }, ranked) => {
     shownFeeds: shown.map(({ key }) => key),
     greyFeeds: feeds.filter((feed) => offline || looksGrey(feed)).map(({ key }) => key),
     ageMinutes: minutesToShow(shown),
+    // Null while all that shows is old, and the age need name no kind.
+    oldKinds: oldKinds.length < kindsAmong(shown).length ? oldKinds : null,
     offlineDataTime: offline ? oldestFetch(shown, feeds) : null,
   };
 };

@@ -3,8 +3,6 @@ import { KINDS } from './kinds';
 
 export const RADIUS_CHOICES_M = [500, 1000, 2000];
 
-export const PREFS_FORMAT = 1;
-
 export const DEFAULT_PREFS = {
   enabledKinds: KINDS,
   radiusM: 1000,
@@ -15,19 +13,10 @@ export const DEFAULT_PREFS = {
 
 const degrees = (limit) => z.number().check(z.gte(-limit), z.lte(limit));
 
-const FIELDS = {
+export const PREFS_FIELDS = {
   enabledKinds: z.array(z.enum(KINDS)).check(z.minLength(1)),
   radiusM: z.literal(RADIUS_CHOICES_M),
   analyticsOptOut: z.boolean(),
   lastCentre: z.object({ lat: degrees(90), lng: degrees(180) }),
   locationAsked: z.boolean(),
 };
-
-/** Read field by field, so that one damaged value does not cost the rider the others. */
-export const readPrefs = (stored) =>
-  Object.fromEntries(
-    Object.entries(FIELDS).map(([name, schema]) => [
-      name,
-      schema.safeParse(stored?.[name]).data ?? DEFAULT_PREFS[name],
-    ]),
-  );

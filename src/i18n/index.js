@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
+import { josa } from 'es-hangul';
 import { I18n } from 'i18n-js';
 import { deviceLanguages } from './deviceLanguages';
 import en from './en';
@@ -33,6 +34,9 @@ const inLanguage = (korean, english) => (i18n.locale === 'ko' ? korean : (englis
 /** The name of a region or a provider. */
 export const localName = ({ name, nameEn, displayName, displayNameEn }) =>
   inLanguage(name ?? displayName, nameEn ?? displayNameEn);
+
+/** A name with the particle that Korean puts after a sentence's topic. */
+export const asTopic = (name) => (i18n.locale === 'ko' ? josa(name, '은/는') : name);
 
 export const formatDate = (time) =>
   format(time, t(isThisYear(time) ? 'format_day' : 'format_date'));

@@ -17,6 +17,7 @@ const OPTIONS = {
   presentation: Platform.OS === 'android' ? 'transparentModal' : 'card',
 };
 
+const loadFind = () => require('../screens/find/FindPlaceScreen').default;
 const loadSettings = () => require('../screens/settings/RiderSettingsScreen').default;
 
 const RootStack = () => {
@@ -31,6 +32,7 @@ const RootStack = () => {
       <Stack.Navigator screenOptions={{ ...OPTIONS, contentStyle: { backgroundColor: page } }}>
         <Stack.Screen name="Home" component={MapDrawer} />
         <Stack.Screen name="List" component={NearbyListScreen} />
+        <Stack.Screen name="Find" getComponent={loadFind} />
         <Stack.Screen name="Settings" getComponent={loadSettings} />
       </Stack.Navigator>
     </NavigationContainer>

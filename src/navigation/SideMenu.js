@@ -1,5 +1,5 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import AppText from '../components/common/AppText';
 import Glyph from '../components/common/Glyph';
@@ -7,24 +7,16 @@ import GoldHeader from '../components/common/GoldHeader';
 import Tappable from '../components/common/Tappable';
 import { appVersion } from '../device/settings';
 import { t } from '../i18n';
-import { useApp } from '../state/AppStateProvider';
 import { CORNER, EDGE, SPACE, TYPE } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
 
 const ITEMS = [
   { testID: 'menu-map', route: 'Map', icon: 'map-outline', label: 'map' },
-  {
-    testID: 'choose-city',
-    route: 'Map',
-    icon: 'business-outline',
-    label: 'choose_city',
-    sheet: 'cities',
-  },
+  { testID: 'choose-city', route: 'Find', icon: 'business-outline', label: 'choose_city' },
   { testID: 'menu-settings', route: 'Settings', icon: 'settings-outline', label: 'settings' },
 ];
 
 const SideMenu = ({ navigation }) => {
-  const { map } = useApp();
   const palette = usePalette();
   // A browser would otherwise reach the closed drawer by keyboard and screen reader.
   const closed = useDrawerStatus() === 'closed';
@@ -32,10 +24,9 @@ const SideMenu = ({ navigation }) => {
   if (!closed && !everOpened) setEverOpened(true);
   if (!everOpened) return null;
 
-  const go = (route, sheet) => {
+  const go = (route) => {
     navigation.closeDrawer();
     navigation.navigate(route);
-    if (sheet) map.openSheet({ type: sheet });
   };
   return (
     <View aria-hidden={closed}>
@@ -53,13 +44,13 @@ const SideMenu = ({ navigation }) => {
           </AppText>
         </View>
       </GoldHeader>
-      {ITEMS.map(({ testID, route, icon, label, sheet }) => (
+      {ITEMS.map(({ testID, route, icon, label }) => (
         <Tappable
           key={label}
           // The map has a control with the same id.
-          testID={closed && sheet ? undefined : testID}
+          testID={closed && route === 'Find' ? undefined : testID}
           tabIndex={closed ? -1 : 0}
-          onPress={() => go(route, sheet)}
+          onPress={() => go(route)}
           style={styles.item}
         >
           <Glyph name={icon} size={24} color={palette.text} />
@@ -88,4 +79,4 @@ const styles = StyleSheet.create({
   item: { flexDirection: 'row', alignItems: 'center', gap: SPACE.roomy, padding: EDGE },
 });
 
-export default memo(SideMenu);
+export default SideMenu;

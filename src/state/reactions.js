@@ -1,42 +1,67 @@
-import { t } from '../i18n';
-import { replanFor } from './acts/searching';
-import { refreshFor } from './refreshPolicy';
+// What the app does by itself when derived state changes. None depends on another, or on their order.
+import { cameraToFrame } from '../domain/map/openingView';
+import { OCCASIONS, refresh } from './acts/refreshing';
+import { deriveFlat } from './selectors/derive';
+import { selectPlan, selectQuery } from './selectors/query';
+import { selectResult } from './selectors/result';
+import { selectSheet } from './selectors/sheet';
 
-/** Announces each failed fetch once, and takes the toast away when nothing is failing. */
-const toastFailures = (app) => {
-  const announced = new WeakSet();
-  return ({ feeds, failures }) => {
-    const faults = feeds.flatMap(({ fault, loading }) => (fault && !loading ? [fault] : []));
-    if (failures.length === 0) {
-      if (app.toasts.getState().toast?.text === null) app.toasts.dismiss();
-    } else if (faults.some((fault) => !announced.has(fault))) {
-      faults.forEach((fault) => announced.add(fault));
-      app.toasts.show(null, { label: t('retry'), run: () => refreshFor(app, 'retry') });
-    }
-  };
+const loadNewFeeds = (app, plan) => {
+  plan.forEach(app.feedCache.restore);
+  refresh(app, OCCASIONS.newPlan);
 };
 
-/** Makes the stores follow each other, until the returned clean-up is called. */
+const selectFaults = deriveFlat([selectResult], ({ failures, feeds }) =>
+  failures.length > 0
+    ? feeds.flatMap(({ fault, loading }) => (fault && !loading ? [fault] : []))
+    : [],
+);
+
+/** Announces each failed fetch once, and takes the toast away when nothing is failing. */
+const toastFaults = (app, faults, announced) => {
+  if (faults.some((fault) => !announced.has(fault))) app.toasts.show({ type: 'failures' });
+  faults.forEach((fault) => announced.add(fault));
+  const isToasting = app.read(({ toasts }) => toasts.toast?.type === 'failures');
+  if (isToasting && faults.length === 0) app.toasts.dismiss();
+};
+
+// Not the cards' points, which follow the rider: a walk must not move the map.
+const selectNearestInRing = deriveFlat([selectResult], ({ kinds }) =>
+  Object.values(kinds).flatMap(({ nearest, beyond }) => (nearest && !beyond ? [nearest] : [])),
+);
+
+const selectFrame = deriveFlat(
+  [
+    ({ camera }) => camera.framing,
+    ({ camera }) => camera.covers,
+    (state) => selectQuery(state).centre,
+    ({ camera }) => camera.move.id,
+    selectNearestInRing,
+  ],
+  (framing, covers, centre, moveId, leads) => framing && { covers, centre, moveId, leads },
+);
+
+const keepLeadsInView = (app, frame) => {
+  const view = app.read(({ camera }) => camera.view);
+  const wider = frame && cameraToFrame(view, frame);
+  if (wider) app.camera.jumpTo(wider);
+};
+
+/** So that a sheet whose pile has emptied does not come back when the pile does. */
+const forgetDeadSheet = (app, liveSheet) => {
+  if (liveSheet !== app.read(({ sheet }) => sheet.shown)) app.sheet.show(liveSheet);
+};
+
+/** Runs until the returned clean-up is called. */
 export const startReactions = (app) => {
-  const { preferences, regions, location, map, result, guide } = app;
-  const onChange = (store, names, react) =>
-    store.subscribe((now, before) => {
-      if (result.getState().query && names.some((name) => now[name] !== before[name])) react(now);
-    });
-  const widen = () => map.widenFor(guide.getState().leads);
+  const announced = new WeakSet();
+  const watch = (selector, react) =>
+    app.state.subscribe(selector, (value) => react(app, value), { fireImmediately: true });
   const stops = [
-    onChange(preferences, ['loaded'], () => replanFor(app, 'lateSettings')),
-    onChange(regions, ['config'], () => replanFor(app, 'lateSettings')),
-    onChange(result, ['feeds'], toastFailures(app)),
-    ...[map.dropDeadSheets, guide.pickCards, guide.findSelected, guide.judgeReSearch, widen].map(
-      (react) => onChange(result, ['points', 'kinds'], react),
-    ),
-    onChange(location, ['fix'], guide.pickCards),
-    onChange(location, ['fix', 'grantedSinceSearch'], guide.judgeReSearch),
-    onChange(map, ['mapCentre'], guide.judgeReSearch),
-    onChange(map, ['sheet'], guide.findSelected),
-    onChange(map, ['covers', 'opening'], widen),
-    result.follow(location),
+    watch(selectPlan, loadNewFeeds),
+    watch(selectFaults, (_, faults) => toastFaults(app, faults, announced)),
+    watch(selectFrame, keepLeadsInView),
+    watch(selectSheet, forgetDeadSheet),
   ];
   return () => stops.forEach((stop) => stop());
 };

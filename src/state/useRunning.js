@@ -1,65 +1,25 @@
+// All that runs by itself while the app is open. Each effect undoes what it starts.
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { wentUnanswered } from '../api/sourceFault';
 import { watchOfflineHint } from '../device/connectivity';
 import { watchCurrentPosition } from '../device/currentPosition';
 import { watchForeground } from '../device/foreground';
-import { SEOUL_CITY_HALL } from '../domain/korea';
+import { RETURNING_LASTS_MS } from '../domain/filters';
+import { ageAt } from '../domain/freshness';
 import { TAP_WINDOW_MS } from '../domain/reSearch';
-import { after, pause, waitAtMost } from '../utils/timing';
-import { comeBack, endRest, followNextFix, goOnWithoutFix, recheckLocation } from './acts/locating';
-import { startReactions } from './reactions';
-import { refreshFor } from './refreshPolicy';
+import { after } from '../utils/timing';
+import { FIX_WAIT_MS, isHoldingUp, onFixOverdue, onPosition } from './acts/awaitingFix';
+import { launch } from './acts/launching';
+import { closeTapWindow, comeBack } from './acts/locating';
+import { RECOVERY_DELAYS_MS, tryToRecover } from './acts/recovering';
+import { testOfflineHint } from './acts/refreshing';
 
-const STORAGE_WAIT_MS = 1000;
-const FIRST_SEARCH_WAIT_MS = 250;
-const FIX_WAIT_MS = 2000;
+const selectPlaced = ({ search }) => search.place !== null;
 
-// A phone says that it is back online a little before requests work.
-const RECOVERY_DELAYS_MS = [0, 2000, 4000, 8000];
+// Timers do not run in the background, so each is set anew on a return.
+const selectActive = (state) => selectPlaced(state) && state.location.inForeground;
 
-const launch = async (app, signal) => {
-  const { preferences, regions, feedCache, search, map } = app;
-  regions.fetchHosted(signal);
-  const stored = [preferences.load(), regions.readCached(), feedCache.listSaved()];
-  await waitAtMost(STORAGE_WAIT_MS, Promise.all(stored));
-  if (signal.aborted) return;
-
-  const centre = preferences.getState().prefs.lastCentre ?? SEOUL_CITY_HALL;
-  search.moveTo(centre, 'mapCentre', true);
-  map.openAt(centre);
-  const firstSearch = new Promise((resolve) => {
-    const stop = search.subscribe(({ previewing }) => previewing || resolve(stop()));
-  });
-  followNextFix(app);
-  recheckLocation(app).then((on) => on || app.location.awaitFix(null));
-  await waitAtMost(FIRST_SEARCH_WAIT_MS, firstSearch);
-  await pause(0);
-  search.noteStarted();
-};
-
-const tryToRecover = async (app, tries) => {
-  await refreshFor(app, 'backOnline');
-  if (app.connection.getState().recoveryTries !== tries) return;
-  const unanswered = app.result.getState().feeds?.some(({ fault }) => wentUnanswered(fault));
-  const again = unanswered && tries + 1 < RECOVERY_DELAYS_MS.length;
-  app.connection.noteRecoveryTries(again ? tries + 1 : null);
-};
-
-/** All that runs by itself while the app is open. Each effect undoes what it starts. */
-export const useRunning = (app) => {
-  const { location, search, connection } = app;
-  const searching = useStore(search, ({ query }) => query !== null);
-  const restingSince = useStore(search, (state) => state.restingSince);
-  const inForeground = useStore(location, (state) => state.inForeground);
-  const watching = useStore(location, ({ access }) => access === 'granted') && inForeground;
-  const coarse = useStore(location, (state) => state.coarse);
-  const fixless = useStore(location, ({ access, fix }) => !fix && /granted|unknown/.test(access));
-  const hintedOffline = useStore(connection, (state) => state.hintedOffline);
-  const tries = useStore(connection, (state) => state.recoveryTries);
-
-  useEffect(() => startReactions(app), [app]);
-
+const useLaunch = (app) =>
   useEffect(() => {
     const lifetime = new AbortController();
     launch(app, lifetime.signal);
@@ -69,40 +29,87 @@ export const useRunning = (app) => {
     };
   }, [app]);
 
-  useEffect(() => watchOfflineHint(connection.takeHint), [connection]);
+const useForeground = (app) => {
+  const placed = useStore(app.state, selectPlaced);
+  useEffect(() => {
+    const onReturn = (absentMs) => comeBack(app, absentMs);
+    return placed ? watchForeground({ onReturn, onLeave: app.location.leave }) : undefined;
+  }, [app, placed]);
+};
 
+const usePosition = (app, active) => {
+  const granted = useStore(app.location, ({ access }) => access === 'granted');
+  const coarse = useStore(app.location, (location) => location.coarse);
+  useEffect(() => {
+    if (!active || !granted) return undefined;
+    return watchCurrentPosition((coords) => onPosition(app, coords), { coarse });
+  }, [app, active, granted, coarse]);
+
+  const wait = useStore(app.fixWait);
   useEffect(
-    () => (watching ? watchCurrentPosition(location.takeCoords, { coarse }) : undefined),
-    [location, watching, coarse],
+    () => (active && isHoldingUp(wait) ? after(FIX_WAIT_MS, () => onFixOverdue(app)) : undefined),
+    [app, active, wait],
   );
+};
 
-  useEffect(() => {
-    const onReturn = (absentMs) => {
-      app.handOff.release();
-      comeBack(app, absentMs);
-    };
-    return searching ? watchForeground({ onReturn, onLeave: app.location.leave }) : undefined;
-  }, [app, searching]);
-
-  useEffect(() => {
-    if (!searching || !fixless || !inForeground) return undefined;
-    return after(FIX_WAIT_MS, () => {
-      app.location.noteOverdue();
-      if (app.location.getState().onNextFix) goOnWithoutFix(app);
-    });
-  }, [app, searching, fixless, inForeground]);
-
+const useTapWindow = (app) => {
+  const openedAt = useStore(app.tapWindow, (window) => window.openedAt);
   useEffect(
-    () => (restingSince === null ? undefined : after(TAP_WINDOW_MS, () => endRest(app))),
-    [app, restingSince],
+    () => (openedAt === null ? undefined : after(TAP_WINDOW_MS, () => closeTapWindow(app))),
+    [app, openedAt],
   );
+};
 
+const useNetwork = (app, active) => {
+  useEffect(() => watchOfflineHint(app.connection.takeHint), [app]);
+
+  const hintedOffline = useStore(app.connection, (connection) => connection.hintedOffline);
   useEffect(() => {
-    if (hintedOffline && app.location.getState().inForeground) refreshFor(app, 'offlineHint');
+    if (hintedOffline && app.read(selectActive)) testOfflineHint(app);
   }, [app, hintedOffline]);
 
+  const tries = useStore(app.connection, ({ recoveryTries }) => recoveryTries);
   useEffect(() => {
-    if (tries === null || !inForeground) return undefined;
+    if (tries === null || !active) return undefined;
     return after(RECOVERY_DELAYS_MS[tries], () => tryToRecover(app, tries));
-  }, [app, tries, inForeground]);
+  }, [app, tries, active]);
+};
+
+/** Wakes the screens each time that some feed is another minute old. It spends no call. */
+const useAgeing = (app, active) =>
+  useEffect(() => {
+    if (!active) return undefined;
+    let stopTimer;
+    const setTimer = () => {
+      stopTimer?.();
+      stopTimer = after(app.feedCache.msToNextMinute(), () => {
+        app.noteTimePassed();
+        setTimer();
+      });
+    };
+    setTimer();
+    const stopListening = app.feedCache.subscribe(setTimer);
+    return () => {
+      stopListening();
+      stopTimer();
+    };
+  }, [app, active]);
+
+const useReturningLimit = (app, active) => {
+  const since = useStore(app.returning, (returning) => returning.since);
+  useEffect(() => {
+    if (since === null || !active) return undefined;
+    return after(Math.max(0, RETURNING_LASTS_MS - ageAt(Date.now(), since)), app.returning.end);
+  }, [app, since, active]);
+};
+
+export const useRunning = (app) => {
+  const active = useStore(app.state, selectActive);
+  useLaunch(app);
+  useForeground(app);
+  usePosition(app, active);
+  useTapWindow(app);
+  useNetwork(app, active);
+  useAgeing(app, active);
+  useReturningLimit(app, active);
 };

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { regions } from '../../config/regions.json';
+import { bikeRow } from '../../stand-in/rows';
 import { phone } from '../support/phone';
-import { CITY_HALL, SEJONG, frozenFleet, northOf } from '../support/places';
+import { BUSAN, CITY_HALL, SEJONG, frozenFleet, northOf } from '../support/places';
+import { getInSight } from '../support/sight';
 import {
   EVEN_IF_COVERED,
   expectRingAt,
@@ -13,8 +15,8 @@ import {
   openSettings,
   seeText,
   tap,
-  tapLabel,
   tapText,
+  textIn,
   withServices,
   zoomOut,
 } from '../support/wholeApp';
@@ -22,12 +24,14 @@ import {
 const rig = withServices();
 
 const STATION = northOf(SEJONG, -300);
+const CHANGWON = { lat: 35.228, lng: 128.681 };
+const GOLD = { backgroundColor: '#FCC014' };
 
 const chooseSejong = async () => {
   phone.permission = 'denied';
   await launch();
   await tap('choose-city');
-  await tap('city-sejong');
+  await tap('found-sejong');
 };
 
 test.each([
@@ -40,41 +44,84 @@ test.each([
   await zoomOut();
   await goThere();
   await tap('choose-city', EVEN_IF_COVERED);
-  expect(screen.getAllByTestId(/^city-/)).toHaveLength(
+  expect(screen.getByTestId('find-input').props.autoFocus).toBe(false);
+  expect(screen.getAllByTestId(/^found-/)).toHaveLength(
     new Set(regions.map(({ name }) => name)).size,
   );
 
-  await tap('city-sejong');
+  await tap('found-sejong');
   expectRingAt(STATION);
-  expect([mapZoom(), isShown('cities-sheet')]).toEqual([expect.closeTo(16), false]);
+  expect([mapZoom(), isShown('list-button')]).toEqual([expect.closeTo(16), true]);
 });
 
-test('a trip survives an unrelated chip', async () => {
+test('a trip shows that it is under way, and lands with the first reply', async () => {
   rig.standIn.hold('portal-scooter');
   const release = rig.standIn.hold('portal-bike');
   await chooseSejong();
-  expect(screen.getByTestId('city-sejong')).toBeBusy();
-  await tap('chip-car');
+  expect(screen.getByTestId('found-sejong')).toBeBusy();
   await happen(release);
   expectRingAt(STATION);
 });
 
-test('closing the sheet calls the trip off', async () => {
+test('going back calls the trip off', async () => {
   const releases = ['portal-scooter', 'portal-bike'].map((source) => rig.standIn.hold(source));
   await chooseSejong();
-  await tapLabel('Close');
+  await tap('back');
   await happen(() => releases.forEach((release) => release()));
   expectRingAt(CITY_HALL);
 });
 
-test('a trip never lands on frozen scooters, and a failed one offers Retry', async () => {
+test('a trip never lands on frozen scooters, and a failed one can be tried again', async () => {
   rig.standIn.dataset.scooters = { '12-ALPACA': frozenFleet() };
   rig.standIn.tell('portal-bike', { form: 'http-500' });
   await chooseSejong();
   await seeText("Couldn't load Sejong.");
+  expect(textIn('found-sejong')).toContain("Couldn't load");
   expectRingAt(CITY_HALL);
 
   rig.standIn.tell('all');
-  await tapText('Retry');
+  await tap('found-sejong');
   expectRingAt(STATION);
+});
+
+test('Seoul is entered at City Hall, with its bikes turned on', async () => {
+  await launchAt(SEJONG);
+  await tap('chip-bike');
+  await tap('find');
+  await tap('found-seoul');
+  expectRingAt(CITY_HALL);
+  expect(textIn('nearest-bike')).toContain('Station NEAR');
+});
+
+describe('in Busan, the offer moves on from an empty Gijang', () => {
+  beforeEach(async () => {
+    const code = '4812000000';
+    rig.standIn.dataset.bikes[code] = [
+      bikeRow({ id: 'C', name: '창원시청', bikes: 4, code, ...CHANGWON }),
+    ];
+    await launchAt(BUSAN);
+  });
+
+  test.each([
+    ['under the chip', () => tap('notice-bike')],
+    ['on the map', () => tap('chip-car')],
+  ])('%s', async (_, goThere) => {
+    await goThere();
+    await tapText('Go to Gijang (Busan)');
+    await seeText('Gijang (Busan) has no rides right now.');
+    await tapText('Go to Changwon');
+    expectRingAt(CHANGWON);
+    await tap('find');
+    expect(textIn('found-gijang')).toContain('No rides right now');
+  });
+});
+
+test('from Jeju, a city that is hours away says how far, and is not the main action', async () => {
+  await launchAt({ lat: 33.4996, lng: 126.5312 });
+  await tap('chip-car');
+  expect(screen.getByLabelText('Choose a city')).toHaveStyle(GOLD);
+  expect(screen.getByLabelText(/^Go to Yeosu/)).not.toHaveStyle(GOLD);
+  await tap('notice-bike');
+  expect(textIn('city-offer')).toMatch(/^Go to Yeosu\n17\d(\.\d)? km away$/);
+  expect(getInSight('city-offer')).not.toHaveStyle(GOLD);
 });

@@ -55,7 +55,8 @@ describe('after an absence', () => {
 
   test.each([
     [10, 1500, 1500],
-    [9, 1500, 0],
+    [9, 900, 0],
+    [2, 1500, 1500],
     [10, 190, 0],
   ])(
     'of %d minutes, %d m away, the search is %d m from where it was',
@@ -69,13 +70,20 @@ describe('after an absence', () => {
     },
   );
 
-  test('a search of the map centre stays where it was', async () => {
-    await launchAt(CITY_HALL);
-    await dragTo(at(700));
-    await tap('re-search');
-    await comeBackAt(at(9000), 20 * MINUTE);
-    expectRingAt(at(700));
-  });
+  test.each([
+    [20, 9000, 9000],
+    [20, 100, 700],
+    [9, 9000, 700],
+  ])(
+    'of %d minutes, %d m away, a search of the map centre is at %d m',
+    async (minutes, walked, spot) => {
+      await launchAt(CITY_HALL);
+      await dragTo(at(700));
+      await tap('re-search');
+      await comeBackAt(at(walked), minutes * MINUTE);
+      expectRingAt(at(spot));
+    },
+  );
 
   test('with no fix in two seconds, the same map is refreshed', async () => {
     await launchAt(CITY_HALL);

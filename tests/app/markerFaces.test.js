@@ -4,6 +4,7 @@ import { operatorLook } from '../../src/components/common/operatorLook';
 import MarkerFace from '../../src/components/map/faces/MarkerFace';
 import { toMarkers } from '../../src/components/map/markers';
 import { createClusterer } from '../../src/domain/map/clustering';
+import { DEFAULT_MINIMUMS } from '../../src/domain/mobilityPoint';
 import { followDeviceLanguage, localName } from '../../src/i18n';
 import { deviceLanguages } from '../../src/i18n/deviceLanguages';
 import { PALETTES } from '../../src/theme/palette';
@@ -29,7 +30,12 @@ const draw = (found, { nearest = false, selectedId, oldKind } = {}) => {
     ...PHONE,
   });
   const isGrey = ({ kind, frozen }) => Boolean(frozen) || kind === oldKind;
-  const markers = toMarkers(clusters, { providers, selectedId, isGrey });
+  const markers = toMarkers(clusters, {
+    providers,
+    minimums: DEFAULT_MINIMUMS,
+    selectedId,
+    isGrey,
+  });
   expect(markers).toHaveLength(1);
   render(<MarkerFace {...markers[0].face} scheme="light" />);
   return { ...markers[0], drawn: JSON.stringify(screen.toJSON()) };
@@ -42,7 +48,7 @@ test('the nearest station is gold, and counts only the usable points under it', 
   const marker = draw([at('bike', 'a', 100), at('bike', 'b', 110), empty], { nearest: true });
   expect(marker).toMatchObject({
     testID: 'marker-a',
-    label: expect.stringMatching(/1 more here$/),
+    label: expect.stringMatching(/1 more station nearby$/),
   });
   expect(marker.drawn).toContain(PALETTES.light.accent);
   ['Eoulling', '3', '+1'].forEach((text) => expect(screen.getByText(text)).toBeTruthy());

@@ -6,6 +6,7 @@ import { SECOND } from '../support/clocks';
 import { withMapQuirks } from '../support/mapsDouble';
 import { phone } from '../support/phone';
 import { CITY_HALL, SEJONG, northOf, smallDataset, station } from '../support/places';
+import { getInSight } from '../support/sight';
 import {
   dragSheet,
   dragTo,
@@ -77,6 +78,18 @@ describe('on a map that does not report its moves', () => {
     expect(phone.map.durations.at(-1)).toBeGreaterThan(0);
     expect(markerIds()).toEqual(BOTH_STATIONS);
   });
+});
+
+test.each([
+  ['just after a command is an earlier move', 0, false],
+  ['later is a pan, as by a screen reader', 2 * SECOND, true],
+])('a report from elsewhere that comes with no touch %s', async (_, pauseMs, isPan) => {
+  await launchAt(CITY_HALL);
+  await tap('locate');
+  await wait(pauseMs);
+  phone.map.region = { ...phone.map.region, latitude: northOf(CITY_HALL, 900).lat };
+  await happen(() => phone.map.settle());
+  expect(reSearch().props.accessibilityState.disabled).toBe(!isPan);
 });
 
 describe('on a map whose reports repeat and are a little off', () => {
@@ -151,7 +164,7 @@ describe('on a map that loses moves under another screen, and is then ready agai
       await layOutSheet(300);
     });
     const { latitude, latitudeDelta } = phone.map.region;
-    const point = screen.getByTestId('marker-seoulbike:NEAR').props.coordinate;
+    const point = getInSight('marker-seoulbike:NEAR').props.coordinate;
     expect(Math.abs(point.latitude - latitude)).toBeLessThan(latitudeDelta / 2);
   });
 

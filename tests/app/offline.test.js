@@ -51,14 +51,14 @@ test("a failed operator's older points stay, grey, until Retry works", async () 
   await launchAt(SEJONG);
   rig.standIn.tell('portal-scooter', { form: 'http-500', operator: 'GBIKE' });
   await leaveAndReturn(() => wait(2 * MINUTE));
-  await seeText('GCOO data unavailable');
+  await seeText('Scooter data unavailable (GCOO)');
   await searchEnds();
   expect(IN_SEJONG.filter(isGreyMarker)).toEqual(['gcoo:G1']);
 
   rig.standIn.tell('all');
   await tap('notice-scooter');
   await eventually(() => expect(isGreyMarker('gcoo:G1')).toBe(false));
-  await gone('GCOO data unavailable');
+  await gone('Scooter data unavailable (GCOO)');
 });
 
 test('a slow source holds up no other', async () => {

@@ -19,6 +19,7 @@ import {
   searchEnds,
   see,
   tap,
+  tapMyLocation,
   tapText,
   wait,
   withServices,
@@ -117,6 +118,17 @@ describe('left alone', () => {
   });
 });
 
+test("the age names the kind that is old, whose chip's count goes grey with it", async () => {
+  const badges = () => screen.getAllByTestId('chip-badge');
+  await launchAt(CITY_HALL);
+  await skip(3 * HOUR);
+  expect(ageText()).toMatch(/Bikes · 3 h ago$/);
+  expect(badges()[0]).toHaveStyle({ backgroundColor: '#6B7280' });
+  expect(badges()[1]).toHaveStyle({ backgroundColor: '#FCC014' });
+  await tap('chip-car');
+  expect(ageText()).not.toContain('Bikes');
+});
+
 describe('a tap on the age refreshes', () => {
   test('on the map, for a rider without location too', async () => {
     phone.permission = 'denied';
@@ -168,7 +180,7 @@ describe('old points stay old until new ones have come', () => {
     expectLive('eoulling:SJ');
 
     rig.holdReplies();
-    await tap('locate');
+    await tapMyLocation();
     await expectOldUntilAnswered(NEAR, '10 min ago');
   });
 

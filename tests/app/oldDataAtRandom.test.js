@@ -15,6 +15,7 @@ import {
   quit,
   tap,
   tapLabel,
+  tapMyLocation,
   wait,
   withServices,
 } from '../support/wholeApp';
@@ -92,7 +93,7 @@ const ACTS = {
   list: () => tapIfShown('list-button'),
   back: () => tapIfShown('back'),
   age: () => tapIfShown('data-age'),
-  locate: onTheMap(() => tap('locate')),
+  locate: onTheMap(() => tapMyLocation()),
   chip: onTheMap((pick) => tap(oneOf(['chip-bike', 'chip-scooter'], pick))),
   radius: onTheMap((pick) => chooseRadius(oneOf(['500 m', '1 km', '2 km'], pick))),
   search: onTheMap(async (pick) => {

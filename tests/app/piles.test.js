@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { bikeRow } from '../../stand-in/rows';
 import { SECOND } from '../support/clocks';
 import { SEJONG, northOf, scooter } from '../support/places';
 import {
@@ -15,6 +16,7 @@ import {
   textIn,
   wait,
   withServices,
+  zoomOut,
 } from '../support/wholeApp';
 
 const rig = withServices();
@@ -47,11 +49,11 @@ test('the nearest marker counts what lies under it, and its sheet leads there an
   await launchAt(SEJONG);
   expect(textIn('marker-gcoo:P0')).toMatch(/50%\+2$/);
   await tap('marker-gcoo:P0');
-  await tapText('2 more here');
+  await tapText('2 more scooters nearby');
   await tap('choice-gcoo:P2');
   expect(textIn('point-sheet')).toContain('Battery 52%');
   await tap('sheet-back');
-  expect(textIn('choices-sheet')).toContain('3 at this spot');
+  expect(textIn('choices-sheet')).toContain('3 scooters');
   await tap('sheet-back');
   expect(textIn('point-sheet')).toContain('Battery 50%');
 });
@@ -62,7 +64,28 @@ test('where a pile has flat scooters, the sheet explains why its marker counts f
   await launchAt(SEJONG);
   expect(textIn('marker-gcoo:P0')).toMatch(/\+1$/);
   await tap('marker-gcoo:P0');
-  expect(textIn('more-here')).toMatch(/^2 more here1 usable now/);
+  expect(textIn('more-here')).toMatch(/^1 more scooter nearby1 not usable now/);
+});
+
+test("a chooser's figures are its marker's, with stations and flat scooters apart", async () => {
+  park(50, 400, 400, 400);
+  const { scooters, bikes } = rig.standIn.dataset;
+  scooters['12-GBIKE'].push(scooter('FLAT', northOf(SEJONG, 400), 3));
+  const code = '3611000000';
+  bikes[code].push(bikeRow({ id: 'B', name: '곁', bikes: 7, code, ...northOf(SEJONG, 401) }));
+  await launchAt(SEJONG);
+  expect(textIn(/^cluster-/)).toMatch(/^\D*7\D*3$/);
+  await tap(/^cluster-/);
+  expect(textIn('choices-sheet')).toMatch(/^7 bikes at 1 station, 3 scooters.*1 not usable now/);
+});
+
+test('an open sheet stops counting a pile that a zoom has parted', async () => {
+  park(100, 130);
+  await launchAt(SEJONG);
+  await tap('marker-gcoo:P0');
+  expect(textIn('more-here')).toContain('1 more scooter nearby');
+  await zoomOut(0.003);
+  expect([isShown('point-sheet'), isShown('more-here')]).toEqual([true, false]);
 });
 
 test('a tap on a cluster zooms to its nearest member, and is not a pan', async () => {
@@ -85,7 +108,7 @@ describe('a pile that no zoom can part', () => {
     expect(screen.getAllByTestId(/^choice-/)).toHaveLength(25);
     park(50, 400, 400);
     await refresh();
-    expect(textIn('choices-sheet')).toContain('2 at this spot');
+    expect(textIn('choices-sheet')).toContain('2 scooters');
     park(50);
     await refresh();
     expectControlsBack();

@@ -50,7 +50,7 @@ test('says when the scooter has gone', async () => {
 test('leads from an empty station to the nearest usable one', async () => {
   await launchAt(CITY_HALL);
   await tap('marker-seoulbike:EMPTY');
-  await tapText(/^Nearest usable/);
+  await tapText(/^Nearest with a bike/);
   expect(sheet().getByText('Station NEAR')).toBeOnTheScreen();
 });
 

@@ -11,6 +11,7 @@ import {
   eventually,
   expectRingAt,
   happen,
+  isShown,
   launch,
   launchAt,
   leaveAndReturn,
@@ -121,10 +122,34 @@ describe('the button', () => {
 
   test('shares its two seconds with the locate control', async () => {
     await searchFrom(at(1000));
+    await dragTo(at(2000));
     await tap('locate');
     expectSearchAt(at(1000), 'mapCentre');
     await wait(2 * SECOND);
     expectSearchAt(CITY_HALL, 'gps');
+  });
+
+  test('takes the place of the locate control while it says My location', async () => {
+    await searchFrom(at(1000));
+    expect([button(), isShown('locate')]).toEqual(['My location', false]);
+  });
+
+  test.each([
+    ['My location', () => tap('re-search'), at(1500)],
+    ['Search here', () => searchFrom(at(2000)), at(1000)],
+  ])('forgets a waiting %s once a pan has overruled it', async (_, tapAgain, pannedTo) => {
+    await searchFrom(at(1000));
+    await tapAgain();
+    await dragTo(pannedTo);
+    await wait(3 * SECOND);
+    expect(searches).toHaveLength(2);
+    expectMapAt(pannedTo);
+  });
+
+  test('marks a searched spot that is not where the rider is', async () => {
+    expect(isShown('searched-spot')).toBe(false);
+    await searchFrom(at(1000));
+    expect(isShown('searched-spot')).toBe(true);
   });
 
   test('ignores the late replies of an earlier search', async () => {
@@ -135,7 +160,7 @@ describe('the button', () => {
     await wait(2 * SECOND);
     expect(rig.pending).not.toEqual([]);
 
-    await tap('locate');
+    await tap('re-search');
     await rig.answerAll();
     expectSearchAt(CITY_HALL, 'gps');
     expect(markerLabels()).toEqual(shown);

@@ -2,10 +2,21 @@ import { screen, within } from '@testing-library/react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { phone } from '../support/phone';
-import { CITY_HALL } from '../support/places';
-import { happen, isShown, launchAt, openList, tap, wait, withServices } from '../support/wholeApp';
+import { CITY_HALL, garage, northOf } from '../support/places';
+import {
+  happen,
+  isShown,
+  launchAt,
+  openList,
+  quit,
+  tap,
+  textIn,
+  wait,
+  walk,
+  withServices,
+} from '../support/wholeApp';
 
-withServices();
+const rig = withServices();
 
 beforeEach(() => launchAt(CITY_HALL));
 
@@ -42,6 +53,37 @@ test('a control that was there all along takes both touches', async () => {
   expect(hasBikesOff()).toBe(true);
   await touch('chip-bike');
   expect(hasBikesOff()).toBe(false);
+});
+
+describe('a card that changes under the finger', () => {
+  const button = () => screen.getByTestId('nearest-open-car');
+  const event = { nativeEvent: {}, persist: () => {}, currentTarget: { measure: () => {} } };
+
+  beforeEach(async () => {
+    await quit();
+    phone.stored.clear();
+    phone.installed = ['socar-v2://', 'greencar://'];
+    rig.standIn.dataset.garages = [
+      garage('S', northOf(CITY_HALL, 60)),
+      garage('G', northOf(CITY_HALL, -70), '2'),
+    ];
+    await launchAt(CITY_HALL);
+    await happen(() => button().props.onResponderGrant(event));
+    await walk(northOf(CITY_HALL, -15));
+    expect(textIn('nearest-car')).toContain('G car');
+  });
+
+  test('opens what it showed when pressed', async () => {
+    await happen(() => button().props.onResponderRelease(event));
+    expect(phone.opened).toEqual(['socar-v2://']);
+  });
+
+  test('opens what it shows now for a screen reader, once that touch is called off', async () => {
+    await happen(() => button().props.onResponderTerminate(event));
+    await wait(1000);
+    await tap('nearest-open-car');
+    expect(phone.opened).toEqual(['greencar://']);
+  });
 });
 
 describe('the sheet', () => {

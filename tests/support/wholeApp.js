@@ -11,6 +11,7 @@ import { createStandIn } from '../../stand-in/standIn';
 import { SECOND, msToNextTimer, passTime, resetClocks } from './clocks';
 import { phone, resetPhone, setAppState, setConnected, standAt, walkTo } from './phone';
 import { smallDataset } from './places';
+import { allInSight, getInSight } from './sight';
 import { quiet, serve } from './traffic';
 
 export const EVEN_IF_COVERED = { includeHiddenElements: true };
@@ -114,7 +115,7 @@ export const withServices = (makeDataset = smallDataset) => {
   return rig;
 };
 
-export const see = (testID) => eventually(() => screen.getByTestId(testID));
+export const see = (testID) => eventually(() => getInSight(testID));
 
 export const seeText = (text) => eventually(() => screen.getByText(text));
 
@@ -122,7 +123,8 @@ export const gone = (text) => eventually(() => expect(screen.queryAllByText(text
 
 const press = (element) => happen(() => fireEvent.press(element));
 
-export const tap = (testID, options) => press(screen.getByTestId(testID, options));
+export const tap = (testID, options) =>
+  press(options ? screen.getByTestId(testID, options) : getInSight(testID));
 
 export const tapText = async (text) => press(await seeText(text));
 
@@ -142,10 +144,10 @@ export const dragSheet = (translationY) =>
     ]),
   );
 
-/** Pinches the map until it shows about 3 km each way, whatever zoom it opened at. */
-export const zoomOut = () => {
+/** Pinches the map until it shows about 3 km each way, or so many degrees across. */
+export const zoomOut = (longitudeDelta = 0.06) => {
   const { map } = phone;
-  map.region = { ...map.region, latitudeDelta: 0.08, longitudeDelta: 0.06 };
+  map.region = { ...map.region, latitudeDelta: (4 / 3) * longitudeDelta, longitudeDelta };
   return dragTo(toPlace(map.region));
 };
 
@@ -202,15 +204,21 @@ export const chooseRadius = async (label) => {
   await tap('back');
 };
 
+/** Opens the filters, taps each choice, and closes them. */
+export const setFilters = async (...choices) => {
+  for (const testID of ['filters', ...choices, 'filter-done']) await tap(testID);
+};
+
+/** The locate control gives way to the re-search button while that says "My location". */
+export const tapMyLocation = () => tap(isShown('locate') ? 'locate' : 're-search');
+
 export const openList = async () => {
   await tap('list-button');
   await see('list');
 };
 
 const idsAfter = (prefix) =>
-  screen
-    .queryAllByTestId(new RegExp(`^${prefix}`))
-    .map(({ props }) => props.testID.slice(prefix.length));
+  allInSight(new RegExp(`^${prefix}`)).map(({ props }) => props.testID.slice(prefix.length));
 
 export const markerIds = () => idsAfter('marker-').sort();
 
@@ -219,10 +227,9 @@ export const markersBecome = (ids) => eventually(() => expect(markerIds()).toEqu
 export const rowIds = () => idsAfter('row-');
 
 export const markerLabels = () =>
-  screen.queryAllByTestId(/^(marker|cluster)-/).map(({ props }) => props.accessibilityLabel);
+  allInSight(/^(marker|cluster)-/).map(({ props }) => props.accessibilityLabel);
 
-export const isGrey = (testID) =>
-  screen.getByTestId(testID).props.accessibilityLabel.includes('Old data');
+export const isGrey = (testID) => getInSight(testID).props.accessibilityLabel.includes('Old data');
 
 export const isGreyMarker = (id) => isGrey(`marker-${id}`);
 
@@ -230,8 +237,8 @@ const textOf = (node) => (typeof node === 'string' ? node : node.children.map(te
 
 /** All the text of an element, or null if it is not on the screen in front. */
 export const textIn = (testID) => {
-  const element = screen.queryByTestId(testID);
-  return element && textOf(element);
+  const [element] = allInSight(testID);
+  return element ? textOf(element) : null;
 };
 
 export const isShown = (testID) => textIn(testID) !== null;

@@ -26,8 +26,8 @@ class CrashBoundary extends Component {
 
   render() {
     if (!this.state.crashed) return this.props.children;
-    const action = { label: t('start_again'), run: this.startAgain };
-    return <NothingHere icon="alert-circle-outline" title={t('crash_title')} action={action} />;
+    const actions = [{ label: t('start_again'), onPress: this.startAgain }];
+    return <NothingHere icon="alert-circle-outline" title={t('crash_title')} actions={actions} />;
   }
 }
 

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { glyphOf } from './glyphSets';
 
 const Glyph = ({ name, size, color }) => {
@@ -6,4 +5,4 @@ const Glyph = ({ name, size, color }) => {
   return <IconSet name={icon} size={size} color={color} aria-hidden />;
 };
 
-export default memo(Glyph);
+export default Glyph;

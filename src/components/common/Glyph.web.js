@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { glyphOf } from './glyphSets';
 
 // The icon sets' own components wait for their font, at several times the cost. A browser need not.
@@ -11,4 +10,4 @@ const Glyph = ({ name, size, color }) => {
   );
 };
 
-export default memo(Glyph);
+export default Glyph;

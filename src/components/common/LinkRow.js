@@ -6,10 +6,19 @@ import Glyph from './Glyph';
 import Tappable from './Tappable';
 
 /** A row that leads somewhere else. */
-const LinkRow = ({ label, detail, icon = 'chevron-forward', busy = false, style, ...rest }) => {
+const LinkRow = ({
+  leading,
+  label,
+  detail,
+  icon = 'chevron-forward',
+  busy = false,
+  style,
+  ...rest
+}) => {
   const palette = usePalette();
   return (
     <Tappable aria-busy={busy} style={[styles.row, style]} {...rest}>
+      {leading}
       <View style={styles.lines}>
         <AppText size={TYPE.lead} bold>
           {label}

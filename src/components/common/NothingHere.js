@@ -5,17 +5,29 @@ import AppText from './AppText';
 import Glyph from './Glyph';
 import PillButton from './PillButton';
 
-const NothingHere = ({ icon, title, action, wrong = true }) => {
+/** `actions` are PillButton's props. With no `icon` it is compact, for sharing a screen. */
+const NothingHere = ({ icon, title, detail, actions = [], wrong = true }) => {
   const palette = usePalette();
   return (
-    <View style={[styles.page, { backgroundColor: palette.page }]}>
-      <View style={[styles.circle, { backgroundColor: wrong ? palette.notice : palette.chipOff }]}>
-        <Glyph name={icon} size={48} color={wrong ? palette.onNotice : palette.onChipOff} />
-      </View>
-      <AppText size={TYPE.heading} bold style={styles.title}>
+    <View style={[styles.page, icon ? styles.roomy : null, { backgroundColor: palette.page }]}>
+      {icon ? (
+        <View
+          style={[styles.circle, { backgroundColor: wrong ? palette.notice : palette.chipOff }]}
+        >
+          <Glyph name={icon} size={48} color={wrong ? palette.onNotice : palette.onChipOff} />
+        </View>
+      ) : null}
+      <AppText size={icon ? TYPE.heading : TYPE.lead} bold style={styles.title}>
         {title}
       </AppText>
-      {action ? <PillButton label={action.label} onPress={action.run} /> : null}
+      {detail ? (
+        <AppText tone="secondary" style={styles.title}>
+          {detail}
+        </AppText>
+      ) : null}
+      {actions.map((action) => (
+        <PillButton key={action.label} {...action} />
+      ))}
     </View>
   );
 };
@@ -25,9 +37,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACE.wide,
-    padding: SPACE.vast,
+    gap: SPACE.cosy,
+    padding: SPACE.roomy,
   },
+  roomy: { gap: SPACE.roomy, padding: SPACE.wide },
   circle: {
     width: 100,
     height: 100,

@@ -1,6 +1,5 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { localName, t } from '../../i18n';
+import { t } from '../../i18n';
 import { EDGE, SPACE, TOUCH, TYPE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 import AppText from './AppText';
@@ -10,9 +9,8 @@ import OperatorIcon from './OperatorIcon';
 import {
   dataTimeText,
   detailText,
-  dotted,
   figureText,
-  pointTitle,
+  shortfallText,
   spoken,
   spokenPoint,
 } from './pointText';
@@ -21,20 +19,21 @@ import Tappable from './Tappable';
 export const ROW_HEIGHT = 76;
 
 /** `hint` stands under the distance. With `onShow`, the row has a pin that shows it on the map. */
-const PointRow = ({ point, provider, grey, distance, hint, onPress, onShow, ...rest }) => {
+const PointRow = ({ point, look, distance, hint, onShow, ...rest }) => {
   const palette = usePalette();
+  const { provider, grey } = look;
   const tone = point.usable && !grey ? 'text' : 'secondary';
-  const title = pointTitle(point, provider);
+  // The icon names the operator.
+  const title = point.name ?? t(`kind_${point.kind}`);
   const figure = figureText(point);
   const detail = point.frozen
     ? dataTimeText(point)
-    : dotted(detailText(point), point.name && localName(provider));
+    : (shortfallText(point, look) ?? detailText(point));
   return (
     <View style={styles.row}>
       <Tappable
-        aria-label={spoken(spokenPoint(point, provider, grey), distance, hint)}
+        aria-label={spoken(spokenPoint(point, look), distance, hint)}
         meaning={point.id}
-        onPress={() => onPress(point, provider)}
         style={[styles.row, styles.main, onShow ? styles.beforePin : null]}
         {...rest}
       >
@@ -69,7 +68,7 @@ const PointRow = ({ point, provider, grey, distance, hint, onPress, onShow, ...r
           testID={`show-${point.id}`}
           aria-label={t('show_on_map', { name: title })}
           meaning={point.id}
-          onPress={() => onShow(point)}
+          onPress={onShow}
           style={styles.pin}
         >
           <Glyph name="location-outline" size={22} color={palette.text} />
@@ -101,4 +100,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default memo(PointRow);
+export default PointRow;

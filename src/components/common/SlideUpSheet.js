@@ -1,4 +1,5 @@
-import { Platform, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Surface } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
@@ -6,50 +7,89 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
 import { CORNER, EDGE, SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
+import { moveFocusTo, watchEscape } from './dialogFocus';
 import RoundButton from './RoundButton';
 import { useSheetDrag } from './useSheetDrag';
 
-const MOST_OF_SCREEN = 0.68;
 const BUTTON_ROOM = 56;
 
 /**
- * A sheet with no scrim, so that the map behind it stays live. It is dragged by its handle and
- * header alone, so its body can scroll. `footer` never scrolls away.
+ * A dialog named `label`, with no scrim, so that the map behind it stays live to a finger. It is
+ * dragged by its handle and header alone, so its body can scroll. `footer` never scrolls away.
  */
-const SlideUpSheet = ({ header, footer, children, bodyHeight, onBack, onClose, testID }) => {
+const SlideUpSheet = ({
+  label,
+  header,
+  headerAction,
+  footer,
+  children,
+  maxHeight,
+  bodyHeight,
+  onBack,
+  onClose,
+  testID,
+}) => {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
-  const maxHeight = Math.round(useWindowDimensions().height * MOST_OF_SCREEN);
   const { drag, slide } = useSheetDrag(onClose);
-  const corner = (side, props) => (
-    <RoundButton
-      flat
-      tone="secondary"
-      style={[styles.corner, { [side]: SPACE.tight }]}
-      {...props}
-    />
-  );
+
+  const dialog = useRef(null);
+  const title = useRef(null);
+  const onEscape = onBack ?? onClose;
+  const escape = useEffectEvent(() => onEscape());
+  useEffect(() => watchEscape(dialog.current, () => escape()), []);
+  useEffect(() => {
+    moveFocusTo(title.current);
+  }, [label]);
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <Animated.View testID={testID} style={slide}>
+      <Animated.View style={slide}>
         <Surface elevation={0} style={[styles.sheet, { backgroundColor: palette.card }]}>
-          <View style={{ maxHeight, paddingBottom: bottom + (footer ? EDGE : 0) }}>
+          <View
+            ref={dialog}
+            testID={testID}
+            role="dialog"
+            aria-modal
+            aria-label={label}
+            onAccessibilityEscape={onEscape}
+            style={{ maxHeight, paddingBottom: bottom + (footer ? EDGE : 0) }}
+          >
             <GestureDetector gesture={drag}>
               <View testID="sheet-header" collapsable={false}>
                 <View style={[styles.handle, { backgroundColor: palette.hairline }]} />
-                <View style={[styles.header, onBack ? styles.afterBack : null]}>{header}</View>
+                <View
+                  ref={title}
+                  testID="sheet-title"
+                  accessible
+                  {...(Platform.OS === 'web' && { tabIndex: -1 })}
+                  style={[styles.header, onBack ? styles.afterBack : null]}
+                >
+                  {header}
+                </View>
               </View>
             </GestureDetector>
-            {onBack
-              ? corner('left', {
-                  testID: 'sheet-back',
-                  icon: 'arrow-back',
-                  label: t('back'),
-                  onPress: onBack,
-                })
-              : null}
-            {corner('right', { icon: 'close', label: t('close'), onPress: onClose })}
+            {onBack ? (
+              <RoundButton
+                flat
+                testID="sheet-back"
+                icon="arrow-back"
+                tone="secondary"
+                label={t('back')}
+                onPress={onBack}
+                style={[styles.corner, styles.left]}
+              />
+            ) : null}
+            <View style={[styles.corner, styles.right]}>
+              {headerAction}
+              <RoundButton
+                flat
+                icon="close"
+                tone="secondary"
+                label={t('close')}
+                onPress={onClose}
+              />
+            </View>
             <ScrollView
               testID="sheet-body"
               persistentScrollbar
@@ -87,9 +127,12 @@ const styles = StyleSheet.create({
     paddingLeft: EDGE,
     paddingRight: BUTTON_ROOM,
     paddingVertical: SPACE.tight,
+    ...Platform.select({ web: { outlineStyle: 'none' } }),
   },
   afterBack: { paddingLeft: BUTTON_ROOM },
   corner: { position: 'absolute', top: SPACE.roomy },
+  left: { left: SPACE.tight },
+  right: { right: SPACE.tight, flexDirection: 'row', alignItems: 'center' },
   body: { flexGrow: 0, flexShrink: 1 },
   footer: { paddingHorizontal: EDGE, paddingTop: SPACE.cosy, gap: SPACE.snug },
 });

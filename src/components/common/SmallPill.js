@@ -6,22 +6,21 @@ import Glyph from './Glyph';
 import Tappable from './Tappable';
 
 /** A minor button. It floats over the map, unless `flat`, and its touch area is taller than it. */
-const SmallPill = ({ label, icon, busy = false, flat = false, ...rest }) => {
+const SmallPill = ({ label, icon, busy = false, flat = false, gold = false, ...rest }) => {
   const palette = usePalette();
+  const tone = gold ? 'onAccent' : 'text';
   const ground = flat
-    ? { backgroundColor: palette.chipOff }
+    ? { backgroundColor: gold ? palette.accent : palette.chipOff }
     : [FLOATING, { backgroundColor: palette.card }];
   return (
     <Tappable aria-label={label} aria-busy={busy} style={styles.target} {...rest}>
       <View style={[styles.pill, ground]}>
-        {busy ? (
-          <ActivityIndicator size={16} color={palette.text} />
-        ) : (
-          <Glyph name={icon} size={16} color={palette.text} />
-        )}
+        {busy ? <ActivityIndicator size={16} color={palette[tone]} /> : null}
+        {icon && !busy ? <Glyph name={icon} size={16} color={palette[tone]} /> : null}
         <AppText
           size={TYPE.chip}
           bold
+          tone={tone}
           numberOfLines={1}
           maxFontSizeMultiplier={1.35}
           style={styles.label}

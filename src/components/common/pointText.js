@@ -1,4 +1,8 @@
+// A point's `look` is `{ provider, grey, minimum }`, where the minimum is the rider's for its kind.
 import { formatDistance } from '../../domain/distance';
+import { RETURNING } from '../../domain/filters';
+import { KINDS } from '../../domain/kinds';
+import { isUsable } from '../../domain/mobilityPoint';
 import { formatDate, formatTime, localName, t } from '../../i18n';
 
 export const distanceText = (metres) => formatDistance(metres, t('unit_gap'));
@@ -35,11 +39,40 @@ export const dataTimeText = ({ frozen, updatedAt }) =>
     ? t('frozen_since', { date: formatDate(updatedAt) })
     : t('updated', { time: formatTime(updatedAt) });
 
-export const spokenPoint = (point, provider, grey) =>
+export const isReturning = ({ minimum }) => minimum === RETURNING;
+
+/** Why a point that others could use will not do for this rider, or null. */
+export const shortfallText = (point, { minimum }) =>
+  !point.usable && isUsable(point) ? t(`under_${point.kind}`, { minimum }) : null;
+
+export const spokenPoint = (point, look) =>
   spoken(
-    localName(provider),
+    localName(look.provider),
     point.name,
     dotted(figureText(point), detailText(point)),
-    !point.usable && t('not_usable'),
-    grey && t('old_data'),
+    !point.usable && (shortfallText(point, look) ?? t('not_usable')),
+    look.grey && t('old_data'),
   );
+
+const COUNTED_AS = { bike: 'stations', scooter: 'scooters', car: 'garages' };
+
+/** What one kind's usable points offer: their bikes, unless one is being returned, or else them. */
+export const offeredBy = (points, minimums) => {
+  const [{ kind }] = points;
+  const places = t(COUNTED_AS[kind], { count: points.length });
+  if (kind !== 'bike' || minimums.bike === RETURNING) return { count: points.length, text: places };
+  const count = points.reduce((sum, { availableCount }) => sum + availableCount, 0);
+  return { count, text: t('bikes', { count }), places };
+};
+
+export const splitByKind = (points) =>
+  KINDS.map((kind) => points.filter((point) => point.kind === kind)).filter(
+    ({ length }) => length > 0,
+  );
+
+/** Usable points in words, with the figures that their marker shows. */
+export const contentsText = (points, minimums) =>
+  splitByKind(points)
+    .map((ofKind) => offeredBy(ofKind, minimums))
+    .map(({ text, places }) => (places ? t('bikes_at', { bikes: text, stations: places }) : text))
+    .join(', ');

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -14,19 +14,15 @@ export const useSheetDrag = (onClose) => {
   const offset = useSharedValue(ENTRY_OFFSET);
   useEffect(() => offset.set(withTiming(0, SLIDE)), [offset]);
 
-  const drag = useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId('sheet-drag')
-        .activeOffsetY(DRAG_SLOP)
-        .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
-        .onEnd(({ translationY, velocityY }, finished) => {
-          const closes = finished && (translationY > CLOSING_DRAG || velocityY > CLOSING_SPEED);
-          if (closes) scheduleOnRN(onClose);
-          else offset.set(withTiming(0, SLIDE));
-        }),
-    [offset, onClose],
-  );
+  const drag = Gesture.Pan()
+    .withTestId('sheet-drag')
+    .activeOffsetY(DRAG_SLOP)
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }, finished) => {
+      const closes = finished && (translationY > CLOSING_DRAG || velocityY > CLOSING_SPEED);
+      if (closes) scheduleOnRN(onClose);
+      else offset.set(withTiming(0, SLIDE));
+    });
 
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   return { drag, slide };

@@ -1,36 +1,44 @@
 import { showsAsPoint } from '../../domain/map/clustering';
-import { KINDS } from '../../domain/kinds';
 import { MARKER_SPACING } from '../../domain/map/markerSpacing';
 import { t } from '../../i18n';
 import { operatorLook } from '../common/operatorLook';
-import { batteryFigure, spoken, spokenPoint } from '../common/pointText';
+import {
+  batteryFigure,
+  isReturning,
+  offeredBy,
+  splitByKind,
+  spoken,
+  spokenPoint,
+} from '../common/pointText';
 
 export const MARKER_SIZE = MARKER_SPACING;
 
-const COUNTED_AS = { bike: 'bikes', scooter: 'scooters', car: 'garages' };
-
-const figureOf = (point) => {
+const figureOf = (point, look) => {
+  if (isReturning(look)) return '';
   if (point.kind === 'bike') return String(point.availableCount ?? '?');
   if (point.kind === 'scooter') return point.batteryPct === null ? '?' : batteryFigure(point);
   return '';
 };
 
-const pointMarker = ({ points, isLead }, { providerOf, selectedId, isGrey }) => {
+const pointMarker = ({ points, isLead }, { providerOf, minimums, selectedId, isGrey }) => {
   const [point] = points;
   const { id, kind, usable } = point;
   const provider = providerOf(point);
   const grey = isGrey(point);
+  const look = { provider, grey, minimum: minimums[kind] };
   const selected = id === selectedId;
-  const more = points.filter((other) => other.usable && other !== point).length;
+  const more = points.filter(
+    (other) => other.usable && other.kind === kind && other !== point,
+  ).length;
   return {
     testID: `marker-${id}`,
-    label: spoken(spokenPoint(point, provider, grey), more > 0 && t('more_here', { count: more })),
+    label: spoken(spokenPoint(point, look), more > 0 && t(`more_${kind}`, { count: more })),
     face:
       usable || selected
         ? {
             shape: 'tag',
             ...operatorLook(provider),
-            figure: figureOf(point),
+            figure: figureOf(point, look),
             usable,
             grey,
             nearest: isLead,
@@ -50,28 +58,24 @@ const unusableGroup = (points, { isGrey }) => ({
 });
 
 /** One kind's part of a group. It has a colour only while all of it is one operator's. */
-const bandOf = (points, { providerOf, isGrey }) => {
+const bandOf = (points, { providerOf, minimums, isGrey }) => {
   const [first] = points;
   const isOneOperator = points.every(({ providerId }) => providerId === first.providerId);
   return {
     kind: first.kind,
-    count: points.reduce(
-      (sum, { kind, availableCount }) => sum + (kind === 'bike' ? availableCount : 1),
-      0,
-    ),
+    count: offeredBy(points, minimums).count,
     colour: isOneOperator ? operatorLook(providerOf(first)).colour : null,
     grey: points.some(isGrey),
   };
 };
 
 const usableGroup = (points, context) => {
-  const bands = KINDS.map((kind) => points.filter((point) => point.kind === kind))
-    .filter(({ length }) => length > 0)
-    .map((ofKind) => bandOf(ofKind, context));
-  const contents = bands.map(({ kind, count }) => t(COUNTED_AS[kind], { count })).join(', ');
+  const kinds = splitByKind(points);
+  const bands = kinds.map((ofKind) => bandOf(ofKind, context));
+  const contents = kinds.map((ofKind) => offeredBy(ofKind, context.minimums).text).join(', ');
   return {
     label: spoken(t('group_of', { contents }), bands.some(({ grey }) => grey) && t('old_data')),
-    face: { shape: 'group', bands: JSON.stringify(bands) },
+    face: { shape: 'group', bands },
   };
 };
 
@@ -84,13 +88,13 @@ const groupMarker = ({ key, points }, context) => {
 };
 
 /**
- * Clusters as `{ id, lat, lng, label, testID, face }` for the map surface, ordered by id. A face
- * holds only primitives, so an unchanged marker does not render again. Its `shape` is 'tag' for one
+ * Clusters as `{ id, lat, lng, label, testID, face }` for the map surface, ordered by id. A face's
+ * `shape` is 'tag' for one
  * point, 'group' for several usable ones, and 'speck' for what cannot be used.
  */
-export const toMarkers = (clusters, { providers, selectedId, isGrey }) => {
+export const toMarkers = (clusters, { providers, minimums, selectedId, isGrey }) => {
   const providerOf = ({ providerId }) => providers.find(({ id }) => id === providerId);
-  const context = { providerOf, selectedId, isGrey };
+  const context = { providerOf, minimums, selectedId, isGrey };
   return clusters
     .map((cluster) => ({
       id: cluster.key,

@@ -55,12 +55,12 @@ export const createClusterer = (points, leads = []) => {
     return null;
   };
 
-  /** `{ type: 'point', point, pile }`, `{ type: 'zoom', centre, zoom }`, `{ type: 'choices', points }` or null. */
+  /** `{ type: 'point', point }`, `{ type: 'zoom', centre, zoom }`, `{ type: 'choices', points }` or null. */
   const outcomeOfTap = (key, view, selected) => {
     const cluster = clustersIn(view, selected).find((candidate) => candidate.key === key);
     if (!cluster) return null;
     const [point] = cluster.points;
-    if (showsAsPoint(cluster, selected?.id)) return { type: 'point', point, pile: cluster.points };
+    if (showsAsPoint(cluster, selected?.id)) return { type: 'point', point };
 
     const step = stepOf(view.zoom);
     const least = Math.min(step + LEAST_TAP_GAIN, MAX_ZOOM);
@@ -75,10 +75,9 @@ export const createClusterer = (points, leads = []) => {
   };
 
   return {
-    points,
     clustersIn,
     outcomeOfTap,
-    /** All the points of the marker that holds this one. */
-    pileOf: (point, view) => holderOf(layoutFor(view), point)?.points ?? [point],
+    /** The cluster that a point has to itself while it is selected. */
+    markerOf: (selected, view) => holderOf(layoutFor(view, selected), selected),
   };
 };

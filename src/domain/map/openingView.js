@@ -1,3 +1,4 @@
+import { METRES_PER_DEGREE } from '../distance';
 import { MARKER_SPACING, ZOOM_STEP, spacingAt, seatLeads } from './markerSpacing';
 import { MIN_ZOOM, offsetInView, placeAtOffset } from './projection';
 
@@ -63,12 +64,20 @@ export const openingCamera = ({ centre, leads, size, covers }) => {
   return { centre, zoom: MIN_ZOOM };
 };
 
-/** The least zooming out and shift that bring places into the clear, or null if they are there. */
-export const cameraToShow = (places, view, covers) => {
-  if (places.length === 0) return null;
-  const ranges = clearRanges(view, covers);
+const areClear = (places, view, ranges) => {
   const { excess, shift } = fit(places, view, ranges);
-  if (excess <= 1.001 && isStill(shift)) return null;
+  return excess <= 1.001 && isStill(shift);
+};
+
+/**
+ * The least zooming out and shift that bring places into the clear, or null if they are there.
+ * Where there is room for only one, the first wins.
+ */
+export const cameraToShow = (wanted, view, covers) => {
+  const ranges = clearRanges(view, covers);
+  const places = ranges.y[1] - ranges.y[0] < LEAST_ROOM ? wanted.slice(0, 1) : wanted;
+  if (areClear(places, view, ranges)) return null;
+  const { excess } = fit(places, view, ranges);
   const zoom = Math.max(view.zoom - Math.log2(Math.max(excess, 1)), Math.min(MIN_ZOOM, view.zoom));
   const camera = { centre: view.centre, zoom };
   return { centre: placeAtOffset(camera, fit(places, camera, ranges).shift), zoom };
@@ -79,9 +88,17 @@ export const isCentredOn = (camera, place) => {
   return Math.hypot(x, y) < LANDING_SLACK;
 };
 
-/** The opening camera after a later reply, which never zooms back in, or null if `camera` will do. */
-export const widerCamera = (camera, opening) => {
-  const next = openingCamera(opening);
-  const differs = next.zoom < camera.zoom || !isCentredOn(next, camera.centre);
-  return differs ? { ...next, zoom: Math.min(next.zoom, camera.zoom) } : null;
+/** The camera that brings new leads into view, or null if `view` will do. It never zooms back in. */
+export const cameraToFrame = (view, { centre, leads, covers }) => {
+  const places = [centre, ...seatLeads(leads, spacingAt(view.zoom))];
+  if (areClear(places, view, clearRanges(view, covers))) return null;
+  const next = openingCamera({ centre, leads, size: view, covers });
+  const differs = next.zoom < view.zoom || !isCentredOn(next, view.centre);
+  return differs ? { ...next, zoom: Math.min(next.zoom, view.zoom) } : null;
+};
+
+/** Whether a search's ring would be narrower than half the screen. */
+export const isRingTooSmall = (view, radiusM) => {
+  const north = { ...view.centre, lat: view.centre.lat + radiusM / METRES_PER_DEGREE };
+  return 2 * Math.abs(offsetInView(view, north).y) < view.width / 2;
 };

@@ -1,53 +1,45 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { repeatSearch } from '../../state/acts/locating';
 import { showPoint } from '../../state/acts/picking';
-import { useApp } from '../../state/AppStateProvider';
-import { EDGE, SEE_THROUGH } from '../../theme/metrics';
-import Toast from '../shared/Toast';
+import { useAct, useSelect } from '../../state/hooks';
+import { selectSheetOpen } from '../../state/selectors/sheet';
+import OpenSheet from '../map/sheets/OpenSheet';
+import BehindSheet from '../shared/BehindSheet';
+import FootToast from '../shared/FootToast';
 import NoRides from './NoRides';
 import ResultHeading from './ResultHeading';
 import RideRows from './RideRows';
 
 const NearbyListScreen = ({ navigation: { goBack } }) => {
-  const app = useApp();
-  const { top, bottom } = useSafeAreaInsets();
-
-  // Measuring the rows would hold up the screen's slide, so they follow its first frame.
-  const opened = useDeferredValue(true, false);
+  const act = useAct();
+  const { top } = useSafeAreaInsets();
+  const sheetOpen = useSelect(selectSheetOpen);
 
   const [pulled, setPulled] = useState(false);
-  const pull = useCallback(async () => {
+  const pull = async () => {
     setPulled(true);
-    await repeatSearch(app);
+    await act(repeatSearch);
     setPulled(false);
-  }, [app]);
-  const show = useCallback(
-    (point) => {
-      goBack();
-      showPoint(app, point);
-    },
-    [app, goBack],
-  );
+  };
+  const show = (point) => {
+    goBack();
+    act(showPoint, point);
+  };
 
   const empty = <NoRides onRetry={pull} onBack={goBack} />;
   return (
-    <View style={[styles.page, { paddingTop: top }]}>
-      <ResultHeading onBack={goBack} onRefresh={pull} />
-      {opened ? (
+    <View style={styles.page}>
+      <BehindSheet style={[styles.page, { paddingTop: top }]}>
+        <ResultHeading onBack={goBack} onRefresh={pull} />
         <RideRows empty={empty} refreshing={pulled} onRefresh={pull} onShow={show} />
-      ) : null}
-      <View style={[styles.toast, { bottom: bottom + EDGE }]}>
-        <Toast />
-      </View>
+      </BehindSheet>
+      {sheetOpen ? <OpenSheet overMap={false} /> : <FootToast />}
     </View>
   );
 };
 
-const styles = StyleSheet.create({
-  page: { flex: 1 },
-  toast: { ...SEE_THROUGH, position: 'absolute', left: EDGE, right: EDGE },
-});
+const styles = StyleSheet.create({ page: { flex: 1 } });
 
 export default NearbyListScreen;

@@ -1,28 +1,31 @@
 import NothingHere from '../../components/common/NothingHere';
 import { t } from '../../i18n';
-import { useFrom } from '../../state/AppStateProvider';
-import { noDataText, resultSummary } from '../shared/resultText';
-import { useWayOn } from '../shared/useWayOn';
+import { useResult, useSelect } from '../../state/hooks';
+import { selectLeftOut } from '../../state/selectors/gaps';
+import { noDataText, troubleText } from '../shared/resultText';
+import { useEmptiness } from '../shared/useEmptiness';
 
 const hasGoneWrong = (result) =>
   !['ok', 'loading'].includes(result.status) || noDataText(result) !== '';
 
+/** The empty list. Neither a failure nor missing data is ever put as "no rides". */
 const NoRides = ({ onRetry, onBack }) => {
-  const title = useFrom('result', resultSummary);
-  const wrong = useFrom('result', hasGoneWrong);
-  const searching = useFrom('result', (result) => result.searching);
-  const wayOn = useWayOn();
-  const goOn = () => {
-    if (wayOn.leadsToMap) onBack();
-    wayOn.run();
-  };
-  const action = wrong ? { label: t('retry'), run: onRetry } : wayOn && { ...wayOn, run: goOn };
+  const trouble = useResult(troubleText);
+  const wrong = useResult(hasGoneWrong);
+  const searching = useResult((result) => result.searching);
+  const hasRowsAbove = useResult(({ beyond }) => beyond.length > 0);
+  const hasNotesAbove = useSelect((state) => selectLeftOut(state).length > 0);
+  const emptiness = useEmptiness(onBack);
+  if (!wrong && emptiness?.reason === 'leftOut') return null;
+
+  const icon = wrong ? 'cloud-offline-outline' : 'search';
+  const actions = wrong ? [{ label: t('retry'), onPress: onRetry }] : emptiness?.actions;
   return (
     <NothingHere
-      icon={wrong ? 'cloud-offline-outline' : 'search'}
-      title={title}
+      icon={hasRowsAbove || hasNotesAbove ? null : icon}
+      title={trouble || emptiness?.text}
       wrong={wrong}
-      action={searching ? null : action}
+      actions={searching ? [] : actions}
     />
   );
 };

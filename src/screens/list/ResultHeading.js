@@ -1,32 +1,32 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
 import NoticeBanner from '../../components/common/NoticeBanner';
+import { radiusText } from '../../components/common/pointText';
 import RoundButton from '../../components/common/RoundButton';
 import { LIST_ROW_LIMIT } from '../../domain/ranking';
 import { t } from '../../i18n';
-import { useFrom } from '../../state/AppStateProvider';
+import { useResult } from '../../state/hooks';
 import { EDGE, SPACE, TYPE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
+import FiltersButton from '../map/filter/FiltersButton';
 import DataAge from '../shared/DataAge';
-import { failureText, noDataText, offlineText, resultSummary } from '../shared/resultText';
+import { troubleText } from '../shared/resultText';
 import SampleLabel from '../shared/SampleLabel';
 import SlowSignalNotice from '../shared/SlowSignalNotice';
 import DistanceOrigin from './DistanceOrigin';
 
 // With no rows, the empty state says this.
 const missingText = (result) =>
-  result.points.length > 0 &&
-  (result.status === 'offline' ? offlineText(result) : failureText(result) || noDataText(result));
+  result.points.length > 0 && result.status !== 'loading' && troubleText(result);
 
 const ResultHeading = ({ onBack, onRefresh }) => {
   const palette = usePalette();
-  const count = useFrom('result', ({ points }) => points.length);
-  const summary = useFrom('result', resultSummary);
-  const missing = useFrom('result', missingText);
-  const aged = useFrom('result', ({ ageMinutes }) => ageMinutes !== null);
+  const count = useResult(({ points }) => points.length);
+  const radiusM = useResult(({ query }) => query.radiusM);
+  const missing = useResult(missingText);
+  const aged = useResult(({ ageMinutes }) => ageMinutes !== null);
   const lines = [
-    count > 0 && summary,
+    count > 0 && t('found', { count, radius: radiusText(radiusM) }),
     count > LIST_ROW_LIMIT && t('list_capped', { shown: LIST_ROW_LIMIT, count }),
   ];
   return (
@@ -46,12 +46,14 @@ const ResultHeading = ({ onBack, onRefresh }) => {
             </AppText>
           ))}
         </View>
-        {aged ? (
-          <DataAge flat />
-        ) : (
-          <RoundButton flat icon="refresh" label={t('refresh')} onPress={onRefresh} />
-        )}
+        {aged ? null : <RoundButton flat icon="refresh" label={t('refresh')} onPress={onRefresh} />}
+        <FiltersButton flat />
       </View>
+      {aged ? (
+        <View style={styles.age}>
+          <DataAge flat />
+        </View>
+      ) : null}
       <DistanceOrigin />
       <SlowSignalNotice />
       {missing ? <NoticeBanner text={missing} /> : null}
@@ -73,8 +75,9 @@ const styles = StyleSheet.create({
     marginLeft: -SPACE.cosy,
     marginRight: -SPACE.snug,
   },
+  age: { flexDirection: 'row' },
   titles: { flex: 1 },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.snug },
 });
 
-export default memo(ResultHeading);
+export default ResultHeading;

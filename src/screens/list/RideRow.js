@@ -1,20 +1,28 @@
-import { memo } from 'react';
 import PointRow from '../../components/common/PointRow';
 import { distanceText } from '../../components/common/pointText';
-import { useApp } from '../../state/AppStateProvider';
+import { openOperator } from '../../state/acts/handingOff';
+import { useAct } from '../../state/hooks';
 import { describeHandOff } from '../shared/handOffText';
+import { usePointLook } from '../shared/usePointLook';
 
-const RideRow = ({ point, provider, grey, onShow }) => {
-  const { handOff } = useApp();
-  const { hint, disabled } = describeHandOff(provider);
+const RideRow = ({ point, onShow }) => {
+  const act = useAct();
+  const look = usePointLook(point);
+  // A late config can drop the operator a moment before the list drops its rows.
+  if (!look.provider) return null;
+  const { hint, disabled } = describeHandOff(look.provider);
   return (
     <PointRow
       testID={`row-${point.id}`}
-      {...{ point, provider, grey, hint, disabled, onShow }}
+      point={point}
+      look={look}
       distance={distanceText(point.distanceM)}
-      onPress={() => handOff.open(provider)}
+      hint={hint}
+      disabled={disabled}
+      onPress={() => act(openOperator, look.provider)}
+      onShow={() => onShow(point)}
     />
   );
 };
 
-export default memo(RideRow);
+export default RideRow;

@@ -1,70 +1,50 @@
-import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { mayPress } from '../../components/common/doubleTap';
 import MapSurface from '../../components/map/MapSurface';
-import { toMarkers } from '../../components/map/markers';
 import { tileUrlFor } from '../../components/map/tileSource';
-import { isGreyIn } from '../../domain/searchResult';
 import { t } from '../../i18n';
-import { pressMarker } from '../../state/acts/picking';
-import { useApp } from '../../state/AppStateProvider';
+import { closeSheet, pressMarker } from '../../state/acts/picking';
+import { settleMap, touchMap } from '../../state/acts/steering';
+import { useAct, useSelect } from '../../state/hooks';
 import { usePalette } from '../../theme/palette';
+import { useMarkers } from './useMarkers';
 
 const placeOf = ({ lat, lng }) => ({ lat, lng });
 
-const MapScene = ({
-  providers,
-  clusterer,
-  selected,
-  from,
-  fix,
-  view,
-  camera,
-  query,
-  greyFeeds,
-}) => {
-  const app = useApp();
-  const { map, settings } = app;
+const riderOf = (fix) =>
+  fix && { ...placeOf(fix), haloM: fix.approximate ? fix.accuracyM : 0, label: t('you') };
+
+/** Turns `selectScene` into the map surface's plain data. */
+const MapScene = (scene) => {
+  const { query, selected, fix, sheetFix, markedSpot, move } = scene;
+  const act = useAct();
+  const settings = useSelect((state) => state.settings);
   const { scheme } = usePalette();
-
-  const markers = useMemo(
-    () =>
-      toMarkers(clusterer.clustersIn(view, selected ?? undefined), {
-        providers,
-        selectedId: selected?.id,
-        isGrey: (point) => isGreyIn(greyFeeds, point),
-      }),
-    [clusterer, view, selected, providers, greyFeeds],
-  );
-  const onPressMarker = useCallback(
-    (key) => mayPress(`marker/${key}`) && pressMarker(app, key),
-    [app],
-  );
-  const onPressMap = useCallback(() => mayPress('map') && map.closeSheet(), [map]);
-  const { id, centre, zoom, animate } = camera;
-
+  const markers = useMarkers(scene);
   return (
     <View testID="map" style={StyleSheet.absoluteFill}>
       <MapSurface
         hasAndroidMapKey={settings.hasAndroidMapKey}
         scheme={scheme}
         tileUrl={tileUrlFor(settings.mapbox, scheme)}
-        camera={{ id, centre, zoom, animate }}
+        camera={{
+          id: move.id,
+          centre: placeOf(move.centre),
+          zoom: move.zoom,
+          animate: move.animate,
+        }}
         ring={{ centre: query.centre, radiusM: query.radiusM }}
-        rider={
-          fix
-            ? { ...placeOf(fix), haloM: fix.approximate ? fix.accuracyM : 0, label: t('you') }
-            : null
-        }
-        line={from && selected ? { from: placeOf(from), to: placeOf(selected) } : null}
+        rider={riderOf(fix)}
+        spot={markedSpot ? { ...markedSpot, label: t('searched_spot') } : null}
+        line={sheetFix && selected ? { from: placeOf(sheetFix), to: placeOf(selected) } : null}
         markers={markers}
-        onViewSettled={map.settle}
-        onTouch={map.touch}
-        onPressMap={onPressMap}
-        onPressMarker={onPressMarker}
+        onViewSettled={(view) => act(settleMap, view)}
+        onTouch={() => act(touchMap)}
+        onPressMap={() => mayPress('map') && act(closeSheet)}
+        onPressMarker={(key) => mayPress(`marker/${key}`) && act(pressMarker, key)}
       />
     </View>
   );
 };
 
-export default memo(MapScene);
+export default MapScene;

@@ -1,41 +1,33 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTENT_WIDTH, EDGE, SEE_THROUGH, SPACE, TOUCH } from '../../theme/metrics';
-import KindFilterBar from './filter/KindFilterBar';
+import { CONTENT_WIDTH, SEE_THROUGH, SPACE } from '../../theme/metrics';
+import BehindSheet from '../shared/BehindSheet';
+import NearestCards from './cards/NearestCards';
 import MapFoot from './controls/MapFoot';
 import MapHead from './controls/MapHead';
-import NearestCards from './cards/NearestCards';
-import OpenSheet from './sheets/OpenSheet';
+import TopFade from './controls/TopFade';
+import TopRows, { useTopRowsHeight } from './controls/TopRows';
 import ResultAnnouncer from './ResultAnnouncer';
 import ResultMap from './ResultMap';
-import TopFade from './controls/TopFade';
-import { useCover } from './controls/useCover';
+import OpenSheet from './sheets/OpenSheet';
 
 /** A screen reader finishes one layer before the next. `zIndex` puts the map beneath them. */
 const NearbyMapScreen = () => {
-  const chipsTop = useSafeAreaInsets().top + SPACE.cosy;
-  const onTopLayout = useCover('top');
+  const topRowsHeight = useTopRowsHeight();
   return (
     <View style={styles.page}>
-      <View collapsable={false} style={styles.layer}>
-        <View style={[styles.band, { paddingTop: chipsTop }]}>
-          <KindFilterBar />
-        </View>
+      <BehindSheet style={styles.layer}>
+        <TopRows />
         <NearestCards />
-      </View>
-      <View collapsable={false} style={styles.layer}>
-        <View
-          testID="map-head"
-          style={[styles.band, { paddingTop: chipsTop + TOUCH + SPACE.tight }]}
-          onLayout={onTopLayout}
-        >
-          <MapHead />
-        </View>
+      </BehindSheet>
+      <BehindSheet style={styles.layer}>
+        <MapHead />
         <MapFoot />
-        <OpenSheet />
-      </View>
-      <ResultMap />
-      <TopFade height={chipsTop + 2 * TOUCH} />
+      </BehindSheet>
+      <OpenSheet />
+      <BehindSheet style={StyleSheet.absoluteFill}>
+        <ResultMap />
+      </BehindSheet>
+      <TopFade height={topRowsHeight + SPACE.vast} />
       <ResultAnnouncer />
     </View>
   );
@@ -52,7 +44,6 @@ const styles = StyleSheet.create({
     maxWidth: CONTENT_WIDTH,
     alignSelf: 'center',
   },
-  band: { ...SEE_THROUGH, paddingHorizontal: EDGE },
 });
 
 export default NearbyMapScreen;

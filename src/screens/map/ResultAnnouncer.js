@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
 import { t } from '../../i18n';
-import { useFrom } from '../../state/AppStateProvider';
+import { useResult } from '../../state/hooks';
 import { after } from '../../utils/timing';
 
 // A failure is not announced as "0 found": its toast or banner speaks for it.
@@ -12,8 +12,8 @@ const announcement = ({ searching, status, points }) =>
     : t('announce', { count: points.length });
 
 const ResultAnnouncer = () => {
-  const text = useFrom('result', announcement);
-  const requestedAt = useFrom('result', ({ query }) => query.requestedAt);
+  const text = useResult(announcement);
+  const requestedAt = useResult(({ query }) => query.requestedAt);
   // A search can look finished for a moment, until its feeds are found to be stale.
   useEffect(
     () => (text ? after(0, () => AccessibilityInfo.announceForAccessibility(text)) : undefined),

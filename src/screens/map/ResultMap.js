@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useDeferredValue, useMemo, useState } from 'react';
-import { useFrom, useProviders } from '../../state/AppStateProvider';
+import { useDeferredValue, useState } from 'react';
+import { useSelect } from '../../state/hooks';
+import { selectScene } from '../../state/selectors/map';
 import { useHasIdled } from '../shared/useHasIdled';
 import MapScene from './MapScene';
 
@@ -13,23 +14,10 @@ const useHeldWhileCovered = (value) => {
   return focused ? value : (held ?? value);
 };
 
+/** A chip, a card or a sheet answers before the markers are redrawn, or the map is mounted. */
 const ResultMap = () => {
-  const providers = useProviders();
-  const clusterer = useFrom('guide', (guide) => guide.clusterer);
-  const selected = useFrom('guide', (guide) => guide.selected);
-  const from = useFrom('guide', (guide) => guide.from);
-  const fix = useFrom('location', (location) => location.fix);
-  const view = useFrom('map', (map) => map.view);
-  const camera = useFrom('map', (map) => map.camera);
-  const query = useFrom('result', (result) => result.query);
-  const greyFeeds = useFrom('result', (result) => result.greyFeeds);
-  const scene = useMemo(
-    () => ({ providers, clusterer, selected, from, fix, view, camera, query, greyFeeds }),
-    [providers, clusterer, selected, from, fix, view, camera, query, greyFeeds],
-  );
-  // A chip, a card or a sheet answers before the markers are redrawn, or the map is mounted.
-  const shown = useHeldWhileCovered(useDeferredValue(scene));
-  return useHasIdled() ? <MapScene {...shown} /> : null;
+  const scene = useHeldWhileCovered(useDeferredValue(useSelect(selectScene)));
+  return useHasIdled() ? <MapScene {...scene} /> : null;
 };
 
-export default memo(ResultMap);
+export default ResultMap;

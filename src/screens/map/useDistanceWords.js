@@ -1,10 +1,14 @@
-import { useShallow } from 'zustand/react/shallow';
-import { useFrom } from '../../state/AppStateProvider';
+import { useSelectParts } from '../../state/hooks';
+import { selectQuery } from '../../state/selectors/query';
 import { distanceWords } from './distanceWords';
 
-/** `distanceWords` for a walking rider. A fix that changes no word renders nothing. */
-export const useDistanceWords = (point, station) => {
-  const centre = useFrom('result', ({ query }) => query.centre);
-  const wordsOf = ({ from }) => distanceWords(point, from, station ?? centre, station && 'station');
-  return useFrom('guide', useShallow(wordsOf));
-};
+/** `distanceWords` from the fix that `selectFrom` gives. A fix that changes no word renders nothing. */
+export const useDistanceWords = (point, selectFrom, station) =>
+  useSelectParts((state) =>
+    distanceWords(
+      point,
+      selectFrom(state),
+      station ?? selectQuery(state).centre,
+      station && 'station',
+    ),
+  );

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
+import SectionHeading from '../../components/common/SectionHeading';
 import { CORNER, SPACE, TYPE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 
@@ -8,9 +9,7 @@ const GroupCard = ({ title, facts = [], children }) => {
   const palette = usePalette();
   return (
     <View>
-      <AppText size={TYPE.small} bold tone="secondary" role="heading" style={styles.heading}>
-        {title}
-      </AppText>
+      <SectionHeading style={styles.heading}>{title}</SectionHeading>
       <View style={[styles.card, { backgroundColor: palette.raised }]}>
         {facts.map(([name, text]) => (
           <View key={name}>
@@ -27,12 +26,7 @@ const GroupCard = ({ title, facts = [], children }) => {
 };
 
 const styles = StyleSheet.create({
-  heading: {
-    textTransform: 'uppercase',
-    letterSpacing: 1,
-    marginLeft: SPACE.tight,
-    marginBottom: SPACE.snug,
-  },
+  heading: { marginLeft: SPACE.tight, marginBottom: SPACE.snug },
   card: { borderRadius: CORNER.panel, padding: SPACE.roomy, gap: SPACE.roomy },
 });
 

@@ -5,31 +5,33 @@ import AppText from '../../components/common/AppText';
 import GoldHeader from '../../components/common/GoldHeader';
 import LinkRow from '../../components/common/LinkRow';
 import RoundButton from '../../components/common/RoundButton';
-import { servedRegions } from '../../domain/coverage';
+import { garageProviders, servedRegions } from '../../domain/coverage';
 import { localName, t } from '../../i18n';
-import { useApp, useFrom } from '../../state/AppStateProvider';
+import { useSelect } from '../../state/hooks';
+import { selectConfig } from '../../state/selectors/basics';
 import { EDGE, SPACE, TYPE } from '../../theme/metrics';
 import SampleLabel from '../shared/SampleLabel';
 import GroupCard from './GroupCard';
 import OptOutSwitch from './OptOutSwitch';
 import RadiusPicker from './RadiusPicker';
 
+const carCoverage = (config) => {
+  const names = garageProviders(config).map(localName).join(', ');
+  return names ? t('coverage_cars', { names }) : t('coverage_none');
+};
+
 const coverageFacts = (config) => [
   ...['bike', 'scooter'].map((kind) => [
     t(`kind_${kind}`),
     servedRegions(config, kind).map(localName).join(', ') || t('coverage_none'),
   ]),
-  [t('kind_car'), t('coverage_cars')],
+  [t('kind_car'), carCoverage(config)],
 ];
 
 const RiderSettingsScreen = ({ navigation }) => {
   const { bottom } = useSafeAreaInsets();
-  const { map, settings } = useApp();
-  const config = useFrom('regions', (regions) => regions.config);
-  const chooseCity = () => {
-    navigation.goBack();
-    map.openSheet({ type: 'cities' });
-  };
+  const settings = useSelect((state) => state.settings);
+  const config = useSelect(selectConfig);
   // With no browser to open it, the row has nothing more to offer.
   const openPolicy = () => Linking.openURL(settings.privacyPolicyUrl).catch(() => {});
   const credits = [
@@ -69,7 +71,11 @@ const RiderSettingsScreen = ({ navigation }) => {
           ) : null}
         </GroupCard>
         <GroupCard title={t('settings_coverage')} facts={coverageFacts(config)}>
-          <LinkRow testID="choose-city" label={t('choose_city')} onPress={chooseCity} />
+          <LinkRow
+            testID="choose-city"
+            label={t('choose_city')}
+            onPress={() => navigation.navigate('Find')}
+          />
         </GroupCard>
         <GroupCard title={t('settings_credits')} facts={credits} />
       </ScrollView>

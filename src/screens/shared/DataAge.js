@@ -1,27 +1,31 @@
+import { dotted } from '../../components/common/pointText';
 import SmallPill from '../../components/common/SmallPill';
 import { t } from '../../i18n';
-import { useApp, useFrom } from '../../state/AppStateProvider';
-import { refreshFor } from '../../state/refreshPolicy';
+import { retry } from '../../state/acts/refreshing';
+import { useAct, useResult } from '../../state/hooks';
 import { ageText } from './resultText';
+
+const labelOf = ({ ageMinutes, oldKinds }) =>
+  ageMinutes === null
+    ? null
+    : dotted(oldKinds?.map((kind) => t(`short_${kind}`)).join(', '), ageText(ageMinutes));
 
 /** How old the points on screen are, once they are past their freshness. A tap refreshes them. */
 const DataAge = ({ flat }) => {
-  const app = useApp();
-  const minutes = useFrom('result', ({ ageMinutes }) => ageMinutes);
-  const fetching = useFrom('result', (result) => result.fetching);
-  if (minutes === null) return null;
-  const age = ageText(minutes);
-  return (
+  const act = useAct();
+  const label = useResult(labelOf);
+  const busy = useResult(({ feeds }) => feeds.some(({ fetching, queued }) => fetching || queued));
+  return label ? (
     <SmallPill
       testID="data-age"
       flat={flat}
       icon="refresh"
-      label={age}
-      aria-label={`${age}, ${t('refresh')}`}
-      busy={fetching}
-      onPress={() => refreshFor(app, 'ageTap')}
+      label={label}
+      aria-label={`${label}, ${t('refresh')}`}
+      busy={busy}
+      onPress={() => act(retry)}
     />
-  );
+  ) : null;
 };
 
 export default DataAge;

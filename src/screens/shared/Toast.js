@@ -3,30 +3,50 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import AppText from '../../components/common/AppText';
 import { mayPress } from '../../components/common/doubleTap';
-import { useApp, useFrom } from '../../state/AppStateProvider';
+import { t } from '../../i18n';
+import { follow } from '../../state/acts/handingOff';
+import { retry } from '../../state/acts/refreshing';
+import { dismissToast } from '../../state/acts/toasting';
+import { useAct, useResult, useSelect } from '../../state/hooks';
 import { CORNER } from '../../theme/metrics';
-import { failureText } from './resultText';
+import { canRetry, failureText } from './resultText';
+
+const BRIEF_MS = 3000;
+const LONG_MS = 8000;
 
 const Toast = () => {
-  const { toasts } = useApp();
-  const toast = useFrom('toasts', (state) => state.toast);
-  const failures = useFrom('result', failureText);
+  const act = useAct();
+  const toast = useSelect(({ toasts }) => toasts.toast);
+  const failures = useResult(failureText);
+  const retries = useResult(canRetry);
   if (!useIsFocused() || !toast) return null;
-  const { id, text, action } = toast;
+
   // Paper dismisses after the action, which would also dismiss a toast that the action raises.
-  const onPress = () => mayPress(`toast/${id}`) && Promise.resolve().then(action.run);
+  const offer = (label, run) => ({
+    label: t(label),
+    onPress: () => mayPress(`toast/${toast.id}`) && Promise.resolve().then(run),
+  });
+  const { text, action } = {
+    message: { text: toast.text },
+    failures: { text: failures, action: retries ? offer('retry', () => act(retry)) : undefined },
+    cancelled: {
+      text: t('open_cancelled'),
+      action: toast.steps?.length ? offer('open_store', () => act(follow, toast.steps)) : undefined,
+    },
+  }[toast.type];
+
   return (
     <Snackbar
-      key={id}
+      key={toast.id}
       visible
       testID="toast"
-      duration={action ? 8000 : 3000}
-      action={action ? { label: action.label, onPress } : undefined}
-      onDismiss={toasts.dismiss}
+      duration={toast.type === 'message' ? BRIEF_MS : LONG_MS}
+      action={action}
+      onDismiss={() => act(dismissToast)}
       wrapperStyle={styles.wrapper}
       style={styles.toast}
     >
-      <AppText tone="onToast">{text ?? failures}</AppText>
+      <AppText tone="onToast">{text}</AppText>
     </Snackbar>
   );
 };

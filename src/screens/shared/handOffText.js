@@ -3,13 +3,15 @@ import { handOffPlatform } from '../../device/otherApps';
 import { handOffOutlook, handOffSteps } from '../../domain/handOffSteps';
 import { localName, t } from '../../i18n';
 
-/** What a tap on an operator will open, as a button's `label`, a one-word `hint` and a `caption`. */
+const ICONS = { app: 'open-outline', store: 'storefront-outline', nothing: 'ban-outline' };
+
+/** What a tap on an operator will open, as a button's `icon` and `label`, a one-word `hint` and a `caption`. */
 export const describeHandOff = (provider) => {
   const outlook = handOffOutlook(handOffSteps(provider, handOffPlatform()), BUILT_IN_PACKAGES);
   const names = { name: localName(provider) };
   const way = outlook.startsWith('store') ? 'store' : outlook;
   return {
-    way,
+    icon: ICONS[way],
     disabled: way === 'nothing',
     hint: t(`opens_${way}`),
     label: t(way === 'store' ? 'open_via_store' : 'open_app', names),

@@ -1,16 +1,13 @@
-import { useCallback } from 'react';
 import { isGreyIn } from '../../domain/searchResult';
-import { useFrom, useProviders } from '../../state/AppStateProvider';
+import { useSelectParts } from '../../state/hooks';
+import { selectProviders } from '../../state/selectors/basics';
+import { selectFilters } from '../../state/selectors/query';
+import { selectGreyFeeds } from '../../state/selectors/result';
 
-/** Returns a function that gives a point's `{ provider, grey }`. */
-export const usePointLook = () => {
-  const providers = useProviders();
-  const greyFeeds = useFrom('result', (result) => result.greyFeeds);
-  return useCallback(
-    (point) => ({
-      provider: providers.find(({ id }) => id === point.providerId),
-      grey: isGreyIn(greyFeeds, point),
-    }),
-    [providers, greyFeeds],
-  );
-};
+/** A point's look, as pointText.js describes it. */
+export const usePointLook = (point) =>
+  useSelectParts((state) => ({
+    provider: selectProviders(state).find(({ id }) => id === point.providerId),
+    grey: isGreyIn(selectGreyFeeds(state), point),
+    minimum: selectFilters(state).minimums[point.kind],
+  }));

@@ -1,96 +1,99 @@
 import { openLocationSettings, promptForLocation } from '../../device/locationAccess';
-import { hasMoved } from '../../domain/reSearch';
-import { refreshFor } from '../refreshPolicy';
-import { isLocationOff } from '../stores/location';
-import { arriveAt, searchAt, searchMapCentre } from './searching';
+import { WALKING_ZOOM } from '../../domain/map/openingView';
+import { selectFix, selectLocationOff } from '../selectors/basics';
+import { selectQuery } from '../selectors/query';
+import { selectReSearchMeaning } from '../selectors/rider';
+import { selectSheet } from '../selectors/sheet';
+import { awaitRecentre, onAccessRead, onReturnToApp } from './awaitingFix';
+import { openSheet } from './picking';
+import { OCCASIONS, refresh } from './refreshing';
+import { arriveAt, searchView } from './searching';
 
-const NEW_OUTING_MS = 10 * 60 * 1000;
-
+/** Resolves with whether location is on. */
 export const recheckLocation = async (app) => {
   await app.location.recheck();
-  const { previewing, query } = app.search.getState();
-  const off = isLocationOff(app.location.getState());
-  if (off && (previewing || query.origin === 'gps')) searchMapCentre(app);
-  if (!off && app.map.getState().sheet?.type === 'location') app.map.closeSheet();
-  return !off;
+  onAccessRead(app);
+  const isOn = !app.read(selectLocationOff);
+  if (isOn && app.read(selectSheet)?.type === 'location') app.sheet.close();
+  return isOn;
 };
 
-/** What the wait for a fix was holding up: the first search, or the refresh after an absence. */
-export const goOnWithoutFix = (app) =>
-  app.search.getState().previewing ? searchMapCentre(app) : refreshFor(app, 'return');
-
-/** Searches from the next fix, unless the rider has taken hold of the map by then. */
-export const followNextFix = (app, isWorthIt = () => true) => {
-  const untouched = app.map.watchForTouch();
-  app.location.awaitFix((fix) =>
-    untouched() && isWorthIt(fix) ? arriveAt(app, fix, 'gps') : goOnWithoutFix(app),
-  );
-};
-
-const goToRider = (app, act) => {
-  const { fix } = app.location.getState();
-  if (fix) return arriveAt(app, fix, 'gps', act);
-  followNextFix(app);
-  app.location.noteOverdue();
-  return refreshFor(app, act ?? 'search');
+const goToRider = (app, occasion = OCCASIONS.tap) => {
+  const fix = app.read(selectFix);
+  if (fix) return arriveAt(app, fix, 'gps', occasion);
+  awaitRecentre(app);
+  return refresh(app, occasion);
 };
 
 /** A search notices a permission that was granted without leaving the app, and then recentres. */
 const noticeGrant = async (app) => {
-  if (isLocationOff(app.location.getState()) && (await recheckLocation(app))) goToRider(app);
+  if (app.read(selectLocationOff) && (await recheckLocation(app))) goToRider(app);
 };
 
 /** The re-search button and the locate control share one search in every two seconds. */
 export const tapSearch = (app, meaning) => {
-  const { search, map, location } = app;
-  if (search.getState().restingSince !== null) {
-    const { fix } = location.getState();
-    if (meaning === 'myLocation' && fix) map.jumpTo(fix);
-    search.queueTap({ meaning, untouched: map.watchForTouch() });
+  if (app.read(({ tapWindow }) => tapWindow.openedAt !== null)) {
+    const fix = app.read(selectFix);
+    if (meaning === 'myLocation' && fix) app.camera.jumpTo({ centre: fix, zoom: WALKING_ZOOM });
+    app.tapWindow.queue(
+      meaning,
+      app.read(({ camera }) => camera.touches),
+    );
     return;
   }
-  search.setResting(true);
+  app.tapWindow.open();
   if (meaning === 'myLocation') goToRider(app);
-  else searchAt(app, map.adoptView(), 'mapCentre');
+  else searchView(app);
   noticeGrant(app);
 };
 
+const isStillMeant = (state) => {
+  const { meaning, touches } = state.tapWindow.queued;
+  return meaning === 'myLocation'
+    ? touches === state.camera.touches
+    : selectReSearchMeaning(state) === 'searchHere';
+};
+
 /** A waiting tap runs now, unless the rider has since put the map somewhere that overrules it. */
-export const endRest = (app) => {
-  const { meaning, untouched } = app.search.getState().queuedTap ?? {};
-  app.search.setResting(false);
-  const stillMeant =
-    meaning === 'myLocation' ? untouched() : app.guide.getState().reSearchMeaning === 'searchHere';
-  if (meaning && stillMeant) tapSearch(app, meaning);
+export const closeTapWindow = (app) => {
+  const queued = app.read(({ tapWindow }) => tapWindow.queued);
+  const runs = queued && app.read(isStillMeant);
+  app.tapWindow.close();
+  if (runs) tapSearch(app, queued.meaning);
 };
 
 export const locate = async (app) => {
   if (await recheckLocation(app)) tapSearch(app, 'myLocation');
-  else app.map.openSheet({ type: 'location' });
+  else openSheet(app, { type: 'location' });
 };
 
 /** Pull to refresh. A search from the rider's position is made again from where they are now. */
 export const repeatSearch = (app) => {
-  const { fix, grantedSinceSearch } = app.location.getState();
-  const follows = grantedSinceSearch || app.search.getState().query.origin === 'gps';
+  const { fix, grantedSinceSearch } = app.read(({ location }) => location);
+  const follows = grantedSinceSearch || app.read(selectQuery).origin === 'gps';
   noticeGrant(app);
-  return fix && follows ? goToRider(app, 'pull') : refreshFor(app, 'pull');
+  return fix && follows ? goToRider(app, OCCASIONS.pull) : refresh(app, OCCASIONS.pull);
 };
 
 export const turnLocationOn = async (app) => {
-  const { access } = app.location.getState();
-  app.map.closeSheet();
+  const access = app.read(({ location }) => location.access);
+  app.sheet.close();
   if (access !== 'unasked' && access !== 'askable') return openLocationSettings(access);
-  app.preferences.change({ locationAsked: true });
+  app.prefs.change(() => ({ locationAsked: true }));
   await promptForLocation();
-  followNextFix(app);
-  if (!(await recheckLocation(app))) app.location.awaitFix(null);
+  awaitRecentre(app);
+  await recheckLocation(app);
+};
+
+/** The launch asks once, and never again by itself. */
+export const askForLocationOnce = (app) => {
+  if (!app.read(({ prefs }) => prefs.locationAsked)) turnLocationOn(app);
 };
 
 export const comeBack = (app, absentMs) => {
-  const { query } = app.search.getState();
+  const leftAt = app.read(selectFix);
+  app.handOff.release();
   app.location.comeBack(absentMs);
+  onReturnToApp(app, absentMs, leftAt);
   recheckLocation(app);
-  if (absentMs < NEW_OUTING_MS || query.origin !== 'gps') refreshFor(app, 'return');
-  else followNextFix(app, (fix) => hasMoved(query.centre, fix));
 };

@@ -1,35 +1,59 @@
 import { feelTap } from '../../device/haptics';
-import { refreshFor } from '../refreshPolicy';
+import { WALKING_ZOOM, cameraToShow } from '../../domain/map/openingView';
+import { selectClusterer } from '../selectors/map';
+import { selectSelected, selectSheet, selectSheetFix } from '../selectors/sheet';
+import { glance } from './refreshing';
 
-const open = (app, sheet, pile) => {
-  app.map.openSheet({ ...sheet, pile: pile.map(({ id }) => id) });
-  refreshFor(app, 'sheet');
+/** Every sheet opens through here. It counts as a touch, so that no late move takes the map away. */
+export const openSheet = (app, sheet) => {
+  app.camera.touch();
+  app.sheet.show(
+    sheet,
+    app.read(({ camera }) => camera.touches),
+  );
+  glance(app);
+};
+
+export const closeSheet = (app) => app.sheet.close();
+
+/** To the sheet that led to this one, or else to the map. */
+export const leaveSheet = (app) => {
+  const back = app.read(selectSheet)?.back;
+  if (back) openSheet(app, back);
+  else closeSheet(app);
 };
 
 /** Opens the sheet of a point that was picked off the map, and brings it and the rider into view. */
-export const showPoint = (app, point) => {
-  const pile = app.guide.getState().clusterer.pileOf(point, app.map.getState().view);
-  open(app, { type: 'point', point, withRider: true }, pile);
-};
+export const showPoint = (app, point) => openSheet(app, { type: 'point', point, withRider: true });
+
+export const showChoices = (app, points, back) =>
+  openSheet(app, { type: 'choices', point: points[0], pile: points.map(({ id }) => id), back });
 
 export const pressMarker = (app, key) => {
-  const { clusterer, selected } = app.guide.getState();
-  const outcome = clusterer.outcomeOfTap(key, app.map.getState().view, selected ?? undefined);
+  const view = app.read(({ camera }) => camera.view);
+  const outcome = app.read(selectClusterer).outcomeOfTap(key, view, app.read(selectSelected));
   if (!outcome) return;
   feelTap();
-  if (outcome.type === 'point') open(app, { type: 'point', point: outcome.point }, outcome.pile);
-  else if (outcome.type === 'choices') {
-    open(app, { type: 'choices', point: outcome.points[0] }, outcome.points);
-  } else {
-    app.map.touch();
-    app.map.closeSheet();
-    app.map.zoomTo(outcome);
+  if (outcome.type === 'point') openSheet(app, { type: 'point', point: outcome.point });
+  else if (outcome.type === 'choices') showChoices(app, outcome.points);
+  else {
+    app.camera.touch();
+    app.sheet.close();
+    app.camera.glideTo(outcome);
   }
 };
 
-export const revealSheetPoint = ({ map, guide }, sheetHeight) => {
-  const { point, withRider } = map.getState().sheet ?? {};
-  const { from, selected } = guide.getState();
-  const places = [selected ?? point, withRider && from].filter(Boolean);
-  if (point) map.reveal(places, sheetHeight, withRider);
+/**
+ * Brings a sheet's point clear of what lies over the map, and the rider too where both fit, unless
+ * the rider has taken the map since it opened.
+ */
+export const revealSheetPoint = (app, { point, withRider }, covers) => {
+  if (!point || app.read(({ sheet, camera }) => sheet.touches !== camera.touches)) return;
+  const view = app.read(({ camera }) => camera.view);
+  const closer = { ...view, zoom: withRider ? Math.max(view.zoom, WALKING_ZOOM) : view.zoom };
+  const selected = app.read(selectSelected);
+  const pin = selected ? app.read(selectClusterer).markerOf(selected, closer) : point;
+  const rider = withRider ? app.read(selectSheetFix) : null;
+  const next = cameraToShow([pin, rider ?? selected ?? point], closer, covers);
+  if (next || closer.zoom !== view.zoom) app.camera.glideTo(next ?? closer);
 };

@@ -1,51 +1,66 @@
-import { feelRefusal, feelTap } from '../../device/haptics';
 import { metresBetween } from '../../domain/distance';
-import { kindsAfterToggle } from '../../domain/kinds';
-import { t } from '../../i18n';
-import { refreshFor } from '../refreshPolicy';
+import { garageFeedsRound } from '../../domain/feeds';
+import { isRingTooSmall } from '../../domain/map/openingView';
+import { selectConfig } from '../selectors/basics';
+import { selectQuery } from '../selectors/query';
+import { selectSheet } from '../selectors/sheet';
+import { OCCASIONS, refresh } from './refreshing';
+import { trackUsage } from './usage';
 
-export const searchAt = (app, spot, origin, act = 'search') => {
-  const { search, map, location, preferences } = app;
-  if (metresBetween(search.getState().query.centre, spot) > 1) map.closeSheet();
-  location.noteSearch();
-  search.moveTo(spot, origin);
-  const { centre, radiusM, kinds } = search.getState().query;
-  preferences.change({ lastCentre: centre });
-  preferences.trackUsage('search', { origin, radiusM, kinds });
-  return refreshFor(app, act);
+/** Shows what is kept for a spot, and spends no call. */
+export const lookAt = (app, spot, origin) => {
+  const garages = garageFeedsRound(app.read(selectConfig), spot);
+  const kept = garages.map((feed) => [feed.key, app.feedCache.keptCopyOf(feed)]);
+  app.search.moveTo(spot, origin, Object.fromEntries(kept));
 };
 
-export const searchMapCentre = (app) => searchAt(app, app.map.getState().mapCentre, 'mapCentre');
+const closeSheetLeftBehind = (app, spot) => {
+  const { centre, radiusM } = app.read(selectQuery);
+  const point = app.read(selectSheet)?.point;
+  const isLeft = point && metresBetween(centre, spot) > 1 && metresBetween(point, spot) > radiusM;
+  if (isLeft) app.sheet.close();
+};
+
+/** Every search comes through here. It ends any wait for a fix, and any trip to a city. */
+export const searchAt = (app, spot, origin, occasion = OCCASIONS.tap) => {
+  closeSheetLeftBehind(app, spot);
+  lookAt(app, spot, origin);
+  app.fixWait.end();
+  app.trips.callOff();
+  app.location.noteSearch();
+  const { centre, radiusM, kinds } = app.read(selectQuery);
+  app.prefs.change(() => ({ lastCentre: centre }));
+  trackUsage(app, 'search', { origin, radiusM, kinds });
+  return refresh(app, occasion);
+};
 
 /** Searches a spot, and opens the map there on the nearest rides. */
-export const arriveAt = (app, spot, origin, act) => {
-  const refreshed = searchAt(app, spot, origin, act);
-  app.map.openAt(spot);
+export const arriveAt = (app, spot, origin, occasion) => {
+  const refreshed = searchAt(app, spot, origin, occasion);
+  app.camera.openAt(spot);
   return refreshed;
 };
 
-export const replanFor = (app, act) => {
-  app.search.replan();
-  return refreshFor(app, act);
-};
+export const searchMapCentre = (app) =>
+  searchAt(
+    app,
+    app.read(({ camera }) => camera.mapCentre),
+    'mapCentre',
+  );
 
-export const toggleKind = (app, kind) => {
-  const enabledKinds = kindsAfterToggle(app.preferences.getState().prefs.enabledKinds, kind);
-  if (!enabledKinds) {
-    feelRefusal();
-    app.toasts.show(t('keep_one_kind'));
-    return;
+/** "Search here" keeps the rider's zoom, unless that would show little of what is found. */
+export const searchView = (app) => {
+  const view = app.read(({ camera }) => camera.view);
+  if (isRingTooSmall(view, app.read(selectQuery).radiusM)) {
+    return arriveAt(app, view.centre, 'mapCentre');
   }
-  feelTap();
-  const on = enabledKinds.includes(kind);
-  app.preferences.change({ enabledKinds });
-  app.preferences.trackUsage('filter', { kind, on });
-  replanFor(app, on ? 'chipOn' : 'chipOff');
+  app.camera.adoptView();
+  return searchMapCentre(app);
 };
 
 export const setRadius = (app, radiusM) => {
-  app.preferences.change({ radiusM });
-  app.map.closeSheet();
-  replanFor(app, 'radius');
-  app.map.openAt(app.search.getState().query.centre);
+  app.sheet.close();
+  app.prefs.change(() => ({ radiusM }));
+  app.camera.openAt(app.read(selectQuery).centre);
+  refresh(app, OCCASIONS.tap);
 };

@@ -1,13 +1,6 @@
 import { wentUnanswered } from '../../api/sourceFault';
 import { defineStore } from './defineStore';
 
-/** Offline means that NetInfo says so, and that a request then got no HTTP reply at all. */
-export const isOffline = ({ hintedOffline, silent }) => hintedOffline && silent;
-
-/** NetInfo can be wrong for a minute, so its word is tested with a request. */
-export const isInDoubt = ({ hintedOffline, silent, replies, repliesAtHint }) =>
-  hintedOffline && (silent || replies === repliesAtHint);
-
 const INITIAL = {
   hintedOffline: false,
   // Whether the last request to end heard no reply, to itself or to any other.

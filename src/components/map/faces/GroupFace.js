@@ -15,10 +15,9 @@ const fillOf = ({ colour, grey }, palette) =>
 
 /**
  * Several usable points: round, ringed and nameless, so that it is never taken for one station.
- * `bands` is JSON, to keep the face flat: a `{ kind, count, colour, grey }` for each kind there.
+ * `bands` has a `{ kind, count, colour, grey }` for each kind there.
  */
-const GroupFace = ({ bands: json, palette }) => {
-  const bands = JSON.parse(json);
+const GroupFace = ({ bands, palette }) => {
   const { glyph, figure, line, gap } = SIZES[bands.length - 1];
   return (
     <View

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { DOT_SIZE } from '../../../domain/map/markerSpacing';
 import { CORNER } from '../../../theme/metrics';
 import { PALETTES } from '../../../theme/palette';
 
-export const RIDER_DOT_SIZE = 18;
+export const RIDER_DOT_SIZE = DOT_SIZE;
 
 const RiderDot = () => <View collapsable={false} style={styles.dot} />;
 

@@ -1,10 +1,10 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Glyph from '../../../components/common/Glyph';
 import { spoken } from '../../../components/common/pointText';
 import Tappable from '../../../components/common/Tappable';
 import { localName } from '../../../i18n';
-import { useApp } from '../../../state/AppStateProvider';
+import { openOperator } from '../../../state/acts/handingOff';
+import { useAct } from '../../../state/hooks';
 import { CORNER, SPACE, TOUCH, TYPE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/palette';
 import { describeHandOff } from '../../shared/handOffText';
@@ -12,24 +12,22 @@ import CardText from './CardText';
 
 export const OPEN_BUTTON = { width: 36, height: 40 };
 
-const ICONS = { app: 'open-outline', store: 'storefront-outline', nothing: 'ban-outline' };
-
 /** In a card's corner: straight to the operator's app, or to the store where only that can open. */
 const CardOpenButton = ({ provider, grey }) => {
-  const { handOff } = useApp();
+  const act = useAct();
   const palette = usePalette();
-  const { way, disabled, hint, label, caption } = describeHandOff(provider);
+  const { icon, disabled, hint, label, caption } = describeHandOff(provider);
   const [ground, ink] = grey || disabled ? ['chipOff', 'onChipOff'] : ['accent', 'onAccent'];
   return (
     <Tappable
       testID={`nearest-open-${provider.kind}`}
       aria-label={spoken(label, caption ?? localName(provider))}
       disabled={disabled}
-      onPress={() => handOff.open(provider)}
+      onPress={() => act(openOperator, provider)}
       style={styles.target}
     >
       <View style={[styles.button, { backgroundColor: palette[ground] }]}>
-        <Glyph name={ICONS[way]} size={16} color={palette[ink]} />
+        <Glyph name={icon} size={16} color={palette[ink]} />
         <CardText bold tone={ink} size={TYPE.mark} allowFontScaling={false}>
           {hint}
         </CardText>
@@ -56,4 +54,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default memo(CardOpenButton);
+export default CardOpenButton;

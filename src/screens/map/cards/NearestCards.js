@@ -1,9 +1,11 @@
-import { memo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { useFrom } from '../../../state/AppStateProvider';
+import { useSelect, useSelectParts } from '../../../state/hooks';
+import { selectSheetOpen } from '../../../state/selectors/sheet';
 import { CONTENT_WIDTH, EDGE, SPACE } from '../../../theme/metrics';
 import { useCardSlot } from '../controls/footLayout';
-import NearestCard from './NearestCard';
+import { selectCardsToShow } from './cardsToShow';
+import KindCard from './KindCard';
+import LeftOutCard from './LeftOutCard';
 
 const NARROWEST_CARD = 148;
 const SHADOW_ROOM = SPACE.snug;
@@ -18,10 +20,11 @@ const cardWidth = (count, screenWidth) => {
 };
 
 const NearestCards = () => {
-  const { kinds, height, bottom } = useCardSlot();
-  const width = cardWidth(kinds.length, useWindowDimensions().width);
-  const covered = useFrom('map', ({ sheet }) => sheet !== null);
-  return kinds.length === 0 ? null : (
+  const cards = useSelectParts(selectCardsToShow);
+  const { height, bottom } = useCardSlot();
+  const width = cardWidth(cards.length, useWindowDimensions().width);
+  const covered = useSelect(selectSheetOpen);
+  return cards.length === 0 ? null : (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
@@ -29,9 +32,18 @@ const NearestCards = () => {
       style={[styles.row, { bottom: bottom - SHADOW_ROOM }, covered ? styles.covered : null]}
       contentContainerStyle={styles.cards}
     >
-      {kinds.map((kind) => (
-        <NearestCard key={kind} kind={kind} width={width} height={height} />
-      ))}
+      {cards.map((card) =>
+        card === 'leftOut' ? (
+          <LeftOutCard
+            key={card}
+            testID={cards.includes('car') ? 'left-out' : 'nearest-car'}
+            width={width}
+            height={height}
+          />
+        ) : (
+          <KindCard key={card} kind={card} width={width} height={height} />
+        ),
+      )}
     </ScrollView>
   );
 };
@@ -42,4 +54,4 @@ const styles = StyleSheet.create({
   cards: { gap: SPACE.snug, paddingHorizontal: EDGE, paddingVertical: SHADOW_ROOM },
 });
 
-export default memo(NearestCards);
+export default NearestCards;

@@ -1,42 +1,42 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { pointTitle, spoken, spokenPoint } from '../../../components/common/pointText';
+import { isReturning, pointTitle, spoken, spokenPoint } from '../../../components/common/pointText';
 import Tappable from '../../../components/common/Tappable';
 import { t } from '../../../i18n';
 import { showPoint } from '../../../state/acts/picking';
-import { useApp } from '../../../state/AppStateProvider';
-import { SPACE, TYPE } from '../../../theme/metrics';
+import { useAct } from '../../../state/hooks';
+import { selectCardFix } from '../../../state/selectors/rider';
+import { SPACE } from '../../../theme/metrics';
 import { usePointLook } from '../../shared/usePointLook';
+import { useDistanceWords } from '../useDistanceWords';
 import CardHeadline from './CardHeadline';
 import CardOpenButton from './CardOpenButton';
+import CardPlace from './CardPlace';
 import CardText from './CardText';
-import { useDistanceWords } from '../useDistanceWords';
 
 /** A card's face: the nearest usable point of its kind, and the button to its operator's app. */
 const NearestRide = ({ point }) => {
-  const app = useApp();
-  const { provider, grey } = usePointLook()(point);
-  const { distance, note, line } = useDistanceWords(point);
-  const tone = grey ? 'secondary' : 'text';
+  const act = useAct();
+  const look = usePointLook(point);
+  const { distance, note, line } = useDistanceWords(point, selectCardFix);
+  const purpose = t(isReturning(look) ? 'nearest_return' : `nearest_${point.kind}`);
 
   return (
     <>
       <Tappable
         testID={`nearest-${point.kind}`}
-        aria-label={spoken(t(`nearest_${point.kind}`), spokenPoint(point, provider, grey), line)}
-        onPress={() => showPoint(app, point)}
+        aria-label={spoken(purpose, spokenPoint(point, look), line)}
+        onPress={() => act(showPoint, point)}
         style={styles.face}
       >
-        <CardHeadline point={point} provider={provider} grey={grey} />
-        <CardText tone={tone} size={TYPE.chip}>
-          <CardText bold tone={tone} size={TYPE.chip}>
-            {distance ? `${distance} ` : ''}
-          </CardText>
-          {pointTitle(point, provider)}
-        </CardText>
+        <CardHeadline point={point} look={look} />
+        <CardPlace
+          distance={distance}
+          name={pointTitle(point, look.provider)}
+          tone={look.grey ? 'secondary' : 'text'}
+        />
         <CardText tone="secondary">{note}</CardText>
       </Tappable>
-      <CardOpenButton provider={provider} grey={grey} />
+      <CardOpenButton provider={look.provider} grey={look.grey} />
     </>
   );
 };
@@ -45,4 +45,4 @@ const styles = StyleSheet.create({
   face: { flex: 1, justifyContent: 'space-between', padding: SPACE.snug, paddingLeft: SPACE.cosy },
 });
 
-export default memo(NearestRide);
+export default NearestRide;

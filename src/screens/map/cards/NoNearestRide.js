@@ -1,59 +1,75 @@
-import { memo } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import Glyph from '../../../components/common/Glyph';
-import { spoken } from '../../../components/common/pointText';
-import Tappable from '../../../components/common/Tappable';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { dotted, spoken } from '../../../components/common/pointText';
+import SmallPill from '../../../components/common/SmallPill';
 import { t } from '../../../i18n';
-import { useApp, useFrom } from '../../../state/AppStateProvider';
-import { refreshFor } from '../../../state/refreshPolicy';
-import { SPACE, TYPE } from '../../../theme/metrics';
+import { retry } from '../../../state/acts/refreshing';
+import { useAct, useResult, useSelectParts } from '../../../state/hooks';
+import { selectResult } from '../../../state/selectors/result';
+import { isOperatorOn } from '../../../domain/filters';
+import { SPACE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/palette';
+import OperatorLink from '../../shared/OperatorLink';
+import { troubleOf } from '../../shared/resultText';
+import CardFrame from './CardFrame';
 import CardText from './CardText';
+import MessageCard from './MessageCard';
 
-const TEXTS = {
-  loading: 'searching',
-  failed: 'chip_failed',
-  offline: 'card_offline',
-  noData: 'no_data',
-  ready: 'none_usable',
-};
+/** The operators whose data failed. Their own apps still work. */
+const failedOperators = ({ feeds, query }, kind) =>
+  feeds
+    .filter((feed) => feed.kind === kind && feed.fault)
+    .flatMap(({ providers }) => providers)
+    .filter((provider, index, all) => all.indexOf(provider) === index)
+    .filter(({ id }) => isOperatorOn(query.filters, id));
 
-/** A card's face while its kind loads, or has nothing to offer. A tap asks again. */
-const NoNearestRide = ({ kind }) => {
-  const app = useApp();
+/** A kind's card while it loads, or has nothing to offer. */
+const NoNearestRide = ({ kind, width, height }) => {
+  const act = useAct();
   const palette = usePalette();
-  const state = useFrom('result', ({ kinds }) => kinds[kind]?.state);
-  const loading = state === 'loading';
-  const [title, text] = [t(`kind_${kind}`), t(TEXTS[state] ?? TEXTS.ready)];
+  const trouble = useResult((result) => troubleOf(result, kind));
+  const operators = useSelectParts((state) => failedOperators(selectResult(state), kind));
+  const name = t(`kind_${kind}`);
+
+  if (trouble === 'loading') {
+    return (
+      <CardFrame
+        testID={`nearest-${kind}`}
+        accessible
+        aria-busy
+        aria-label={spoken(name, t('searching'))}
+        style={[styles.loading, { width, height }]}
+      >
+        <ActivityIndicator size={20} color={palette.secondary} />
+        <CardText tone="secondary">{name}</CardText>
+      </CardFrame>
+    );
+  }
   return (
-    <Tappable
+    <MessageCard
       testID={`nearest-${kind}`}
-      aria-label={spoken(title, text)}
-      aria-busy={loading}
-      disabled={loading}
-      onPress={() => refreshFor(app, 'retry')}
-      style={styles.face}
+      text={dotted(name, t(`card_${trouble}`))}
+      width={width}
+      height={height}
     >
-      <View style={styles.head}>
-        {loading ? (
-          <ActivityIndicator size={20} color={palette.secondary} />
-        ) : (
-          <Glyph name={kind} size={20} color={palette.secondary} />
-        )}
-        <CardText bold size={TYPE.body} tone="secondary">
-          {title}
-        </CardText>
-      </View>
-      <CardText tone="secondary" numberOfLines={2}>
-        {text}
-      </CardText>
-    </Tappable>
+      {trouble === 'quota' || trouble === 'ready' ? null : (
+        <SmallPill
+          flat
+          testID={`retry-${kind}`}
+          icon="refresh"
+          label={t('retry')}
+          busy={trouble === 'queued'}
+          onPress={() => act(retry, kind)}
+        />
+      )}
+      {operators.map((provider) => (
+        <OperatorLink key={provider.id} provider={provider} gold />
+      ))}
+    </MessageCard>
   );
 };
 
 const styles = StyleSheet.create({
-  face: { flex: 1, justifyContent: 'center', gap: SPACE.tight, padding: SPACE.cosy },
-  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.snug },
+  loading: { alignItems: 'center', justifyContent: 'center', gap: SPACE.snug },
 });
 
-export default memo(NoNearestRide);
+export default NoNearestRide;

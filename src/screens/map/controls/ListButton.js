@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import PillButton from '../../../components/common/PillButton';
 import { t } from '../../../i18n';
-import { useApp, useFrom } from '../../../state/AppStateProvider';
-import { refreshFor } from '../../../state/refreshPolicy';
+import { glance } from '../../../state/acts/refreshing';
+import { useAct, useResult } from '../../../state/hooks';
 import { FLOATING } from '../../../theme/metrics';
 
 const ListButton = () => {
-  const app = useApp();
+  const act = useAct();
   const navigation = useNavigation();
-  const found = useFrom('result', ({ points }) => points.length);
+  const found = useResult(({ points }) => points.length);
   const openList = () => {
     navigation.navigate('List');
-    refreshFor(app, 'list');
+    act(glance);
   };
   return (
     <PillButton
@@ -27,4 +26,4 @@ const ListButton = () => {
   );
 };
 
-export default memo(ListButton);
+export default ListButton;

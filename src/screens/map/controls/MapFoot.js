@@ -1,22 +1,24 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import MapCredits from '../../../components/map/MapCredits';
-import { useApp, useFrom } from '../../../state/AppStateProvider';
+import { useSelect } from '../../../state/hooks';
+import { selectSheetOpen } from '../../../state/selectors/sheet';
 import { EDGE, SEE_THROUGH, SPACE } from '../../../theme/metrics';
+import { selectCardsToShow } from '../cards/cardsToShow';
+import EmptyMessage from '../cards/EmptyMessage';
 import { CREDITS_HEIGHT, useCardSlot } from './footLayout';
 import ListButton from './ListButton';
 import MinorControls from './MinorControls';
-import NothingFoundCard from '../cards/NothingFoundCard';
 import ReSearchButton from './ReSearchButton';
 import { useCover } from './useCover';
 
 /** The controls at the bottom of the map. A sheet takes their place. */
 const MapFoot = () => {
-  const { settings } = useApp();
+  const hasTiles = useSelect(({ settings }) => Boolean(settings.mapbox.token));
   const { bottom } = useSafeAreaInsets();
-  const covered = useFrom('map', ({ sheet }) => sheet !== null);
-  const cards = useCardSlot();
+  const covered = useSelect(selectSheetOpen);
+  const hasCards = useSelect((state) => selectCardsToShow(state).length > 0);
+  const slot = useCardSlot();
   const onLayout = useCover('bottom');
   return (
     <View
@@ -25,15 +27,13 @@ const MapFoot = () => {
       onLayout={onLayout}
     >
       <MinorControls covered={covered} />
-      <NothingFoundCard />
-      {cards.kinds.length > 0 ? <View style={[styles.slot, { height: cards.height }]} /> : null}
+      <EmptyMessage />
+      {hasCards ? <View style={[styles.slot, { height: slot.height }]} /> : null}
       <View style={styles.buttons}>
         <ListButton />
         <ReSearchButton />
       </View>
-      <View style={styles.credits}>
-        {settings.mapbox.token && !covered ? <MapCredits /> : null}
-      </View>
+      <View style={styles.credits}>{hasTiles && !covered ? <MapCredits /> : null}</View>
     </View>
   );
 };
@@ -63,4 +63,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default memo(MapFoot);
+export default MapFoot;

@@ -1,45 +1,32 @@
-import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import RoundButton from '../../../components/common/RoundButton';
-import { t } from '../../../i18n';
-import { SEE_THROUGH, SPACE } from '../../../theme/metrics';
-import SampleLabel from '../../shared/SampleLabel';
+import { useSelect } from '../../../state/hooks';
+import { selectSheetOpen } from '../../../state/selectors/sheet';
+import { EDGE, SEE_THROUGH, SPACE } from '../../../theme/metrics';
 import KindColumns from '../filter/KindColumns';
 import KindNotice from '../filter/KindNotice';
 import MapNotices from './MapNotices';
+import { useTopRowsHeight } from './TopRows';
+import { useCover } from './useCover';
 
-/** What stands under the chips. */
+/** What stands under the chips. An open sheet needs that room for its point. */
 const MapHead = () => {
-  const navigation = useNavigation();
-  const extras = {
-    bike: (
-      <RoundButton testID="menu" icon="menu" label={t('menu')} onPress={navigation.openDrawer} />
-    ),
-    car: (
-      <View style={styles.label}>
-        <SampleLabel />
-      </View>
-    ),
-  };
+  const paddingTop = useTopRowsHeight();
+  const covered = useSelect(selectSheetOpen);
   return (
-    <View style={styles.head}>
-      <KindColumns>
-        {(kind) => (
-          <>
-            <KindNotice kind={kind} />
-            {extras[kind]}
-          </>
-        )}
-      </KindColumns>
+    <View
+      testID="map-head"
+      style={[styles.head, { paddingTop }, covered ? styles.covered : null]}
+      onLayout={useCover('top')}
+    >
+      <KindColumns>{(kind) => <KindNotice kind={kind} />}</KindColumns>
       <MapNotices />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  head: { ...SEE_THROUGH, gap: SPACE.tight },
-  label: { alignSelf: 'flex-end', pointerEvents: 'none' },
+  head: { ...SEE_THROUGH, paddingHorizontal: EDGE, gap: SPACE.tight },
+  covered: { display: 'none' },
 });
 
-export default memo(MapHead);
+export default MapHead;

@@ -1,21 +1,23 @@
 import NoticeBanner from '../../../components/common/NoticeBanner';
+import { FIX_WAIT_MS } from '../../../state/acts/awaitingFix';
 import { t } from '../../../i18n';
-import { useApp, useFrom } from '../../../state/AppStateProvider';
-import { isLocationOff } from '../../../state/stores/location';
+import { useResult, useSelect } from '../../../state/hooks';
+import { selectFix, selectFixless, selectLocationOff } from '../../../state/selectors/basics';
 import { offlineText } from '../../shared/resultText';
 import SlowSignalNotice from '../../shared/SlowSignalNotice';
+import { useLasted } from '../../shared/useLasted';
 
-const locationNotice = (location) => {
-  if (isLocationOff(location)) return 'location_off';
-  if (!location.fix) return location.fixOverdue ? 'finding_you' : null;
-  return location.fix.approximate ? 'approximate' : null;
+const locationNotice = (state, longFixless) => {
+  if (selectLocationOff(state)) return 'location_off';
+  if (selectFix(state)) return selectFix(state).approximate ? 'approximate' : null;
+  return longFixless || state.fixWait.purpose === 'recentre' ? 'finding_you' : null;
 };
 
 const MapNotices = () => {
-  const app = useApp();
-  const missing = app.services.missingSettings.join(', ');
-  const offline = useFrom('result', (result) => result.status === 'offline' && offlineText(result));
-  const location = useFrom('location', locationNotice);
+  const missing = useSelect(({ services }) => services.missingSettings).join(', ');
+  const offline = useResult((result) => result.status === 'offline' && offlineText(result));
+  const longFixless = useLasted(useSelect(selectFixless), FIX_WAIT_MS);
+  const location = useSelect((state) => locationNotice(state, longFixless));
   return (
     <>
       {missing ? <NoticeBanner text={t('missing_settings', { names: missing })} /> : null}

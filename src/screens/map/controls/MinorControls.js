@@ -1,19 +1,22 @@
-import { memo } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import RoundButton from '../../../components/common/RoundButton';
 import SmallPill from '../../../components/common/SmallPill';
 import { t } from '../../../i18n';
 import { locate } from '../../../state/acts/locating';
-import { useApp, useFrom } from '../../../state/AppStateProvider';
-import { isLocationOff } from '../../../state/stores/location';
-import { SEE_THROUGH, SPACE } from '../../../theme/metrics';
+import { useAct, useSelect } from '../../../state/hooks';
+import { selectLocationOff } from '../../../state/selectors/basics';
+import { selectReSearchMeaning } from '../../../state/selectors/rider';
+import { ROUND, SEE_THROUGH, SPACE } from '../../../theme/metrics';
 import DataAge from '../../shared/DataAge';
 import Toast from '../../shared/Toast';
 
 /** The locate control. Beside it, where they cost the map least room, are the pills and the toast. */
 const MinorControls = ({ covered }) => {
-  const app = useApp();
-  const locationOff = useFrom('location', isLocationOff);
+  const act = useAct();
+  const navigation = useNavigation();
+  const locationOff = useSelect(selectLocationOff);
+  const buttonLocates = useSelect((state) => selectReSearchMeaning(state) === 'myLocation');
   return (
     <View style={styles.row}>
       <View style={styles.beside}>
@@ -25,20 +28,33 @@ const MinorControls = ({ covered }) => {
               testID="choose-city"
               icon="business-outline"
               label={t('choose_city')}
-              onPress={() => app.map.openSheet({ type: 'cities' })}
+              onPress={() => navigation.navigate('Find')}
             />
           ) : null}
         </View>
       </View>
-      <RoundButton testID="locate" icon="locate" label={t('locate')} onPress={() => locate(app)} />
+      {buttonLocates ? null : (
+        <RoundButton
+          testID="locate"
+          icon="locate"
+          label={t('locate')}
+          onPress={() => act(locate)}
+        />
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { ...SEE_THROUGH, flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.snug },
+  row: {
+    ...SEE_THROUGH,
+    minHeight: ROUND,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: SPACE.snug,
+  },
   beside: { ...SEE_THROUGH, flex: 1 },
-  pills: { ...SEE_THROUGH, flexDirection: 'row', gap: SPACE.snug },
+  pills: { ...SEE_THROUGH, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.snug },
 });
 
-export default memo(MinorControls);
+export default MinorControls;

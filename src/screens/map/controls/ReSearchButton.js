@@ -1,16 +1,16 @@
-import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import PillButton from '../../../components/common/PillButton';
 import { t } from '../../../i18n';
 import { tapSearch } from '../../../state/acts/locating';
-import { useApp, useFrom } from '../../../state/AppStateProvider';
+import { useAct, useResult, useSelect } from '../../../state/hooks';
+import { selectReSearchMeaning } from '../../../state/selectors/rider';
 import { FLOATING, NARROW_UNDER } from '../../../theme/metrics';
 
 const ReSearchButton = () => {
-  const app = useApp();
-  const meaning = useFrom('guide', ({ reSearchMeaning }) => reSearchMeaning);
-  const searching = useFrom('result', (result) => result.searching);
-  const queued = useFrom('search', ({ queuedTap }) => queuedTap !== null);
+  const act = useAct();
+  const meaning = useSelect(selectReSearchMeaning);
+  const searching = useResult((result) => result.searching);
+  const queued = useSelect(({ tapWindow }) => tapWindow.queued !== null);
   const narrow = useWindowDimensions().width < NARROW_UNDER;
   const [label, icon] =
     meaning === 'myLocation' ? ['my_location', 'navigate'] : ['search_here', 'refresh'];
@@ -23,7 +23,7 @@ const ReSearchButton = () => {
       meaning={meaning}
       busy={searching || queued}
       disabled={!meaning}
-      onPress={() => tapSearch(app, meaning)}
+      onPress={() => act(tapSearch, meaning)}
       style={styles.pill}
     />
   );
@@ -31,4 +31,4 @@ const ReSearchButton = () => {
 
 const styles = StyleSheet.create({ pill: { ...FLOATING, flexShrink: 1 } });
 
-export default memo(ReSearchButton);
+export default ReSearchButton;

@@ -1,54 +1,62 @@
-import { memo } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import Tappable from '../../../components/common/Tappable';
+import { isInKorea } from '../../../domain/korea';
 import { t } from '../../../i18n';
-import { useApp, useFrom } from '../../../state/AppStateProvider';
-import { refreshFor } from '../../../state/refreshPolicy';
-import { CORNER, FLOATING, SPACE, TOUCH, TYPE } from '../../../theme/metrics';
+import { retry } from '../../../state/acts/refreshing';
+import { useAct, useResult } from '../../../state/hooks';
+import { CORNER, SPACE, TOUCH, TYPE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/palette';
+import { troubleOf } from '../../shared/resultText';
 
-const retry = (app) => refreshFor(app, 'retry');
-const offerCities = (app, kind) => app.map.openSheet({ type: 'cities', kinds: [kind] });
-
-const QUIET = { ground: 'chipOff', tone: 'onChipOff' };
+// Amber, in a box, is for what has gone wrong.
 const NOTICES = {
-  uncovered: { ...QUIET, text: 'uncovered', run: offerCities },
-  noData: { ...QUIET, text: 'no_data', run: retry },
-  failed: { ground: 'notice', tone: 'onNotice', text: 'chip_failed', run: retry },
+  uncovered: { text: 'uncovered' },
+  noData: { text: 'no_data' },
+  failed: { text: 'chip_failed', wrong: true },
+  queued: { text: 'card_queued', wrong: true },
+  quota: { text: 'chip_quota', wrong: true },
 };
 
-/** Under a chip: why its kind shows nothing, and the way on. */
+/** Under a chip: why its kind shows nothing, and the way on. Abroad, one message speaks for all. */
 const KindNotice = ({ kind }) => {
-  const app = useApp();
+  const act = useAct();
+  const navigation = useNavigation();
   const palette = usePalette();
-  const notice = useFrom('result', ({ kinds }) => NOTICES[kinds[kind]?.state]);
-  if (!notice) return null;
-  const { text, ground, tone, run } = notice;
+  const trouble = useResult((result) => isInKorea(result.query.centre) && troubleOf(result, kind));
+  if (!NOTICES[trouble]) return null;
+  const { text, wrong } = NOTICES[trouble];
+  const tone = wrong ? 'onNotice' : 'onChipOff';
+  const goOn = () =>
+    trouble === 'uncovered' ? navigation.navigate('Find', { kinds: [kind] }) : act(retry, kind);
   return (
     <Tappable
       testID={`notice-${kind}`}
       aria-label={`${t(`kind_${kind}`)}: ${t(text)}`}
-      onPress={() => run(app, kind)}
-      style={[styles.notice, { backgroundColor: palette[ground] }]}
+      onPress={goOn}
+      style={[styles.target, wrong ? [styles.box, { backgroundColor: palette.notice }] : null]}
     >
-      <AppText size={TYPE.small} tone={tone} maxFontSizeMultiplier={1.35} style={styles.text}>
-        {t(text)}
-      </AppText>
-      <View style={[styles.chevron, { borderColor: palette[tone] }]} />
+      <View style={styles.line}>
+        <AppText size={TYPE.small} tone={tone} maxFontSizeMultiplier={1.35} style={styles.text}>
+          {t(text)}
+        </AppText>
+        <View style={[styles.chevron, { borderColor: palette[tone] }]} />
+      </View>
     </Tappable>
   );
 };
 
 const styles = StyleSheet.create({
-  notice: {
-    ...FLOATING,
-    minHeight: TOUCH,
-    borderRadius: CORNER.tag,
+  target: { minHeight: TOUCH, marginHorizontal: -SPACE.tight },
+  box: {
+    justifyContent: 'center',
+    marginHorizontal: 0,
     padding: SPACE.tight,
-    flexDirection: 'row',
-    alignItems: 'center',
+    borderRadius: CORNER.tag,
   },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  text: { flexShrink: 1, textAlign: 'center' },
   chevron: {
     width: 6,
     height: 6,
@@ -57,7 +65,6 @@ const styles = StyleSheet.create({
     borderRightWidth: 1.5,
     transform: [{ rotate: '45deg' }],
   },
-  text: { flex: 1, textAlign: 'center' },
 });
 
-export default memo(KindNotice);
+export default KindNotice;

@@ -1,14 +1,12 @@
-import { memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Chip } from 'react-native-paper';
 import Glyph from '../../../components/common/Glyph';
-import { t } from '../../../i18n';
 import { BOLD } from '../../../theme/fonts';
 import { CORNER, FLOATING, NARROW_UNDER, SPACE, TYPE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/palette';
 
 /** Paper's own touch area is under 44 and tells a browser no state, so its chip only draws. */
-const KindPill = ({ kind, on }) => {
+const KindPill = ({ kind, on, label, glyph }) => {
   const palette = usePalette();
   const [ground, ink] = on
     ? [palette.chipOn, palette.onChipOn]
@@ -23,12 +21,12 @@ const KindPill = ({ kind, on }) => {
         compact
         testID={`${kind}-pill`}
         accessibilityRole="none"
-        icon={roomForIcon ? icon : undefined}
+        icon={glyph === 'always' || (glyph === 'ifRoom' && roomForIcon) ? icon : undefined}
         maxFontSizeMultiplier={1.35}
         style={[styles.chip, { backgroundColor: ground }]}
-        textStyle={[styles.label, { color: ink }]}
+        textStyle={[styles.label, glyph === 'never' ? styles.long : null, { color: ink }]}
       >
-        {t(`kind_${kind}`)}
+        {label}
       </Chip>
     </View>
   );
@@ -46,6 +44,7 @@ const styles = StyleSheet.create({
     marginLeft: SPACE.hair,
     marginRight: SPACE.snug,
   },
+  long: { fontSize: TYPE.small, marginLeft: 0, marginRight: 0 },
 });
 
-export default memo(KindPill);
+export default KindPill;

@@ -1,22 +1,24 @@
-import { memo } from 'react';
 import PointRow from '../../../components/common/PointRow';
-import { useApp } from '../../../state/AppStateProvider';
+import { openSheet } from '../../../state/acts/picking';
+import { useAct } from '../../../state/hooks';
+import { selectSheetFix } from '../../../state/selectors/sheet';
 import { usePointLook } from '../../shared/usePointLook';
 import { useDistanceWords } from '../useDistanceWords';
 
 const ChoiceRow = ({ point, sheet }) => {
-  const { map } = useApp();
-  const { distance, note } = useDistanceWords(point);
+  const act = useAct();
+  const look = usePointLook(point);
+  const { distance, note } = useDistanceWords(point, selectSheetFix);
   return (
     <PointRow
       testID={`choice-${point.id}`}
       point={point}
-      {...usePointLook()(point)}
+      look={look}
       distance={distance}
       hint={note}
-      onPress={() => map.openSheet({ type: 'point', point, pile: [], back: sheet })}
+      onPress={() => act(openSheet, { type: 'point', point, back: sheet })}
     />
   );
 };
 
-export default memo(ChoiceRow);
+export default ChoiceRow;

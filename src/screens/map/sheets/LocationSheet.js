@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import PillButton from '../../../components/common/PillButton';
@@ -5,7 +6,7 @@ import SlideUpSheet from '../../../components/common/SlideUpSheet';
 import { CAN_OPEN_SETTINGS } from '../../../device/locationAccess';
 import { t } from '../../../i18n';
 import { turnLocationOn } from '../../../state/acts/locating';
-import { useApp, useFrom } from '../../../state/AppStateProvider';
+import { useAct, useSelect } from '../../../state/hooks';
 import { EDGE, TYPE } from '../../../theme/metrics';
 import SheetTitle from './SheetTitle';
 
@@ -16,21 +17,28 @@ const HELP = {
 };
 
 const LocationSheet = ({ frame }) => {
-  const app = useApp();
-  const [text, label] = useFrom('location', ({ access }) => HELP[access] ?? ASK);
+  const act = useAct();
+  const navigation = useNavigation();
+  const chooseCity = () => {
+    frame.onClose();
+    navigation.navigate('Find');
+  };
+  const [text, label] = useSelect(({ location }) => HELP[location.access] ?? ASK);
   const footer = (
     <>
-      {label ? <PillButton label={t(label)} onPress={() => turnLocationOn(app)} /> : null}
-      <PillButton
-        look="quiet"
-        label={t('choose_city')}
-        onPress={() => app.map.openSheet({ type: 'cities' })}
-      />
+      {label ? <PillButton label={t(label)} onPress={() => act(turnLocationOn)} /> : null}
+      <PillButton look="quiet" label={t('choose_city')} onPress={chooseCity} />
     </>
   );
   const header = <SheetTitle>{t('location_title')}</SheetTitle>;
   return (
-    <SlideUpSheet testID="offer-sheet" header={header} footer={footer} {...frame}>
+    <SlideUpSheet
+      testID="offer-sheet"
+      label={t('location_title')}
+      header={header}
+      footer={footer}
+      {...frame}
+    >
       <AppText size={TYPE.lead} tone="secondary" style={styles.text}>
         {t(text)}
       </AppText>

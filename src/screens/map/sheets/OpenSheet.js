@@ -1,43 +1,39 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { memo, useCallback } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import MapCredits from '../../../components/map/MapCredits';
-import { useApp, useFrom } from '../../../state/AppStateProvider';
-import { EDGE, SEE_THROUGH, SPACE } from '../../../theme/metrics';
+import { useSelect } from '../../../state/hooks';
+import { selectSheet } from '../../../state/selectors/sheet';
+import { CONTENT_WIDTH, EDGE, SEE_THROUGH, SPACE } from '../../../theme/metrics';
 import Toast from '../../shared/Toast';
 import SheetFrame from './SheetFrame';
 
-const OpenSheet = () => {
-  const { map, settings } = useApp();
-  const sheet = useFrom('map', (state) => state.sheet);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!sheet || Platform.OS !== 'android') return undefined;
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        if (sheet.back) map.openSheet(sheet.back);
-        else map.closeSheet();
-        return true;
-      });
-      return () => back.remove();
-    }, [map, sheet]),
-  );
-
-  if (!sheet) return null;
+/** The open sheet, on whichever screen is in front. `overMap` keeps the tiles' credits above it. */
+const OpenSheet = ({ overMap = true }) => {
+  const sheet = useSelect(selectSheet);
+  const hasCredits = useSelect(({ settings }) => overMap && Boolean(settings.mapbox.token));
+  if (!useIsFocused() || !sheet) return null;
   return (
     <View style={styles.foot}>
       <View style={styles.above}>
         <Toast />
-        {settings.mapbox.token ? <MapCredits /> : null}
+        {hasCredits ? <MapCredits /> : null}
       </View>
-      <SheetFrame sheet={sheet} />
+      <SheetFrame sheet={sheet} hasCredits={hasCredits} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  foot: { ...SEE_THROUGH, position: 'absolute', bottom: 0, width: '100%' },
+  foot: {
+    ...SEE_THROUGH,
+    position: 'absolute',
+    zIndex: 1,
+    bottom: 0,
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    alignSelf: 'center',
+  },
   above: { ...SEE_THROUGH, paddingHorizontal: EDGE, paddingBottom: SPACE.snug, gap: SPACE.snug },
 });
 
-export default memo(OpenSheet);
+export default OpenSheet;

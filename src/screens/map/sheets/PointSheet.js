@@ -1,108 +1,59 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
-import LinkRow from '../../../components/common/LinkRow';
-import OperatorIcon from '../../../components/common/OperatorIcon';
-import PillButton from '../../../components/common/PillButton';
 import { pointTitle } from '../../../components/common/pointText';
 import SlideUpSheet from '../../../components/common/SlideUpSheet';
-import { localName, t } from '../../../i18n';
-import { useApp, useFrom } from '../../../state/AppStateProvider';
+import { t } from '../../../i18n';
+import { useResult, useSelect } from '../../../state/hooks';
+import { selectSelected } from '../../../state/selectors/sheet';
 import { EDGE, SPACE, TYPE } from '../../../theme/metrics';
-import { describeHandOff } from '../../shared/handOffText';
 import { usePointLook } from '../../shared/usePointLook';
+import MoreNearby from './MoreNearby';
+import PointActions from './PointActions';
 import PointAvailability from './PointAvailability';
 import PointCaveats from './PointCaveats';
 import PointDistance from './PointDistance';
-import SheetTitle from './SheetTitle';
-import UsableOffer from './UsableOffer';
-import { useUsableOffer } from './useUsableOffer';
+import PointHeader from './PointHeader';
+
+/** Why a point is not in the data. One picked by name may only be waiting for its feed. */
+const absenceOf = ({ feeds }, { kind, providerId }) => {
+  const own = feeds.filter(({ providers }) => providers.some(({ id }) => id === providerId));
+  if (own.every(({ points }) => points)) return kind === 'scooter' ? 'gone_scooter' : 'gone_place';
+  return own.some(({ loading }) => loading) ? 'searching' : `failed_${kind}`;
+};
 
 const PointSheet = ({ sheet, frame }) => {
-  const { map, handOff } = useApp();
-  const listed = useFrom('guide', ({ selected }) => selected);
+  const listed = useSelect(selectSelected);
   const point = listed ?? sheet.point;
-  const { provider, grey } = usePointLook()(point);
-  const offered = useUsableOffer(point, !listed?.usable);
-  const others = useFrom('result', ({ points }) => points).filter(
-    ({ id }) => id !== point.id && sheet.pile.includes(id),
-  );
-  const usableOthers = others.filter(({ usable }) => usable).length;
-  const { label, caption, disabled } = describeHandOff(provider);
-  const showOthers = () => map.openSheet({ type: 'choices', point, pile: sheet.pile, back: sheet });
-
-  const header = (
-    <View style={styles.operator}>
-      <OperatorIcon provider={provider} grey={!listed || grey} />
-      <View style={styles.names}>
-        <SheetTitle numberOfLines={2}>{pointTitle(point, provider)}</SheetTitle>
-        <AppText size={TYPE.small} tone="secondary" maxFontSizeMultiplier={1.5}>
-          {point.name ? (
-            <>
-              <Text>{localName(provider)}</Text>
-              {' · '}
-            </>
-          ) : null}
-          <Text>{t(`kind_${point.kind}`)}</Text>
-        </AppText>
-      </View>
-    </View>
-  );
-  const footer = (
-    <>
-      {offered ? <UsableOffer offered={offered} picked={point} /> : null}
-      <PillButton
-        testID="open-app"
-        label={label}
-        look={offered ? 'quiet' : 'gold'}
-        meaning={point.id}
-        disabled={disabled}
-        onPress={() => handOff.open(provider)}
-      />
-      {caption ? (
-        <AppText
-          size={TYPE.small}
-          tone="secondary"
-          maxFontSizeMultiplier={1.35}
-          style={styles.caption}
-        >
-          {caption}
-        </AppText>
-      ) : null}
-    </>
-  );
+  const look = usePointLook(point);
+  const absence = useResult((result) => !listed && absenceOf(result, point));
+  const { provider, grey } = look;
 
   return (
-    <SlideUpSheet testID="point-sheet" header={header} footer={footer} {...frame}>
+    <SlideUpSheet
+      testID="point-sheet"
+      label={pointTitle(point, provider)}
+      header={<PointHeader point={point} provider={provider} grey={!listed || grey} />}
+      footer={<PointActions point={point} provider={provider} />}
+      {...frame}
+    >
       <View style={styles.body}>
         {listed ? (
-          <PointAvailability point={point} grey={grey} />
+          <PointAvailability point={point} look={look} />
         ) : (
-          <AppText size={TYPE.lead}>
-            {t(point.kind === 'scooter' ? 'gone_scooter' : 'gone_place')}
-          </AppText>
+          <AppText size={TYPE.lead}>{t(absence)}</AppText>
         )}
         <View>
           <PointDistance point={point} />
-          <PointCaveats point={point} grey={grey} />
+          {listed ? <PointCaveats point={point} grey={grey} /> : null}
         </View>
-        {others.length > 0 ? (
-          <LinkRow
-            testID="more-here"
-            label={t('more_here', { count: others.length })}
-            detail={usableOthers < others.length && t('usable_now', { count: usableOthers })}
-            onPress={showOthers}
-          />
-        ) : null}
+        {listed && !sheet.back ? <MoreNearby point={point} sheet={sheet} /> : null}
       </View>
     </SlideUpSheet>
   );
 };
 
 const styles = StyleSheet.create({
-  operator: { flexDirection: 'row', alignItems: 'center', gap: SPACE.cosy },
-  names: { flex: 1 },
   body: { paddingHorizontal: EDGE, paddingTop: SPACE.tight, gap: SPACE.snug },
-  caption: { textAlign: 'center' },
 });
 
 export default PointSheet;

@@ -1,35 +1,47 @@
-import { useEffect, useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { revealSheetPoint } from '../../../state/acts/picking';
-import { useApp } from '../../../state/AppStateProvider';
+import { useEffect, useState } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+import { currentOpener, moveFocusTo } from '../../../components/common/dialogFocus';
+import { MARKER_SIZE } from '../../../components/map/markers';
+import { closeSheet, leaveSheet, revealSheetPoint } from '../../../state/acts/picking';
+import { useAct } from '../../../state/hooks';
 import { SPACE } from '../../../theme/metrics';
+import { CREDITS_HEIGHT } from '../controls/footLayout';
+import { useTopRowsHeight } from '../controls/TopRows';
+import FilterSheet from '../filter/FilterSheet';
 import ChoicesSheet from './ChoicesSheet';
-import CitiesSheet from './CitiesSheet';
 import LocationSheet from './LocationSheet';
 import PointSheet from './PointSheet';
 
 const SHEETS = {
   point: PointSheet,
   choices: ChoicesSheet,
-  cities: CitiesSheet,
+  filters: FilterSheet,
   location: LocationSheet,
 };
 
-/** Keeps a sheet's point clear of the sheet as its height changes, until the rider takes the map. */
-const SheetFrame = ({ sheet }) => {
-  const app = useApp();
-  const [height, setHeight] = useState(0);
-  const untouched = useMemo(() => sheet.point && app.map.watchForTouch(), [app, sheet]);
+// The least map that a sheet leaves for its point.
+const PIN_ROOM = MARKER_SIZE + SPACE.wide;
 
+/** Keeps a sheet's point clear of it as its height changes, and gives the focus back at the end. */
+const SheetFrame = ({ sheet, hasCredits }) => {
+  const act = useAct();
+  const top = useTopRowsHeight();
+  const above = hasCredits ? CREDITS_HEIGHT : SPACE.snug;
+  const maxHeight = useWindowDimensions().height - top - above - (sheet.point ? PIN_ROOM : 0);
+
+  const [height, setHeight] = useState(0);
   useEffect(() => {
-    if (height > 0 && untouched?.()) revealSheetPoint(app, height + SPACE.roomy);
-  }, [app, untouched, height]);
+    if (height > 0) act(revealSheetPoint, sheet, { top, bottom: height + above });
+  }, [act, sheet, top, height, above]);
+
+  const [opener] = useState(currentOpener);
+  useEffect(() => () => moveFocusTo(opener), [opener]);
 
   const Sheet = SHEETS[sheet.type];
-  const onBack = sheet.back && (() => app.map.openSheet(sheet.back));
+  const onBack = sheet.back ? () => act(leaveSheet) : undefined;
   return (
     <View testID="sheet-frame" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      <Sheet sheet={sheet} frame={{ onBack, onClose: app.map.closeSheet }} />
+      <Sheet sheet={sheet} frame={{ maxHeight, onBack, onClose: () => act(closeSheet) }} />
     </View>
   );
 };

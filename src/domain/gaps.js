@@ -1,0 +1,54 @@
+// Why a kind has nothing to offer, where "no rides" would be untrue or would not help.
+import { isOperatorOn } from './filters';
+import { isUsable } from './mobilityPoint';
+
+/** The operators that a garage reply was asked for, and holds nothing of. */
+export const leftOutOperators = (feeds) =>
+  feeds
+    .filter(({ kind, points }) => kind === 'car' && points)
+    .flatMap(({ providers, points }) =>
+      providers.filter(({ id }) => !points.some(({ providerId }) => providerId === id)),
+    );
+
+/**
+ * The kinds with nothing usable in the ring, where clearing the filters could change that.
+ * `offPoints` are the points there of operators that are off, as far as they are loaded.
+ */
+export const kindsHiddenByFilters = ({ query, kinds, points }, offPoints, feedsInReach) => {
+  const isUnknown = (feed) =>
+    !feed.points && !feed.providers.some(({ id }) => isOperatorOn(query.filters, id));
+  return query.kinds.filter((kind) => {
+    const wouldDo = (point) => point.kind === kind && isUsable(point);
+    return (
+      kinds[kind].state !== 'loading' &&
+      kinds[kind].usableCount === 0 &&
+      (points.some(wouldDo) ||
+        offPoints.some(wouldDo) ||
+        feedsInReach.some((feed) => feed.kind === kind && isUnknown(feed)))
+    );
+  });
+};
+
+const emptyStationCount = ({ kinds, points }) => {
+  if (kinds.bike?.usableCount !== 0) return 0;
+  const stations = points.filter(({ kind }) => kind === 'bike');
+  return stations.every(({ availableCount }) => availableCount === 0) ? stations.length : 0;
+};
+
+/**
+ * The one thing to say about an empty search, or null. It is `{ reason }`, with the `kinds` for
+ * 'filtered' and the stations' `count` for 'allEmpty'. The others are 'uncovered', 'noRides',
+ * and 'leftOut' where only operators that the data leaves out could have had any.
+ */
+export const emptinessOf = (result, hiddenKinds, leftOut) => {
+  const { kinds, points, status } = result;
+  const covered = Object.keys(kinds).filter((kind) => kinds[kind].state !== 'uncovered');
+  if (covered.length === 0) return { reason: 'uncovered' };
+  if (hiddenKinds.length > 0) return { reason: 'filtered', kinds: hiddenKinds };
+  if (status === 'ok' && points.length === 0) {
+    const isUnknown = covered.length === 1 && leftOut.length > 0 && !kinds.car.nearest;
+    return { reason: isUnknown ? 'leftOut' : 'noRides' };
+  }
+  const count = emptyStationCount(result);
+  return count > 0 ? { reason: 'allEmpty', count } : null;
+};

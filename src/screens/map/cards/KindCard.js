@@ -1,0 +1,18 @@
+import { useSelect } from '../../../state/hooks';
+import { selectCards } from '../../../state/selectors/rider';
+import CardFrame from './CardFrame';
+import NearestRide from './NearestRide';
+import NoNearestRide from './NoNearestRide';
+
+const KindCard = ({ kind, width, height }) => {
+  const point = useSelect((state) => selectCards(state)[kind]);
+  return point ? (
+    <CardFrame style={{ width, height }}>
+      <NearestRide point={point} />
+    </CardFrame>
+  ) : (
+    <NoNearestRide kind={kind} width={width} height={height} />
+  );
+};
+
+export default KindCard;

@@ -1,0 +1,1 @@
+export const dismissToast = (app) => app.toasts.dismiss();

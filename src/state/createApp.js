@@ -1,0 +1,66 @@
+import { createStore } from 'zustand';
+import { subscribeWithSelector } from 'zustand/middleware';
+import { chooseServices } from '../api/services';
+import { allowsSampleData, buildSettings } from '../device/settings';
+import { DEFAULT_FILTERS, FILTER_FIELDS } from '../domain/filters';
+import { NO_RECENT_PLACES, RECENT_FIELDS } from '../domain/recentPlaces';
+import { DEFAULT_PREFS, PREFS_FIELDS } from '../domain/userPrefs';
+import { createFeedCache } from './feedCache';
+import { createCamera } from './stores/camera';
+import { createConnection } from './stores/connection';
+import { createFixWait } from './stores/fixWait';
+import { createHandOff } from './stores/handOff';
+import { createLocation } from './stores/location';
+import { createRegions } from './stores/regions';
+import { createReturning } from './stores/returning';
+import { createSearch } from './stores/search';
+import { createSheet } from './stores/sheet';
+import { createStoredChoices } from './stores/storedChoices';
+import { createTapWindow } from './stores/tapWindow';
+import { createToasts } from './stores/toasts';
+import { createTrips } from './stores/trips';
+
+/**
+ * The `app` that every act takes first: each store by name, and `read(selector)`. A selector gets
+ * the `state`, which has each store's state under the same name, with `settings` and `services`.
+ * Making an app starts nothing; `useRunning` does that.
+ */
+export const createApp = () => {
+  const settings = buildSettings();
+  const services = chooseServices(settings, allowsSampleData());
+  const connection = createConnection();
+  const stores = {
+    prefs: createStoredChoices('prefs', DEFAULT_PREFS, PREFS_FIELDS),
+    filters: createStoredChoices('filters', DEFAULT_FILTERS, FILTER_FIELDS),
+    recent: createStoredChoices('recent', NO_RECENT_PLACES, RECENT_FIELDS),
+    returning: createReturning(),
+    regions: createRegions(services.regionConfigUrl),
+    connection,
+    feedCache: createFeedCache({ services, connection }),
+    location: createLocation(),
+    fixWait: createFixWait(),
+    search: createSearch(),
+    tapWindow: createTapWindow(),
+    trips: createTrips(),
+    camera: createCamera(),
+    sheet: createSheet(),
+    toasts: createToasts(),
+    handOff: createHandOff(),
+  };
+
+  const gather = () => {
+    const states = Object.entries(stores).map(([name, store]) => [name, store.getState()]);
+    return { settings, services, ...Object.fromEntries(states) };
+  };
+  const state = createStore(subscribeWithSelector(gather));
+  const gatherAgain = () => state.setState(gather(), true);
+  Object.values(stores).forEach((store) => store.subscribe(gatherAgain));
+
+  return {
+    ...stores,
+    state,
+    read: (selector) => selector(state.getState()),
+    /** Time changes the feeds' ages, and no store tells of that. */
+    noteTimePassed: gatherAgain,
+  };
+};

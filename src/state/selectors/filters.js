@@ -1,0 +1,44 @@
+import { DEFAULT_FILTERS, isOperatorOn } from '../../domain/filters';
+import { isFrozen, looksGrey } from '../../domain/freshness';
+import { deriveItems } from './derive';
+import { selectAllLeftOut, selectOffPoints } from './gaps';
+import { selectFeedsInReach, selectFilters, selectOperatorsInReach } from './query';
+import { selectPoints } from './result';
+
+export const selectAnyFilterSet = (state) => {
+  const { offOperators, minimums } = selectFilters(state);
+  const isRaised = ([kind, minimum]) => minimum !== DEFAULT_FILTERS.minimums[kind];
+  return offOperators.length > 0 || Object.entries(minimums).some(isRaised);
+};
+
+const standingOf = (feeds, on) => {
+  if (feeds.some(isFrozen)) return 'frozen';
+  if (!on) return feeds.every(({ points }) => points) ? 'counted' : 'off';
+  if (feeds.some(({ points }) => points)) return 'counted';
+  return feeds.some(({ loading }) => loading) ? 'loading' : 'failed';
+};
+
+/**
+ * Each operator in reach, as `{ provider, on, standing, usableCount, old }`. Its standing is
+ * 'counted', 'frozen', 'leftOut', 'loading', 'failed', or 'off' while its points are not loaded.
+ */
+export const selectOperatorChoices = deriveItems(
+  [
+    selectOperatorsInReach,
+    selectFeedsInReach,
+    selectFilters,
+    selectAllLeftOut,
+    selectPoints,
+    selectOffPoints,
+  ],
+  (operators, feedsInReach, filters, leftOut, onPoints, offPoints) =>
+    operators.map((provider) => {
+      const on = isOperatorOn(filters, provider.id);
+      const feeds = feedsInReach.filter(({ providers }) => providers.includes(provider));
+      const usable = (on ? onPoints : offPoints).filter(
+        (point) => point.usable && point.providerId === provider.id,
+      );
+      const standing = leftOut.includes(provider) ? 'leftOut' : standingOf(feeds, on);
+      return { provider, on, standing, usableCount: usable.length, old: feeds.some(looksGrey) };
+    }),
+);

@@ -1,0 +1,44 @@
+// What the search does not show, and why.
+import { isOperatorOn } from '../../domain/filters';
+import { emptinessOf, kindsHiddenByFilters, leftOutOperators } from '../../domain/gaps';
+import { rankPoints } from '../../domain/ranking';
+import { derive, deriveFlat, deriveItems } from './derive';
+import { selectFeedsInReach, selectFilters, selectQuery } from './query';
+import { selectResult } from './result';
+
+const selectFeedsWithOffOperators = deriveItems(
+  [selectFeedsInReach, selectFilters],
+  (feeds, filters) =>
+    feeds
+      .filter(({ providers }) => providers.some(({ id }) => !isOperatorOn(filters, id)))
+      .map(({ key, kind, points }) => ({ key, kind, points })),
+);
+
+/** The points in the ring of operators that are off, as far as they are loaded. */
+export const selectOffPoints = derive([selectFeedsWithOffOperators, selectQuery], (feeds, query) =>
+  rankPoints(
+    feeds.map(({ key, kind, points = [] }) => ({
+      key,
+      points: points.filter(({ providerId }) => !isOperatorOn(query.filters, providerId)),
+      minimum: query.filters.minimums[kind],
+    })),
+    query,
+  ),
+);
+
+export const selectAllLeftOut = deriveFlat([selectFeedsInReach], leftOutOperators);
+
+/** The operators that are on, and that the public data leaves out here. */
+export const selectLeftOut = deriveFlat([selectAllLeftOut, selectFilters], (operators, filters) =>
+  operators.filter(({ id }) => isOperatorOn(filters, id)),
+);
+
+const selectHiddenKinds = deriveFlat(
+  [selectResult, selectOffPoints, selectFeedsInReach],
+  kindsHiddenByFilters,
+);
+
+export const selectEmptiness = deriveFlat(
+  [selectResult, selectHiddenKinds, selectLeftOut],
+  emptinessOf,
+);

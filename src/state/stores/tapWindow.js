@@ -1,0 +1,15 @@
+import { defineStore } from './defineStore';
+
+const CLOSED = {
+  openedAt: null,
+  // A tap that waits for the window's end: its `meaning`, and the camera's `touches` at that time.
+  queued: null,
+};
+
+/** The two seconds after a tapped search, in which the next tap must wait. */
+export const createTapWindow = () =>
+  defineStore(CLOSED, (set) => ({
+    open: () => set({ openedAt: performance.now() }),
+    queue: (meaning, touches) => set({ queued: { meaning, touches } }),
+    close: () => set(CLOSED),
+  }));
