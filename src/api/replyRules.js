@@ -7,6 +7,8 @@ import { SourceFault } from './sourceFault';
 const LEAST_SHARE_OF_ROWS = 0.99;
 
 const LEAST_ROWS_TO_JUDGE = 20;
+// Some cities have under twenty stations, and not one sound row among ten is no chance either.
+const LEAST_ROWS_ALL_UNSOUND = 10;
 
 const COPY_VOUCHES_FOR_MS = 7 * DAY_MS;
 const LEAST_POINTS_LOST = 10;
@@ -23,7 +25,8 @@ const unsoundRows = ({ tally }) => {
   // Rows of operators that the config leaves out are never read.
   const rows = tally.rows - tally.unlisted;
   const unsound = tally.invalid + tally.withoutFigure;
-  if (rows < LEAST_ROWS_TO_JUDGE || unsound * 2 <= rows) return null;
+  const leastRows = unsound >= rows ? LEAST_ROWS_ALL_UNSOUND : LEAST_ROWS_TO_JUDGE;
+  if (rows < leastRows || unsound * 2 <= rows) return null;
   const missing = Array.from(tally.missingFields).join(', ');
   return new SourceFault(
     'invalidRows',

@@ -14,7 +14,12 @@ export const citiesOf = (config, kinds = ['bike', 'scooter']) => {
   const regions = kinds.flatMap((kind) => servedRegions(config, kind));
   return regions
     .filter(({ name }, index) => regions.findIndex((other) => other.name === name) === index)
-    .map((first) => ({ ...first, regions: regions.filter(({ name }) => name === first.name) }));
+    .map((first) => ({
+      ...first,
+      // The same whichever kinds are asked for.
+      id: config.regions.find(({ name }) => name === first.name).id,
+      regions: regions.filter(({ name }) => name === first.name),
+    }));
 };
 
 /** The cities that have any of `kinds`, nearest first. Garages have none, so any city will do. */

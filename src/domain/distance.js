@@ -33,13 +33,13 @@ export const hasArrived = (fix, place) =>
  * a place that the fix cannot tell from the rider's own.
  */
 export const distanceFromFix = (fix, place) => {
-  if (fix.approximate || fix.accuracyM <= SHARP_FIX_M) {
+  if (fix.accuracyM <= SHARP_FIX_M) {
     return { metres: roundedMetresBetween(fix, place), bound: 'exact' };
   }
   const step = fix.accuracyM <= 75 ? 50 : 100;
   const metres = metresBetween(fix, place);
   return metres <= fix.accuracyM
-    ? { metres: Math.ceil(fix.accuracyM / step) * step, bound: 'within' }
+    ? { metres: Math.ceil((metres + fix.accuracyM) / step) * step, bound: 'within' }
     : { metres: Math.max(1, round(metres / step)) * step, bound: 'about' };
 };
 

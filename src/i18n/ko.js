@@ -42,6 +42,7 @@ export default {
   at_least_bike: '%{minimum}대 이상',
   at_least_scooter: '배터리 %{minimum}% 이상',
   returning: '반납하기',
+  no_operators: '모두 꺼짐',
   some_operators: '%{count}곳 선택',
   near_bike: '주변에 %{count}곳',
   near_scooter: '주변에 %{count}대',

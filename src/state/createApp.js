@@ -48,19 +48,12 @@ export const createApp = () => {
     handOff: createHandOff(),
   };
 
-  const gather = () => {
-    const states = Object.entries(stores).map(([name, store]) => [name, store.getState()]);
-    return { settings, services, ...Object.fromEntries(states) };
-  };
-  const state = createStore(subscribeWithSelector(gather));
-  const gatherAgain = () => state.setState(gather(), true);
-  Object.values(stores).forEach((store) => store.subscribe(gatherAgain));
+  const states = Object.entries(stores).map(([name, store]) => [name, store.getState()]);
+  const initial = { settings, services, ...Object.fromEntries(states) };
+  const state = createStore(subscribeWithSelector(() => initial));
+  for (const [name, store] of Object.entries(stores)) {
+    store.subscribe(() => state.setState({ [name]: store.getState() }));
+  }
 
-  return {
-    ...stores,
-    state,
-    read: (selector) => selector(state.getState()),
-    /** Time changes the feeds' ages, and no store tells of that. */
-    noteTimePassed: gatherAgain,
-  };
+  return { ...stores, state, read: (selector) => selector(state.getState()) };
 };

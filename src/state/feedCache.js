@@ -137,6 +137,8 @@ export const createFeedCache = ({ services, connection }) => {
       const stops = [notes.subscribe(listener), client.getQueryCache().subscribe(listener)];
       return () => stops.forEach((stop) => stop());
     },
+    /** Tells subscribers that the ages have changed, which time does with no event of its own. */
+    noteTimePassed: () => notes.setState({}),
     /** How long until some feed is another minute old. */
     msToNextMinute: () => msToNextMinute(knownKeys().map((key) => ({ ageMs: copyOf(key)?.age() }))),
     cancelRequests: () => {

@@ -8,7 +8,7 @@ import { RETURNING_LASTS_MS } from '../domain/filters';
 import { ageAt } from '../domain/freshness';
 import { TAP_WINDOW_MS } from '../domain/reSearch';
 import { after } from '../utils/timing';
-import { FIX_WAIT_MS, isHoldingUp, onFixOverdue, onPosition } from './acts/awaitingFix';
+import { FIX_WAIT_MS, isHoldingWork, onFixOverdue, onPosition } from './acts/awaitingFix';
 import { launch } from './acts/launching';
 import { closeTapWindow, comeBack } from './acts/locating';
 import { RECOVERY_DELAYS_MS, tryToRecover } from './acts/recovering';
@@ -47,7 +47,7 @@ const usePosition = (app, active) => {
 
   const wait = useStore(app.fixWait);
   useEffect(
-    () => (active && isHoldingUp(wait) ? after(FIX_WAIT_MS, () => onFixOverdue(app)) : undefined),
+    () => (active && isHoldingWork(wait) ? after(FIX_WAIT_MS, () => onFixOverdue(app)) : undefined),
     [app, active, wait],
   );
 };
@@ -82,10 +82,7 @@ const useAgeing = (app, active) =>
     let stopTimer;
     const setTimer = () => {
       stopTimer?.();
-      stopTimer = after(app.feedCache.msToNextMinute(), () => {
-        app.noteTimePassed();
-        setTimer();
-      });
+      stopTimer = after(app.feedCache.msToNextMinute(), app.feedCache.noteTimePassed);
     };
     setTimer();
     const stopListening = app.feedCache.subscribe(setTimer);

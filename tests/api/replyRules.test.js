@@ -195,6 +195,7 @@ describe('rows that are unsound', () => {
     [11, 20, 'invalidRows'],
     [10, 20, 10],
     [18, 19, 1],
+    [16, 16, 'invalidRows'],
   ])('%i of %i rows at 0, 0 give %s', async (spoilt, rows, outcome) => {
     const served = spoil(stations.slice(0, rows), spoilt, { lat: '0', lot: '0' });
     rig.standIn.dataset.bikes = { [DAEJEON]: served };

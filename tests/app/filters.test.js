@@ -21,6 +21,7 @@ import {
   leaveAndReturn,
   mapZoom,
   markerIds,
+  open,
   openList,
   quit,
   rowIds,
@@ -30,6 +31,7 @@ import {
   tap,
   textIn,
   wait,
+  walk,
   withServices,
 } from '../support/wholeApp';
 
@@ -102,6 +104,14 @@ describe('the sheet', () => {
     await tap('filters');
     expect(textIn('filter-operator-alpaca')).toContain('Not updated since Jun 12, 2026');
   });
+});
+
+test('opening the filters before the first fix still finds the rider', async () => {
+  phone.permission = 'granted';
+  await open();
+  await tap('filters');
+  await walk(SEJONG);
+  expect(isShown('filter-scooter-50')).toBe(true);
 });
 
 test('a station below the minimum says why, and offers one with enough', async () => {
@@ -203,7 +213,10 @@ describe('filters that hide everything here say so, and clear themselves', () =>
     await launchAt(SEJONG);
     expect(textIn('empty-message')).toMatch(/^No scooters here match your filters/);
     expect(isShown('nearest-scooter')).toBe(false);
+    await wait(2 * MINUTE);
+    const calls = rig.standIn.calls.length;
     await tap('filter-clear');
+    expect(rig.standIn.calls).toHaveLength(calls);
     expect(textIn('nearest-scooter')).toContain('45%');
     expect([isShown('empty-message'), textIn('chip-bike')]).toEqual([
       false,

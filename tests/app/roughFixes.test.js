@@ -36,7 +36,7 @@ test('40 m of jitter at 60 m accuracy leaves the scooter card alone', async () =
 
 test.each([
   [395, 10, /NEARRight here$/],
-  [395, 200, /Within 200 m Station NEARfrom you$/],
+  [395, 200, /Under 300 m Station NEARfrom you$/],
   [130, 60, /~250 m Station NEAR4 min on foot$/],
 ])('%d m on, with a fix good to %d m, the card reads %s', async (metres, accuracy, words) => {
   await launchAt(CITY_HALL);

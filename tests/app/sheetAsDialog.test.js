@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { phone } from '../support/phone';
 import { CITY_HALL } from '../support/places';
-import { happen, isShown, launchAt, tap, withServices } from '../support/wholeApp';
+import { happen, isShown, launchAt, tap, wait, withServices } from '../support/wholeApp';
 
 withServices();
 
@@ -18,6 +18,7 @@ test.each([
     phone.locationSwitchedOn = false;
     await launchAt(CITY_HALL);
     await tap(opener);
+    await wait(200);
 
     const { props } = screen.getByTestId(testID);
     expect(props).toMatchObject({ role: 'dialog', 'aria-label': name });

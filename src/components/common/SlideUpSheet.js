@@ -7,9 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
 import { CORNER, EDGE, SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
+import { after } from '../../utils/timing';
 import { moveFocusTo, watchEscape } from './dialogFocus';
 import RoundButton from './RoundButton';
-import { useSheetDrag } from './useSheetDrag';
+import { SLIDE_MS, useSheetDrag } from './useSheetDrag';
 
 const BUTTON_ROOM = 56;
 
@@ -38,9 +39,8 @@ const SlideUpSheet = ({
   const onEscape = onBack ?? onClose;
   const escape = useEffectEvent(() => onEscape());
   useEffect(() => watchEscape(dialog.current, () => escape()), []);
-  useEffect(() => {
-    moveFocusTo(title.current);
-  }, [label]);
+  // A screen reader is sent only to what has come to rest.
+  useEffect(() => after(SLIDE_MS, () => moveFocusTo(title.current)), [label]);
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -3,8 +3,10 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+export const SLIDE_MS = 160;
+
 const ENTRY_OFFSET = 48;
-const SLIDE = { duration: 160 };
+const SLIDE = { duration: SLIDE_MS };
 const DRAG_SLOP = 8;
 const CLOSING_DRAG = 72;
 const CLOSING_SPEED = 800;

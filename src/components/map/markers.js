@@ -58,12 +58,12 @@ const unusableGroup = (points, { isGrey }) => ({
 });
 
 /** One kind's part of a group. It has a colour only while all of it is one operator's. */
-const bandOf = (points, { providerOf, minimums, isGrey }) => {
+const bandOf = (points, count, { providerOf, isGrey }) => {
   const [first] = points;
   const isOneOperator = points.every(({ providerId }) => providerId === first.providerId);
   return {
     kind: first.kind,
-    count: offeredBy(points, minimums).count,
+    count,
     colour: isOneOperator ? operatorLook(providerOf(first)).colour : null,
     grey: points.some(isGrey),
   };
@@ -71,8 +71,9 @@ const bandOf = (points, { providerOf, minimums, isGrey }) => {
 
 const usableGroup = (points, context) => {
   const kinds = splitByKind(points);
-  const bands = kinds.map((ofKind) => bandOf(ofKind, context));
-  const contents = kinds.map((ofKind) => offeredBy(ofKind, context.minimums).text).join(', ');
+  const offers = kinds.map((ofKind) => offeredBy(ofKind, context.minimums));
+  const bands = kinds.map((ofKind, index) => bandOf(ofKind, offers[index].count, context));
+  const contents = offers.map(({ text }) => text).join(', ');
   return {
     label: spoken(t('group_of', { contents }), bands.some(({ grey }) => grey) && t('old_data')),
     face: { shape: 'group', bands },

@@ -44,9 +44,6 @@ const admit = (best, match, limit) => {
   let place = best.length;
   while (place > 0 && isAhead(match, best[place - 1])) place -= 1;
   if (place >= limit) return;
-  // Neighbouring garage feeds overlap.
-  const { id } = match.entry;
-  if (id !== undefined && best.some(({ entry }) => entry.id === id)) return;
   best.splice(place, 0, match);
   if (best.length > limit) best.pop();
 };
@@ -54,7 +51,6 @@ const admit = (best, match, limit) => {
 /**
  * Up to `limit` matches for typed text, each `{ entry, index }`. An exact sign number comes first,
  * then names that start with the text, then the rest; within each, the nearer to `from`.
- * An id that several indexes hold is given once, from the earliest.
  */
 export const findByName = (indexes, text, from, limit) => {
   const words = wordsOf(text);

@@ -11,7 +11,7 @@ import CityRow from './CityRow';
 import FoundHeading from './FoundHeading';
 import FoundPointRow from './FoundPointRow';
 
-const MOST_MATCHES = 20;
+const MOST_MATCHES = 12;
 
 const Matches = ({ text, indexes, onArrive }) => {
   const cities = useSelect(selectCities);

@@ -1,10 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { repeatSearch } from '../../state/acts/locating';
 import { showPoint } from '../../state/acts/picking';
-import { useAct, useSelect } from '../../state/hooks';
-import { selectSheetOpen } from '../../state/selectors/sheet';
+import { callOffTrip } from '../../state/acts/travelling';
+import { useAct } from '../../state/hooks';
 import OpenSheet from '../map/sheets/OpenSheet';
 import BehindSheet from '../shared/BehindSheet';
 import FootToast from '../shared/FootToast';
@@ -15,7 +15,7 @@ import RideRows from './RideRows';
 const NearbyListScreen = ({ navigation: { goBack } }) => {
   const act = useAct();
   const { top } = useSafeAreaInsets();
-  const sheetOpen = useSelect(selectSheetOpen);
+  useEffect(() => () => act(callOffTrip), [act]);
 
   const [pulled, setPulled] = useState(false);
   const pull = async () => {
@@ -35,7 +35,8 @@ const NearbyListScreen = ({ navigation: { goBack } }) => {
         <ResultHeading onBack={goBack} onRefresh={pull} />
         <RideRows empty={empty} refreshing={pulled} onRefresh={pull} onShow={show} />
       </BehindSheet>
-      {sheetOpen ? <OpenSheet overMap={false} /> : <FootToast />}
+      <FootToast />
+      <OpenSheet overMap={false} />
     </View>
   );
 };

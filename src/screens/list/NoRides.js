@@ -2,7 +2,7 @@ import NothingHere from '../../components/common/NothingHere';
 import { t } from '../../i18n';
 import { useResult, useSelect } from '../../state/hooks';
 import { selectLeftOut } from '../../state/selectors/gaps';
-import { noDataText, troubleText } from '../shared/resultText';
+import { canRetry, noDataText, troubleText } from '../shared/resultText';
 import { useEmptiness } from '../shared/useEmptiness';
 
 const hasGoneWrong = (result) =>
@@ -12,6 +12,7 @@ const hasGoneWrong = (result) =>
 const NoRides = ({ onRetry, onBack }) => {
   const trouble = useResult(troubleText);
   const wrong = useResult(hasGoneWrong);
+  const outOfQuota = useResult((result) => result.failures.length > 0 && !canRetry(result));
   const searching = useResult((result) => result.searching);
   const hasRowsAbove = useResult(({ beyond }) => beyond.length > 0);
   const hasNotesAbove = useSelect((state) => selectLeftOut(state).length > 0);
@@ -25,7 +26,7 @@ const NoRides = ({ onRetry, onBack }) => {
       icon={hasRowsAbove || hasNotesAbove ? null : icon}
       title={trouble || emptiness?.text}
       wrong={wrong}
-      actions={searching ? [] : actions}
+      actions={searching || outOfQuota ? [] : actions}
     />
   );
 };

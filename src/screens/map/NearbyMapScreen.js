@@ -17,9 +17,11 @@ const NearbyMapScreen = () => {
     <View style={styles.page}>
       <BehindSheet style={styles.layer}>
         <TopRows />
+      </BehindSheet>
+      <BehindSheet givesWay style={styles.layer}>
         <NearestCards />
       </BehindSheet>
-      <BehindSheet style={styles.layer}>
+      <BehindSheet givesWay style={styles.layer}>
         <MapHead />
         <MapFoot />
       </BehindSheet>

@@ -8,15 +8,19 @@ import { follow } from '../../state/acts/handingOff';
 import { retry } from '../../state/acts/refreshing';
 import { dismissToast } from '../../state/acts/toasting';
 import { useAct, useResult, useSelect } from '../../state/hooks';
+import { selectSheetOpen } from '../../state/selectors/sheet';
 import { CORNER } from '../../theme/metrics';
 import { canRetry, failureText } from './resultText';
 
 const BRIEF_MS = 3000;
 const LONG_MS = 8000;
 
-const Toast = () => {
+/** Each place for a toast has one. It shows on the screen in front, and over a sheet if one is open. */
+const Toast = ({ overSheet = false }) => {
   const act = useAct();
-  const toast = useSelect(({ toasts }) => toasts.toast);
+  const toast = useSelect((state) =>
+    selectSheetOpen(state) === overSheet ? state.toasts.toast : null,
+  );
   const failures = useResult(failureText);
   const retries = useResult(canRetry);
   if (!useIsFocused() || !toast) return null;

@@ -7,33 +7,33 @@ import { selectOffer } from '../selectors/sheet';
 import { glance } from './refreshing';
 import { arriveAt, searchMapCentre } from './searching';
 
-/** How long a wait may hold anything up. */
+/** How long a wait may hold its work. useRunning.js keeps the timer. */
 export const FIX_WAIT_MS = 2000;
 
 const always = () => true;
 
 /**
  * What a fix can be awaited for. When it comes, the app searches there if it `movesSearch` and the
- * rider has not touched the map meanwhile. Otherwise, the app does what the wait `holdsUp`, as it
- * also does if the fix is overdue or location is off. Any search ends the wait.
+ * rider has not touched the map meanwhile. Otherwise, the app does the wait's `heldWork`, as it
+ * also does if the fix is overdue or location is off. A wait lasts until a fix, or any search.
  */
 const PURPOSES = {
   // The launch. Saved points show meanwhile.
-  firstSearch: { movesSearch: always, holdsUp: searchMapCentre },
+  firstSearch: { movesSearch: always, heldWork: searchMapCentre },
   // The rider asked to be found, or the first search has gone ahead without them.
   recentre: { movesSearch: always },
-  longAbsence: { movesSearch: hasMovedOn, holdsUp: glance },
+  longAbsence: { movesSearch: hasMovedOn, heldWork: glance },
   shortAbsence: { movesSearch: hasLeftOwnRing },
 };
 
 const selectWait = ({ fixWait }) => fixWait;
 const selectTouches = ({ camera }) => camera.touches;
 
-export const isHoldingUp = ({ purpose }) => Boolean(PURPOSES[purpose]?.holdsUp);
+export const isHoldingWork = ({ purpose }) => Boolean(PURPOSES[purpose]?.heldWork);
 
 const endWithoutMoving = (app) => {
   const { purpose } = app.read(selectWait);
-  PURPOSES[purpose]?.holdsUp?.(app);
+  PURPOSES[purpose]?.heldWork?.(app);
   app.fixWait.end();
 };
 
@@ -79,7 +79,8 @@ export const onPosition = (app, coords) => {
 /** The app goes on, and a fix that comes later still counts. */
 export const onFixOverdue = (app) => {
   const { purpose, touches } = app.read(selectWait);
-  PURPOSES[purpose].holdsUp(app);
+  PURPOSES[purpose].heldWork(app);
+  // That search has ended the wait, and the rider has still to be found.
   if (purpose === 'firstSearch') app.fixWait.begin('recentre', touches);
 };
 

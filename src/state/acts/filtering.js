@@ -36,18 +36,25 @@ export const toggleKind = (app, kind) => {
   if (on) refresh(app, OCCASIONS.tap, (feed) => feed.kind === kind);
 };
 
-const turnOperatorsOn = (app, ids) => {
-  app.filters.change(({ offOperators }) => ({
+/** Changes the stored filters, and brings up to date the feeds of any operator that this turns on. */
+const changeFilters = (app, changeOf) => {
+  const onBefore = app.read(selectOperatorsOn);
+  app.filters.change(changeOf);
+  const turnedOn = app.read(selectOperatorsOn).filter((provider) => !onBefore.includes(provider));
+  if (turnedOn.length === 0) return;
+  refresh(app, OCCASIONS.tap, ({ providers }) => providers.some((one) => turnedOn.includes(one)));
+};
+
+const turnOperatorsOn = (app, ids) =>
+  changeFilters(app, ({ offOperators }) => ({
     offOperators: offOperators.filter((id) => !ids.includes(id)),
   }));
-  refresh(app, OCCASIONS.tap, ({ providers }) => providers.some(({ id }) => ids.includes(id)));
-};
 
 export const toggleOperator = (app, { id, kind }) => {
   const isAnother = (other) => other.kind === kind && other.id !== id;
   if (!isOperatorOn(app.read(selectFilters), id)) turnOperatorsOn(app, [id]);
   else if (!app.read(selectOperatorsOn).some(isAnother)) return refuse(app, 'keep_one_operator');
-  else app.filters.change(({ offOperators }) => ({ offOperators: [...offOperators, id] }));
+  else changeFilters(app, ({ offOperators }) => ({ offOperators: [...offOperators, id] }));
   feelTap();
   showWhatChanged(app);
 };
@@ -55,7 +62,7 @@ export const toggleOperator = (app, { id, kind }) => {
 export const setMinimum = (app, kind, minimum) => {
   if (kind === 'bike' && minimum === RETURNING) app.returning.begin();
   else {
-    app.filters.change(({ minimums }) => ({ minimums: { ...minimums, [kind]: minimum } }));
+    changeFilters(app, ({ minimums }) => ({ minimums: { ...minimums, [kind]: minimum } }));
     if (kind === 'bike') app.returning.end();
   }
   showWhatChanged(app);
@@ -63,8 +70,7 @@ export const setMinimum = (app, kind, minimum) => {
 
 export const resetFilters = (app) => {
   app.returning.end();
-  app.filters.change(() => ({ minimums: DEFAULT_FILTERS.minimums }));
-  turnOperatorsOn(app, app.read(selectFilters).offOperators);
+  changeFilters(app, () => DEFAULT_FILTERS);
   showWhatChanged(app);
 };
 
@@ -87,6 +93,7 @@ export const admit = (app, { kind, providerId }) => {
   const { kinds, filters } = app.read(selectQuery);
   if (!kinds.includes(kind)) {
     app.prefs.change(() => ({ enabledKinds: kindsAfterToggle(kinds, kind) }));
+    refresh(app, OCCASIONS.tap, (feed) => feed.kind === kind);
   }
   if (!isOperatorOn(filters, providerId)) turnOperatorsOn(app, [providerId]);
 };

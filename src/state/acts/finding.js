@@ -1,9 +1,11 @@
 import { metresOutside } from '../../domain/coverage';
 import { namedFeeds } from '../../domain/feeds';
+import { isWanted } from '../../domain/filters';
 import { recentPoint, withPlace } from '../../domain/recentPlaces';
 import { measurePoint } from '../../domain/ranking';
 import { whenIdle } from '../../utils/timing';
 import { selectConfig } from '../selectors/basics';
+import { selectFilters } from '../selectors/query';
 import { admit } from './filtering';
 import { openSheet } from './picking';
 import { OCCASIONS, glance, refreshFeed } from './refreshing';
@@ -19,11 +21,14 @@ const hasRecentStation = ({ kind, area, providers }, places) =>
 /** Brings the counts that Find shows up to date, and reads the saved names, a feed at a time. */
 export const enterFind = async (app) => {
   const places = app.read(({ recent }) => recent.places);
+  const filters = app.read(selectFilters);
   const saved = app.feedCache.savedKeys();
   const feeds = namedFeeds(app.read(selectConfig), saved);
+  app.sheet.close();
   glance(app);
   for (const feed of feeds) {
-    if (hasRecentStation(feed, places)) refreshFeed(app, feed, OCCASIONS.glance);
+    if (isWanted(feed, filters) && hasRecentStation(feed, places))
+      refreshFeed(app, feed, OCCASIONS.glance);
   }
   for (const feed of feeds.filter(({ key }) => saved.includes(key))) {
     await whenIdle();

@@ -32,6 +32,7 @@ const noticeGrant = async (app) => {
 
 /** The re-search button and the locate control share one search in every two seconds. */
 export const tapSearch = (app, meaning) => {
+  app.trips.callOff();
   if (app.read(({ tapWindow }) => tapWindow.openedAt !== null)) {
     const fix = app.read(selectFix);
     if (meaning === 'myLocation' && fix) app.camera.jumpTo({ centre: fix, zoom: WALKING_ZOOM });
@@ -93,6 +94,7 @@ export const askForLocationOnce = (app) => {
 export const comeBack = (app, absentMs) => {
   const leftAt = app.read(selectFix);
   app.handOff.release();
+  app.feedCache.noteTimePassed();
   app.location.comeBack(absentMs);
   onReturnToApp(app, absentMs, leftAt);
   recheckLocation(app);

@@ -3,10 +3,11 @@ import { WALKING_ZOOM, cameraToShow } from '../../domain/map/openingView';
 import { selectClusterer } from '../selectors/map';
 import { selectSelected, selectSheet, selectSheetFix } from '../selectors/sheet';
 import { glance } from './refreshing';
+import { touchMap } from './steering';
 
-/** Every sheet opens through here. It counts as a touch, so that no late move takes the map away. */
+/** Every sheet opens through here. A point's counts as a touch, so that no late move takes it away. */
 export const openSheet = (app, sheet) => {
-  app.camera.touch();
+  if (sheet.point) touchMap(app);
   app.sheet.show(
     sheet,
     app.read(({ camera }) => camera.touches),
@@ -37,7 +38,7 @@ export const pressMarker = (app, key) => {
   if (outcome.type === 'point') openSheet(app, { type: 'point', point: outcome.point });
   else if (outcome.type === 'choices') showChoices(app, outcome.points);
   else {
-    app.camera.touch();
+    touchMap(app);
     app.sheet.close();
     app.camera.glideTo(outcome);
   }

@@ -70,8 +70,9 @@ export const glance = (app) => refresh(app, OCCASIONS.glance);
 /** For Retry and the age. A spent quota allows no call, so the rider is told of it instead. */
 export const retry = (app, kind) => {
   const isMeant = (feed) => !kind || feed.kind === kind;
+  const { feeds, failures } = app.read(selectResult);
   const isOutOfQuota = (feed) =>
     isMeant(feed) && isQuotaSpent(feed.fault) && app.feedCache.restLeftMs(feed) > 0;
-  if (app.read(selectResult).feeds.some(isOutOfQuota)) app.toasts.show({ type: 'failures' });
+  if (failures.length > 0 && feeds.some(isOutOfQuota)) app.toasts.show({ type: 'failures' });
   return refresh(app, OCCASIONS.tap, isMeant);
 };

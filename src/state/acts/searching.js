@@ -8,7 +8,7 @@ import { OCCASIONS, refresh } from './refreshing';
 import { trackUsage } from './usage';
 
 /** Shows what is kept for a spot, and spends no call. */
-export const lookAt = (app, spot, origin) => {
+export const previewAt = (app, spot, origin) => {
   const garages = garageFeedsRound(app.read(selectConfig), spot);
   const kept = garages.map((feed) => [feed.key, app.feedCache.keptCopyOf(feed)]);
   app.search.moveTo(spot, origin, Object.fromEntries(kept));
@@ -21,12 +21,11 @@ const closeSheetLeftBehind = (app, spot) => {
   if (isLeft) app.sheet.close();
 };
 
-/** Every search comes through here. It ends any wait for a fix, and any trip to a city. */
+/** Every search comes through here. It ends any wait for a fix, and leaves the map where it is. */
 export const searchAt = (app, spot, origin, occasion = OCCASIONS.tap) => {
   closeSheetLeftBehind(app, spot);
-  lookAt(app, spot, origin);
+  previewAt(app, spot, origin);
   app.fixWait.end();
-  app.trips.callOff();
   app.location.noteSearch();
   const { centre, radiusM, kinds } = app.read(selectQuery);
   app.prefs.change(() => ({ lastCentre: centre }));

@@ -1,6 +1,10 @@
 // What the map and the controls over it report.
 
-export const touchMap = (app) => app.camera.touch();
+/** The rider has taken the map, so nothing that was under way may move it. */
+export const touchMap = (app) => {
+  app.camera.touch();
+  app.trips.callOff();
+};
 
 export const settleMap = (app, view) => app.camera.settle(view);
 

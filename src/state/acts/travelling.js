@@ -8,6 +8,7 @@ import { selectQuery } from '../selectors/query';
 import { admit } from './filtering';
 import { OCCASIONS, refreshFeed } from './refreshing';
 import { arriveAt } from './searching';
+import { touchMap } from './steering';
 
 const landingIn = (feed, filters) => {
   const [{ points, minimum }] = toBatches([feed], filters);
@@ -19,12 +20,13 @@ const landingIn = (feed, filters) => {
 
 /**
  * Goes to a city's rides as soon as any of its feeds has some, and then calls `onLanding`.
- * Choosing another city, or `callOffTrip`, ends the trip.
+ * Choosing another city, touching the map or `callOffTrip` ends the trip.
  */
 export const goToCity = async (app, city, onLanding) => {
   const query = app.read(selectQuery);
   const feeds = cityFeeds(app.read(selectConfig), city, query);
   const isGoing = () => app.read(({ trips }) => trips.goingTo === city.id);
+  touchMap(app);
   app.trips.begin(city.id);
 
   const tryToLand = (feed) => {

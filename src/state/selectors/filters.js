@@ -1,15 +1,17 @@
+import isEqual from 'fast-deep-equal';
 import { DEFAULT_FILTERS, isOperatorOn } from '../../domain/filters';
 import { isFrozen, looksGrey } from '../../domain/freshness';
-import { deriveItems } from './derive';
+import { selectProviders } from './basics';
+import { derive, deriveItems } from './derive';
 import { selectAllLeftOut, selectOffPoints } from './gaps';
 import { selectFeedsInReach, selectFilters, selectOperatorsInReach } from './query';
 import { selectPoints } from './result';
 
-export const selectAnyFilterSet = (state) => {
-  const { offOperators, minimums } = selectFilters(state);
-  const isRaised = ([kind, minimum]) => minimum !== DEFAULT_FILTERS.minimums[kind];
-  return offOperators.length > 0 || Object.entries(minimums).some(isRaised);
-};
+/** An operator that the config no longer has does not count. */
+export const selectAnyFilterSet = derive([selectFilters, selectProviders], (filters, providers) => {
+  const offOperators = filters.offOperators.filter((id) => providers.some((one) => one.id === id));
+  return !isEqual({ ...filters, offOperators }, DEFAULT_FILTERS);
+});
 
 const standingOf = (feeds, on) => {
   if (feeds.some(isFrozen)) return 'frozen';

@@ -9,11 +9,14 @@ const selectKnownKeys = deriveFlat([({ feedCache }) => feedCache], Object.keys);
 
 const selectNamedFeeds = derive([selectConfig, selectKnownKeys], namedFeeds);
 
-/** Each loaded feed of stations or garages, in reach or not, with its state. */
+/** Each loaded feed of stations or garages, in reach or not, with its state. The newest is first. */
 export const selectFindableFeeds = deriveItems(
   [selectNamedFeeds, ({ feedCache }) => feedCache],
   (feeds, states) =>
-    feeds.map((feed) => ({ ...feed, ...states[feed.key] })).filter(({ points }) => points),
+    feeds
+      .map((feed) => ({ ...feed, ...states[feed.key] }))
+      .filter(({ points }) => points)
+      .sort((a, b) => b.savedAt - a.savedAt),
 );
 
 const selectFindablePoints = deriveItems([selectFindableFeeds], (feeds) =>
@@ -36,7 +39,7 @@ export const selectRecentPlaces = derive(
   (places, { providers }, cities, feeds) =>
     places.flatMap((place) => {
       if (place.cityId) {
-        const city = cities.find(({ regions }) => regions.some(({ id }) => id === place.cityId));
+        const city = cities.find(({ id }) => id === place.cityId);
         return city ? [{ city }] : [];
       }
       if (!providers.some(({ id }) => id === place.point.providerId)) return [];

@@ -6,16 +6,11 @@ import { UNKNOWN_FEED } from '../feedCache';
 import { selectConfig, selectFirstSearchHeld } from './basics';
 import { derive, deriveFlat, deriveItems } from './derive';
 
+/** The stored filters, with Returning laid over the bike minimum. */
 export const selectFilters = derive(
-  [
-    ({ filters }) => filters.offOperators,
-    ({ filters }) => filters.minimums,
-    ({ returning }) => returning.since !== null,
-  ],
-  (offOperators, minimums, returning) => ({
-    offOperators,
-    minimums: returning ? { ...minimums, bike: RETURNING } : minimums,
-  }),
+  [({ filters }) => filters, ({ returning }) => returning.since !== null],
+  ({ loaded, ...filters }, returning) =>
+    returning ? { ...filters, minimums: { ...filters.minimums, bike: RETURNING } } : filters,
 );
 
 /** The spec's SearchQuery: `{ centre, origin, requestedAt, radiusM, kinds }`. */
@@ -49,7 +44,10 @@ export const selectOperatorsOn = deriveFlat(
   (operators, filters) => operators.filter(({ id }) => isOperatorOn(filters, id)),
 );
 
-/** Each feed in reach, wanted or not, with its state and whether the search is `loading` it. */
+/**
+ * Each feed in reach, wanted or not, with its state. It is `loading` while the search waits for it:
+ * during its call, and also before the first one or between tries after a lost signal.
+ */
 export const selectFeedsInReach = deriveItems(
   [
     selectInReach,

@@ -12,5 +12,6 @@ export const createTrips = () =>
     begin: (goingTo) => set({ goingTo }),
     end: (deadEnd = null) =>
       set({ goingTo: null, deadEnds: { ...get().deadEnds, [get().goingTo]: deadEnd } }),
+    forgetDeadEnds: () => set({ deadEnds: {} }),
     callOff: () => get().goingTo && set({ goingTo: null }),
   }));

@@ -1,6 +1,7 @@
 import { use } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BOLD } from '../../../theme/fonts';
+import { Text } from './faceElements';
 import { TextZoom } from './textZoom';
 
 /** A marker's box is fixed, so its text ignores the device's text size. The list follows it. */

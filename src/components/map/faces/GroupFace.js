@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CORNER } from '../../../theme/metrics';
 import { inkOn } from '../../../theme/palette';
+import { View } from './faceElements';
 import FaceGlyph from './FaceGlyph';
 import FaceText from './FaceText';
 import { MARKER_SIZE } from '../markers';

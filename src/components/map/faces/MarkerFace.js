@@ -5,7 +5,7 @@ import { MARKER_SIZE } from '../markers';
 import SpeckFace from './SpeckFace';
 import TagFace from './TagFace';
 
-const FACES = { tag: TagFace, group: GroupFace, speck: SpeckFace };
+export const FACES = { tag: TagFace, group: GroupFace, speck: SpeckFace };
 
 /**
  * A face in the box of fixed size that a native marker needs. It is drawn on every map, and uses

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CORNER } from '../../../theme/metrics';
+import { View } from './faceElements';
 import FaceGlyph from './FaceGlyph';
 
 const SIZE = 20;

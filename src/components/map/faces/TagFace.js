@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CORNER, TYPE } from '../../../theme/metrics';
+import { View } from './faceElements';
 import FaceGlyph from './FaceGlyph';
 import FaceText from './FaceText';
 import { MARKER_SIZE } from '../markers';

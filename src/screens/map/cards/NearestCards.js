@@ -1,6 +1,5 @@
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { useSelect, useSelectParts } from '../../../state/hooks';
-import { selectSheetOpen } from '../../../state/selectors/sheet';
+import { useSelectParts } from '../../../state/hooks';
 import { CONTENT_WIDTH, EDGE, SPACE } from '../../../theme/metrics';
 import { useCardSlot } from '../controls/footLayout';
 import { selectCardsToShow } from './cardsToShow';
@@ -23,13 +22,12 @@ const NearestCards = () => {
   const cards = useSelectParts(selectCardsToShow);
   const { height, bottom } = useCardSlot();
   const width = cardWidth(cards.length, useWindowDimensions().width);
-  const covered = useSelect(selectSheetOpen);
   return cards.length === 0 ? null : (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       alwaysBounceHorizontal={false}
-      style={[styles.row, { bottom: bottom - SHADOW_ROOM }, covered ? styles.covered : null]}
+      style={[styles.row, { bottom: bottom - SHADOW_ROOM }]}
       contentContainerStyle={styles.cards}
     >
       {cards.map((card) =>
@@ -50,7 +48,6 @@ const NearestCards = () => {
 
 const styles = StyleSheet.create({
   row: { position: 'absolute', left: 0, right: 0 },
-  covered: { display: 'none' },
   cards: { gap: SPACE.snug, paddingHorizontal: EDGE, paddingVertical: SHADOW_ROOM },
 });
 

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import MapCredits from '../../../components/map/MapCredits';
 import { useSelect } from '../../../state/hooks';
-import { selectSheetOpen } from '../../../state/selectors/sheet';
 import { EDGE, SEE_THROUGH, SPACE } from '../../../theme/metrics';
 import { selectCardsToShow } from '../cards/cardsToShow';
 import EmptyMessage from '../cards/EmptyMessage';
@@ -16,24 +15,19 @@ import { useCover } from './useCover';
 const MapFoot = () => {
   const hasTiles = useSelect(({ settings }) => Boolean(settings.mapbox.token));
   const { bottom } = useSafeAreaInsets();
-  const covered = useSelect(selectSheetOpen);
   const hasCards = useSelect((state) => selectCardsToShow(state).length > 0);
   const slot = useCardSlot();
   const onLayout = useCover('bottom');
   return (
-    <View
-      testID="map-foot"
-      style={[styles.foot, { paddingBottom: bottom }, covered ? styles.covered : null]}
-      onLayout={onLayout}
-    >
-      <MinorControls covered={covered} />
+    <View testID="map-foot" style={[styles.foot, { paddingBottom: bottom }]} onLayout={onLayout}>
+      <MinorControls />
       <EmptyMessage />
       {hasCards ? <View style={[styles.slot, { height: slot.height }]} /> : null}
       <View style={styles.buttons}>
         <ListButton />
         <ReSearchButton />
       </View>
-      <View style={styles.credits}>{hasTiles && !covered ? <MapCredits /> : null}</View>
+      <View style={styles.credits}>{hasTiles ? <MapCredits /> : null}</View>
     </View>
   );
 };
@@ -47,7 +41,6 @@ const styles = StyleSheet.create({
     right: EDGE,
     gap: SPACE.snug,
   },
-  covered: { display: 'none' },
   slot: { pointerEvents: 'none' },
   buttons: {
     ...SEE_THROUGH,

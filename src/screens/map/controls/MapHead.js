@@ -1,6 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { useSelect } from '../../../state/hooks';
-import { selectSheetOpen } from '../../../state/selectors/sheet';
 import { EDGE, SEE_THROUGH, SPACE } from '../../../theme/metrics';
 import KindColumns from '../filter/KindColumns';
 import KindNotice from '../filter/KindNotice';
@@ -8,16 +6,11 @@ import MapNotices from './MapNotices';
 import { useTopRowsHeight } from './TopRows';
 import { useCover } from './useCover';
 
-/** What stands under the chips. An open sheet needs that room for its point. */
+/** What stands under the chips. */
 const MapHead = () => {
   const paddingTop = useTopRowsHeight();
-  const covered = useSelect(selectSheetOpen);
   return (
-    <View
-      testID="map-head"
-      style={[styles.head, { paddingTop }, covered ? styles.covered : null]}
-      onLayout={useCover('top')}
-    >
+    <View testID="map-head" style={[styles.head, { paddingTop }]} onLayout={useCover('top')}>
       <KindColumns>{(kind) => <KindNotice kind={kind} />}</KindColumns>
       <MapNotices />
     </View>
@@ -26,7 +19,6 @@ const MapHead = () => {
 
 const styles = StyleSheet.create({
   head: { ...SEE_THROUGH, paddingHorizontal: EDGE, gap: SPACE.tight },
-  covered: { display: 'none' },
 });
 
 export default MapHead;

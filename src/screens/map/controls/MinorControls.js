@@ -12,7 +12,7 @@ import DataAge from '../../shared/DataAge';
 import Toast from '../../shared/Toast';
 
 /** The locate control. Beside it, where they cost the map least room, are the pills and the toast. */
-const MinorControls = ({ covered }) => {
+const MinorControls = () => {
   const act = useAct();
   const navigation = useNavigation();
   const locationOff = useSelect(selectLocationOff);
@@ -20,7 +20,7 @@ const MinorControls = ({ covered }) => {
   return (
     <View style={styles.row}>
       <View style={styles.beside}>
-        {covered ? null : <Toast />}
+        <Toast />
         <View style={styles.pills}>
           <DataAge />
           {locationOff ? (

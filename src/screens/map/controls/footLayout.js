@@ -10,8 +10,8 @@ export const CARD_TEXT_GROWTH = 1.3;
 const CARD_HEIGHT = 96;
 
 /**
- * Where the Nearest cards stand. They lie in a layer with the chips, so that a screen reader reaches
- * them next, and the foot leaves this much room for them.
+ * Where the Nearest cards stand. They have a layer of their own, so that a screen reader reaches
+ * them straight after the chips, and the foot leaves this much room for them.
  */
 export const useCardSlot = () => {
   const { fontScale } = useWindowDimensions();

@@ -14,7 +14,10 @@ const FilterSection = ({ kind }) => {
   const operators = useSelect(selectOperatorChoices).filter(
     ({ provider }) => provider.kind === kind,
   );
-  const listsOperators = operators.length > 1 || kind === 'car' || operators.some(({ on }) => !on);
+  const listsOperators =
+    operators.length > 1 ||
+    kind === 'car' ||
+    operators.some(({ on, standing }) => !on || standing === 'frozen');
   return (
     <View style={styles.section}>
       <SectionHeading>{t(`kind_${kind}`)}</SectionHeading>

@@ -11,6 +11,11 @@ export const minimumWords = (kind, minimum) => {
   return { label: isAny ? t('any_battery') : t(`minimum_${kind}`, { minimum }), spokenLabel };
 };
 
+const operatorWords = (names) => {
+  if (names.length === 1) return names[0];
+  return names.length === 0 ? t('no_operators') : t('some_operators', { count: names.length });
+};
+
 /**
  * What a chip says, given `setFiltersOf`. Its `glyph` shows 'ifRoom', but 'always' beside a bare
  * minimum, which does not tell the kind, and 'never' beside an operator and a minimum together.
@@ -18,7 +23,7 @@ export const minimumWords = (kind, minimum) => {
 export const chipWords = (kind, { minimum, onlyOperators }) => {
   const words = minimum === null ? null : minimumWords(kind, minimum);
   const names = onlyOperators?.map(localName) ?? [];
-  const operators = names.length === 1 ? names[0] : t('some_operators', { count: names.length });
+  const operators = operatorWords(names);
   const shown =
     minimum === RETURNING || !onlyOperators ? [words?.label] : [operators, words?.label];
   const parts = shown.filter(Boolean);

@@ -19,15 +19,15 @@ const HELP = {
 const LocationSheet = ({ frame }) => {
   const act = useAct();
   const navigation = useNavigation();
-  const chooseCity = () => {
-    frame.onClose();
-    navigation.navigate('Find');
-  };
   const [text, label] = useSelect(({ location }) => HELP[location.access] ?? ASK);
   const footer = (
     <>
       {label ? <PillButton label={t(label)} onPress={() => act(turnLocationOn)} /> : null}
-      <PillButton look="quiet" label={t('choose_city')} onPress={chooseCity} />
+      <PillButton
+        look="quiet"
+        label={t('choose_city')}
+        onPress={() => navigation.navigate('Find')}
+      />
     </>
   );
   const header = <SheetTitle>{t('location_title')}</SheetTitle>;

@@ -15,7 +15,7 @@ const OpenSheet = ({ overMap = true }) => {
   return (
     <View style={styles.foot}>
       <View style={styles.above}>
-        <Toast />
+        <Toast overSheet />
         {hasCredits ? <MapCredits /> : null}
       </View>
       <SheetFrame sheet={sheet} hasCredits={hasCredits} />
