@@ -49,3 +49,27 @@ test.describe('at 320 by 568, in Korean', () => {
     await expect(rider.byId('toast')).toBeVisible();
   });
 });
+
+test('at 320 by 568 with system bars, each pin reached from the list is clear of its sheet', async ({
+  rider,
+  page,
+  standIn,
+}) => {
+  standIn.dataset = only({
+    seoul: [station('NEAR', 0.02, 0, 3), station('SOUTH', -0.8, 0, 3), station('EMPTY', 0.5, 0, 0)],
+    garages: [garage('7', -0.3, 0.4)],
+  });
+  await page.setViewportSize({ width: 320, height: 568 });
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 24, bottom: 48 } });
+  await rider.open(PLACES.cityHall);
+
+  for (const id of ['socar:7', 'seoulbike:EMPTY', 'seoulbike:SOUTH', 'seoulbike:NEAR']) {
+    await rider.byId('list-button').press('Enter');
+    await rider.byId(`show-${id}`).press('Enter');
+    await rider.byId('point-sheet').hover();
+    await expect.poll(() => isUncovered(rider.byId(`marker-${id}`)), id).toBe(true);
+    await expect(rider.byId('open-app')).toBeInViewport({ ratio: 1 });
+    await page.keyboard.press('Escape');
+  }
+});

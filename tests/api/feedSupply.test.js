@@ -6,7 +6,7 @@ import { withSupply } from '../support/supply';
 
 jest.mock(
   '@react-native-async-storage/async-storage',
-  () => require('../support/nativeDoubles').asyncStorage,
+  () => require('../support/storageDouble').asyncStorage,
 );
 
 const [SEOUL, BIKES, SCOOTERS] = Object.values(FEEDS);

@@ -11,7 +11,7 @@ import { withSupply } from '../support/supply';
 
 jest.mock(
   '@react-native-async-storage/async-storage',
-  () => require('../support/nativeDoubles').asyncStorage,
+  () => require('../support/storageDouble').asyncStorage,
 );
 
 const [SEOUL, BIKES, SCOOTERS, GARAGES] = Object.keys(FEEDS);

@@ -1,7 +1,7 @@
 import { BUILT_IN_CONFIG } from '../../src/api/config/builtInConfig';
 import { regionFeeds } from '../../src/domain/feeds';
 import { seedDataset } from '../../stand-in/seededData';
-import { bytesStored } from '../support/nativeDoubles';
+import { bytesStored } from '../support/storageDouble';
 import { phone } from '../support/phone';
 import { frozenFleet } from '../support/places';
 import { FEEDS, regionById } from '../support/services';
@@ -9,7 +9,7 @@ import { withSupply } from '../support/supply';
 
 jest.mock(
   '@react-native-async-storage/async-storage',
-  () => require('../support/nativeDoubles').asyncStorage,
+  () => require('../support/storageDouble').asyncStorage,
 );
 
 const SEOUL = FEEDS['seoul-bike'];

@@ -2,9 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { seoulRow } from '../../stand-in/rows';
 import { DAY, MINUTE } from '../support/clocks';
 import { phone } from '../support/phone';
-import { BUSAN, CITY_HALL, SEJONG, northOf, smallDataset } from '../support/places';
+import { BUSAN, CITY_HALL, SEJONG, garage, northOf, smallDataset } from '../support/places';
 import { allInSight } from '../support/sight';
 import {
+  dragTo,
   expectRingAt,
   happen,
   isGrey,
@@ -95,6 +96,16 @@ test('saved names are found from another city, offline, and say how old their co
   expect(isGrey('found-seoulbike:EXIT')).toBe(true);
   await type('garage seoul');
   await see('found-socar:SEOUL');
+});
+
+test('a garage that two replies hold is one row', async () => {
+  rig.standIn.dataset.garages = [garage('BETWEEN', northOf(CITY_HALL, 6000))];
+  await launchAt(CITY_HALL);
+  await dragTo(northOf(CITY_HALL, 12000));
+  await tap('re-search');
+  await tap('find');
+  await type('between');
+  expect([foundIds(), rig.callsTo('portal-car')]).toEqual([['socar:BETWEEN'], 2]);
 });
 
 test('with no match it says what was searched, and offers the cities', async () => {

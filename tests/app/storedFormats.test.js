@@ -23,6 +23,22 @@ const POINTS_KEY = 'points/1767225600000/400/seoul-bike/seoul//seoulbike=';
 const POINTS =
   '{"format":1,"sourceKey":"seoul-bike","regionId":"seoul","payload":[{"id":"seoulbike:ST-1","providerId":"seoulbike","kind":"bike","lat":37.511,"lng":127.0276,"name":"논현역","availableCount":4,"dockCount":10,"batteryPct":null,"address":null,"updatedAt":"2026-01-01T00:00:00.000Z"}],"savedAt":"2026-01-01T00:00:00.000Z"}';
 
+const FILTERS = '{"format":1,"offOperators":["gcar"],"minimums":{"bike":2,"scooter":50}}';
+const RECENT =
+  '{"format":1,"places":[{"cityId":"daejeon"},{"point":{"id":"seoulbike:ST-4","providerId":"seoulbike","kind":"bike","lat":37.5556,"lng":126.9106,"name":"망원역","availableCount":null,"dockCount":15,"batteryPct":null,"address":null,"updatedAt":"2027-01-01T00:00:00.000Z","signNumber":"102"}}]}';
+
+test('format 1 filters and recent places open whole', async () => {
+  phone.stored.set('filters', FILTERS);
+  phone.stored.set('recent', RECENT);
+  await launch();
+  for (const [kind, label] of Object.entries({ bike: /2\+/, scooter: /50%\+/, car: /Socar/ })) {
+    expect(screen.getByTestId(`chip-${kind}`)).toHaveTextContent(label);
+  }
+  await tap('find');
+  expect(screen.getByTestId('recent-daejeon')).toBeOnTheScreen();
+  expect(screen.getByTestId('found-seoulbike:ST-4')).toHaveTextContent(/망원역/);
+});
+
 test('format 1 preferences, points and config open whole, with no network', async () => {
   const origin = phone.settings.standIn.url;
   const providers = builtInFile.providers.map((one) => ({ ...one, displayNameEn: 'Cached name' }));

@@ -16,7 +16,7 @@ jest.mock('expo-localization', () => require('./nativeDoubles').localization);
 jest.mock('expo-location', () => require('./nativeDoubles').location);
 jest.mock(
   '@react-native-async-storage/async-storage',
-  () => require('./nativeDoubles').asyncStorage,
+  () => require('./storageDouble').asyncStorage,
 );
 jest.mock('@react-native-community/netinfo', () => require('./nativeDoubles').netInfo);
 jest.mock('react-native-maps', () => require('./mapsDouble'));
