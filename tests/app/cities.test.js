@@ -17,6 +17,7 @@ import {
   open,
   openSettings,
   seeText,
+  storedPrefs,
   tap,
   tapText,
   textIn,
@@ -143,6 +144,7 @@ test('a late first fix does not take a trip over', async () => {
   await tap('find');
   await tap('found-sejong');
   await walk(northOf(CITY_HALL, 900));
+  expect(storedPrefs().lastCentre).toEqual(CITY_HALL);
   await happen(release);
   expectRingAt(STATION);
 });
@@ -163,7 +165,7 @@ test('a city is remembered once, whichever kind led there', async () => {
   await tap('notice-scooter');
   await tap('city-offer');
   await tap('find');
-  await tap('found-sejong');
+  await tap('recent-sejong');
   await tap('find');
   expect(screen.getAllByTestId(/^recent-/)).toHaveLength(1);
 });

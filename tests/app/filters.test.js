@@ -15,6 +15,7 @@ import { describeWithRecordings, recordings } from '../support/recordings';
 import { getInSight } from '../support/sight';
 import {
   dragTo,
+  happen,
   isShown,
   launch,
   launchAt,
@@ -128,8 +129,9 @@ describe('after a change', () => {
     rig.standIn.dataset.garages = [garage('G', at(-100), '2'), garage('S', farEast)];
   });
 
-  test('the map brings the new nearest ride into view', async () => {
+  test('the map brings the new nearest ride into view, though it has been touched', async () => {
     await launchAt(CITY_HALL);
+    await happen(phone.map.props.onTouchStart);
     expect(mapZoom()).toBeCloseTo(16);
     await setFilters('filter-operator-gcar');
     expect(mapZoom()).toBeCloseTo(15.25);

@@ -35,12 +35,15 @@ describe.each([
     expect(rig.callsTo('portal-car')).toBe(1);
   });
 
-  test('refreshes old counts that a clock set back makes look young', async () => {
-    await wait(2 * MINUTE);
-    shiftWallClock(-110 * SECOND);
-    await openIt();
-    expectBikes(9);
-  });
+  test.each([110, 3600])(
+    'refreshes old counts that a clock set back %d s makes look young',
+    async (seconds) => {
+      await wait(2 * MINUTE);
+      shiftWallClock(-seconds * SECOND);
+      await openIt();
+      expectBikes(9);
+    },
+  );
 
   test('refreshes counts that aged in a deep sleep', async () => {
     shiftWallClock(2 * MINUTE);

@@ -1,4 +1,4 @@
-// For tests of the feed supply. They must put `asyncStorage` from nativeDoubles.js in its place.
+// For tests of the feed supply. They must put `asyncStorage` from storageDouble.js in its place.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createFeedSupply } from '../../src/api/feedSupply';
 import { inOwnTurn } from '../../src/utils/timing';
