@@ -36,18 +36,21 @@ const emptyStationCount = ({ kinds, points }) => {
 };
 
 /**
- * The one thing to say about an empty search, or null. It is `{ reason }`, with the `kinds` for
- * 'filtered' and the stations' `count` for 'allEmpty'. The others are 'uncovered', 'noRides',
- * and 'leftOut' where only operators that the data leaves out could have had any.
+ * The one thing to say about an empty search, or null. It has a `reason`: 'uncovered', 'filtered',
+ * 'noRides', 'allEmpty' with the stations' `count`, or 'leftOut' where only operators that the data
+ * leaves out could have had a ride. If filters hide anything, it has those `kinds` too.
  */
 export const emptinessOf = (result, hiddenKinds, leftOut) => {
   const { kinds, points, status } = result;
   const covered = Object.keys(kinds).filter((kind) => kinds[kind].state !== 'uncovered');
   if (covered.length === 0) return { reason: 'uncovered' };
-  if (hiddenKinds.length > 0) return { reason: 'filtered', kinds: hiddenKinds };
+  const carsUnknown = leftOut.length > 0 && !kinds.car.nearest;
+  if (hiddenKinds.length > 0) {
+    const onlyCars = hiddenKinds.every((kind) => kind === 'car');
+    return { reason: onlyCars && carsUnknown ? 'leftOut' : 'filtered', kinds: hiddenKinds };
+  }
   if (status === 'ok' && points.length === 0) {
-    const isUnknown = covered.length === 1 && leftOut.length > 0 && !kinds.car.nearest;
-    return { reason: isUnknown ? 'leftOut' : 'noRides' };
+    return { reason: covered.length === 1 && carsUnknown ? 'leftOut' : 'noRides' };
   }
   const count = emptyStationCount(result);
   return count > 0 ? { reason: 'allEmpty', count } : null;

@@ -38,6 +38,7 @@ export default {
   nothing_to_filter: 'There is nothing to filter in this area.',
   minimum_bike: '%{minimum}+',
   minimum_scooter: '%{minimum}%+',
+  chip_bikes: 'Bike %{minimum}',
   any_battery: 'Any',
   at_least_bike: 'Bikes: %{minimum} or more',
   at_least_scooter: 'Battery %{minimum}% or more',

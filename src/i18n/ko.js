@@ -38,6 +38,7 @@ export default {
   nothing_to_filter: '이 지역에는 필터를 적용할 정보가 없어요.',
   minimum_bike: '%{minimum}대+',
   minimum_scooter: '%{minimum}%+',
+  chip_bikes: '자전거 %{minimum}',
   any_battery: '전체',
   at_least_bike: '%{minimum}대 이상',
   at_least_scooter: '배터리 %{minimum}% 이상',

@@ -40,6 +40,7 @@ describe('where the garages have nothing of an operator', () => {
     await launchAt(BUSAN);
     await setFilters('filter-operator-gcar');
     expect(textIn('nearest-car')).toContain('leaves out Socar here');
+    expect(isShown('empty-message')).toBe(false);
     await tap('filter-clear');
     expect(textIn('nearest-car')).toContain('Garage BUSAN');
   });

@@ -26,7 +26,7 @@ const BeyondRadius = ({ onShow }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { margin: SPACE.snug, marginBottom: 0, borderRadius: CORNER.card },
+  card: { margin: SPACE.snug, borderRadius: CORNER.card },
   heading: { paddingHorizontal: EDGE, paddingTop: SPACE.cosy },
 });
 

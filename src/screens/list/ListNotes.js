@@ -13,7 +13,7 @@ const ListNotes = () => {
   const leftOut = useSelect(selectLeftOut);
   const hasRows = useResult(({ points }) => points.length > 0);
   const emptiness = useEmptiness();
-  const note = hasRows ? emptiness : null;
+  const note = emptiness?.text && (hasRows || emptiness.reason === 'leftOut') ? emptiness : null;
   return note || leftOut.length > 0 ? (
     <View style={styles.notes}>
       {note ? (

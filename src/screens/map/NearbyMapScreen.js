@@ -1,39 +1,36 @@
 import { StyleSheet, View } from 'react-native';
-import { CONTENT_WIDTH, SEE_THROUGH, SPACE } from '../../theme/metrics';
+import { CONTENT_WIDTH, SEE_THROUGH } from '../../theme/metrics';
 import BehindSheet from '../shared/BehindSheet';
 import NearestCards from './cards/NearestCards';
 import MapFoot from './controls/MapFoot';
 import MapHead from './controls/MapHead';
 import TopFade from './controls/TopFade';
-import TopRows, { useTopRowsHeight } from './controls/TopRows';
+import TopRows from './controls/TopRows';
 import ResultAnnouncer from './ResultAnnouncer';
 import ResultMap from './ResultMap';
 import OpenSheet from './sheets/OpenSheet';
 
 /** A screen reader finishes one layer before the next. `zIndex` puts the map beneath them. */
-const NearbyMapScreen = () => {
-  const topRowsHeight = useTopRowsHeight();
-  return (
-    <View style={styles.page}>
-      <BehindSheet style={styles.layer}>
-        <TopRows />
-      </BehindSheet>
-      <BehindSheet givesWay style={styles.layer}>
-        <NearestCards />
-      </BehindSheet>
-      <BehindSheet givesWay style={styles.layer}>
-        <MapHead />
-        <MapFoot />
-      </BehindSheet>
-      <OpenSheet />
-      <BehindSheet style={StyleSheet.absoluteFill}>
-        <ResultMap />
-      </BehindSheet>
-      <TopFade height={topRowsHeight + SPACE.vast} />
-      <ResultAnnouncer />
-    </View>
-  );
-};
+const NearbyMapScreen = () => (
+  <View style={styles.page}>
+    <BehindSheet style={styles.layer}>
+      <TopRows />
+    </BehindSheet>
+    <BehindSheet givesWay style={styles.layer}>
+      <NearestCards />
+    </BehindSheet>
+    <BehindSheet givesWay style={styles.layer}>
+      <MapHead />
+      <MapFoot />
+    </BehindSheet>
+    <OpenSheet />
+    <BehindSheet style={StyleSheet.absoluteFill}>
+      <ResultMap />
+    </BehindSheet>
+    <TopFade />
+    <ResultAnnouncer />
+  </View>
+);
 
 const styles = StyleSheet.create({
   page: { flex: 1, overflow: 'hidden' },

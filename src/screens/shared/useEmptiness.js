@@ -34,7 +34,7 @@ export const useEmptiness = (onLanding) => {
     return { reason, text: t(abroad ? 'outside_korea' : 'no_coverage'), actions };
   }
 
-  if (reason === 'filtered') {
+  if (emptiness.kinds) {
     const clear = {
       testID: 'filter-clear',
       label: t('clear_filters'),
@@ -43,6 +43,8 @@ export const useEmptiness = (onLanding) => {
     const [kind, another] = emptiness.kinds;
     return { reason, text: t(another ? 'filtered_many' : `filtered_${kind}`), actions: [clear] };
   }
+
+  if (reason === 'leftOut') return { reason, text: null, actions: [] };
 
   const widen = widerRadiusM && {
     label: t('widen', { radius: radiusText(widerRadiusM) }),

@@ -4,7 +4,7 @@ import { SPACE } from '../../../theme/metrics';
 import CardFrame from './CardFrame';
 import CardText from './CardText';
 
-const BUTTON_WIDTH = 92;
+const BUTTON_WIDTH = 96;
 
 /** A card with no ride: why not, over a row of small buttons, for which it grows wider. */
 const MessageCard = ({ text, width, height, children, ...rest }) => {

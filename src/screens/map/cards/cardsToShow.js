@@ -2,7 +2,7 @@ import { selectEmptiness, selectLeftOut } from '../../../state/selectors/gaps';
 import { selectResult } from '../../../state/selectors/result';
 
 const isSpokenFor = (kind, emptiness) => {
-  if (emptiness?.reason === 'filtered') return emptiness.kinds.includes(kind);
+  if (emptiness?.kinds) return emptiness.kinds.includes(kind);
   return emptiness?.reason === 'allEmpty' ? kind === 'bike' : emptiness !== null;
 };
 

@@ -16,20 +16,27 @@ const operatorWords = (names) => {
   return names.length === 0 ? t('no_operators') : t('some_operators', { count: names.length });
 };
 
-/**
- * What a chip says, given `setFiltersOf`. Its `glyph` shows 'ifRoom', but 'always' beside a bare
- * minimum, which does not tell the kind, and 'never' beside an operator and a minimum together.
- */
+// Its `glyph` shows 'ifRoom', but 'always' where the label does not tell the kind, and 'never'
+// beside an operator and a minimum together.
+const chipFace = (kind, minimum, operators) => {
+  if (minimum === null) return { label: operators ?? t(`kind_${kind}`), glyph: 'ifRoom' };
+  const { label } = minimumWords(kind, minimum);
+  if (minimum === RETURNING) return { label, glyph: 'ifRoom' };
+  if (operators) return { label: `${operators} ${label}`, glyph: 'never' };
+  return kind === 'bike'
+    ? { label: t('chip_bikes', { minimum: label }), glyph: 'ifRoom' }
+    : { label, glyph: 'always' };
+};
+
+/** What a chip shows and says, given `setFiltersOf`. */
 export const chipWords = (kind, { minimum, onlyOperators }) => {
-  const words = minimum === null ? null : minimumWords(kind, minimum);
-  const names = onlyOperators?.map(localName) ?? [];
-  const operators = operatorWords(names);
-  const shown =
-    minimum === RETURNING || !onlyOperators ? [words?.label] : [operators, words?.label];
-  const parts = shown.filter(Boolean);
+  const names = onlyOperators?.map(localName);
+  const operators = names && operatorWords(names);
   return {
-    label: parts.join(' ') || t(`kind_${kind}`),
-    spokenFilters: spoken(onlyOperators && (names.join(', ') || operators), words?.spokenLabel),
-    glyph: parts.length > 1 ? 'never' : words && minimum !== RETURNING ? 'always' : 'ifRoom',
+    ...chipFace(kind, minimum, operators),
+    spokenFilters: spoken(
+      names?.join(', ') || operators,
+      minimum !== null && minimumWords(kind, minimum).spokenLabel,
+    ),
   };
 };
