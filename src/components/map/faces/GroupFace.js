@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { CORNER } from '../../../theme/metrics';
-import { inkOn } from '../../../theme/palette';
+import { PALETTES, inkOn } from '../../../theme/palette';
 import { View } from './faceElements';
 import FaceGlyph from './FaceGlyph';
 import FaceText from './FaceText';
@@ -27,12 +27,7 @@ const GroupFace = ({ bands, palette }) => {
         { backgroundColor: fillOf(bands[0], palette) + RING_ALPHA[palette.scheme] },
       ]}
     >
-      <View
-        style={[
-          styles.disc,
-          { backgroundColor: palette.markerEdge, borderColor: palette.markerEdge },
-        ]}
-      >
+      <View style={styles.disc}>
         {bands.map((band, index) => {
           const fill = fillOf(band, palette);
           const place = PLACES[bands.length - 1][index];
@@ -50,9 +45,19 @@ const GroupFace = ({ bands, palette }) => {
   );
 };
 
+const { markerEdge } = PALETTES.light;
+
 const styles = StyleSheet.create({
   ring: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: CORNER.pill, padding: 3 },
-  disc: { flex: 1, borderRadius: CORNER.pill, borderWidth: 1, overflow: 'hidden', gap: 0.5 },
+  disc: {
+    backgroundColor: markerEdge,
+    borderColor: markerEdge,
+    flex: 1,
+    borderRadius: CORNER.pill,
+    borderWidth: 1,
+    overflow: 'hidden',
+    gap: 0.5,
+  },
   band: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   whole: { flexDirection: 'column' },
   top: { paddingTop: 3 },

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { CORNER, TYPE } from '../../../theme/metrics';
+import { PALETTES } from '../../../theme/palette';
 import { View } from './faceElements';
 import FaceGlyph from './FaceGlyph';
 import FaceText from './FaceText';
@@ -20,9 +21,9 @@ const LARGER = 1.1;
 const coloursOf = ({ colour, ink, usable, grey, nearest, selected, palette }) => {
   const live = usable && !grey;
   const [head, onHead] = live ? [colour, ink] : [palette.staleFill, palette.markerEdge];
-  const plain = { head, onHead, plate: head, onPlate: onHead, edge: palette.markerEdge };
+  const plain = { head, onHead, plate: head, onPlate: onHead };
   if (selected) {
-    return { ...plain, plate: palette.chipOn, onPlate: palette.onChipOn, edge: palette.accent };
+    return { ...plain, plate: palette.chipOn, onPlate: palette.onChipOn };
   }
   if (!nearest) return plain;
   return { ...plain, plate: live ? palette.accent : palette.markerEdge, onPlate: palette.onAccent };
@@ -31,7 +32,7 @@ const coloursOf = ({ colour, ink, usable, grey, nearest, selected, palette }) =>
 /** One point: its operator's name over its glyph and figure. The nearest is larger, and gold. */
 const TagFace = (face) => {
   const { kind, mark, markSize, figure, nearest, selected, more, palette } = face;
-  const { head, onHead, plate, onPlate, edge } = coloursOf(face);
+  const { head, onHead, plate, onPlate } = coloursOf(face);
   const frame = selected ? styles.selected : nearest ? styles.large : styles.small;
   const isRoomy = frame === styles.large;
   const sizes = SIZES[Math.min(figure.length, SIZES.length - 1)];
@@ -39,7 +40,7 @@ const TagFace = (face) => {
   const digits = figure.replace('%', '');
   return (
     <>
-      <View style={[styles.tag, frame, { backgroundColor: head, borderColor: edge }]}>
+      <View style={[styles.tag, frame, { backgroundColor: head }]}>
         <FaceText
           size={isRoomy ? markSize : markSize - 0.5}
           line={12}
@@ -76,11 +77,14 @@ const TagFace = (face) => {
   );
 };
 
+const { accent, markerEdge } = PALETTES.light;
+
 const styles = StyleSheet.create({
-  tag: { overflow: 'hidden', boxShadow: '0 1px 2px rgba(0, 0, 0, 0.3)' },
+  tag: { borderColor: markerEdge, overflow: 'hidden', boxShadow: '0 1px 2px rgba(0, 0, 0, 0.3)' },
   small: { width: 40, height: 32, borderRadius: 9, borderWidth: 1 },
   large: { width: MARKER_SIZE, height: 40, flexShrink: 1, borderRadius: 11, borderWidth: 1.5 },
   selected: {
+    borderColor: accent,
     width: MARKER_SIZE,
     height: MARKER_SIZE,
     flexShrink: 1,
