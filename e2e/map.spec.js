@@ -8,7 +8,8 @@ test('the sheet keeps its marker in view, and closes by drag, map tap or button'
 }) => {
   standIn.dataset = only({ seoul: [station('S', -0.9, 0, 3)] });
   await rider.open(PLACES.cityHall);
-  const [marker, sheet] = [rider.byId('marker-seoulbike:S'), rider.byId('point-sheet')];
+  const marker = rider.byId('marker-seoulbike:S');
+  const sheet = rider.byId('point-sheet');
   const markerIsClear = async () =>
     (await marker.boundingBox()).y + 48 < (await sheet.boundingBox()).y;
 

@@ -36,7 +36,8 @@ describe('a feed that keeps failing', () => {
   test('is asked at once, and then after 2 s, twice as long each time, up to a minute', async () => {
     const seconds = [];
     for (let round = 0; round < 8; round += 1) {
-      const [calls, start] = [bikeCalls(), performance.now()];
+      const calls = bikeCalls();
+      const start = performance.now();
       await tap('notice-bike');
       while (bikeCalls() === calls) await wait(SECOND);
       seconds.push(Math.round((performance.now() - start) / SECOND));

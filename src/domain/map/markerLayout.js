@@ -104,7 +104,8 @@ export const layOut = (plotted, zoom, widestView) => {
 export const clustersInView = (layout, view) => {
   const { width, height } = windowOf(view, layout.reach);
   const middle = spotOf(view.centre);
-  const [left, top] = [middle.x - width / 2, middle.y - height / 2];
+  const left = middle.x - width / 2;
+  const top = middle.y - height / 2;
   return layout.leads.concat(
     layout.others.filter(
       ({ x, y }) => x >= left && x <= left + width && y >= top && y <= top + height,

@@ -26,8 +26,10 @@ const clearRanges = ({ width, height }, { top, bottom }) => ({
 
 /** On one axis: how many times too wide the offsets are for a range, and the shift that fits them. */
 const fitAlong = (offsets, [low, high]) => {
-  const [least, most] = [Math.min(...offsets), Math.max(...offsets)];
-  const [from, to] = [most - high, least - low];
+  const least = Math.min(...offsets);
+  const most = Math.max(...offsets);
+  const from = most - high;
+  const to = least - low;
   return {
     excess: (most - least) / Math.max(high - low, LEAST_ROOM),
     shift: from > to ? (from + to) / 2 : Math.min(Math.max(0, from), to),
