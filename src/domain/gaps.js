@@ -1,5 +1,5 @@
 // Why a kind has nothing to offer, where "no rides" would be untrue or would not help.
-import { isOperatorOn } from './filters';
+import { isWanted } from './filters';
 import { isUsable } from './mobilityPoint';
 
 /** The operators that a garage reply was asked for, and holds nothing of. */
@@ -15,8 +15,7 @@ export const leftOutOperators = (feeds) =>
  * `offPoints` are the points there of operators that are off, as far as they are loaded.
  */
 export const kindsHiddenByFilters = ({ query, kinds, points }, offPoints, feedsInReach) => {
-  const isUnknown = (feed) =>
-    !feed.points && !feed.providers.some(({ id }) => isOperatorOn(query.filters, id));
+  const isUnknown = (feed) => !feed.points && !isWanted(feed, query.filters);
   return query.kinds.filter((kind) => {
     const wouldDo = (point) => point.kind === kind && isUsable(point);
     return (

@@ -22,7 +22,7 @@ const closeSheetLeftBehind = (app, spot) => {
 };
 
 /** Every search comes through here. It ends any wait for a fix, and leaves the map where it is. */
-export const searchAt = (app, spot, origin, occasion = OCCASIONS.tap) => {
+const searchAt = (app, spot, origin, occasion = OCCASIONS.tap) => {
   closeSheetLeftBehind(app, spot);
   previewAt(app, spot, origin);
   app.fixWait.end();

@@ -4,8 +4,7 @@ import SmallPill from '../../../components/common/SmallPill';
 import { t } from '../../../i18n';
 import { retry } from '../../../state/acts/refreshing';
 import { useAct, useResult, useSelectParts } from '../../../state/hooks';
-import { selectResult } from '../../../state/selectors/result';
-import { isOperatorOn } from '../../../domain/filters';
+import { selectFeeds, selectOperatorsOn } from '../../../state/selectors/query';
 import { SPACE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/palette';
 import OperatorLink from '../../shared/OperatorLink';
@@ -15,19 +14,19 @@ import CardText from './CardText';
 import MessageCard from './MessageCard';
 
 /** The operators whose data failed. Their own apps still work. */
-const failedOperators = ({ feeds, query }, kind) =>
-  feeds
-    .filter((feed) => feed.kind === kind && feed.fault)
-    .flatMap(({ providers }) => providers)
-    .filter((provider, index, all) => all.indexOf(provider) === index)
-    .filter(({ id }) => isOperatorOn(query.filters, id));
+const selectFailedOperators = (state, kind) => {
+  const failed = selectFeeds(state).filter((feed) => feed.kind === kind && feed.fault);
+  return selectOperatorsOn(state).filter((provider) =>
+    failed.some(({ providers }) => providers.includes(provider)),
+  );
+};
 
 /** A kind's card while it loads, or has nothing to offer. */
 const NoNearestRide = ({ kind, width, height }) => {
   const act = useAct();
   const palette = usePalette();
   const trouble = useResult((result) => troubleOf(result, kind));
-  const operators = useSelectParts((state) => failedOperators(selectResult(state), kind));
+  const operators = useSelectParts((state) => selectFailedOperators(state, kind));
   const name = t(`kind_${kind}`);
 
   if (trouble === 'loading') {
