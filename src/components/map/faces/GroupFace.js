@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { CORNER } from '../../../theme/metrics';
 import { PALETTES, inkOn } from '../../../theme/palette';
-import { View } from './faceElements';
-import FaceGlyph from './FaceGlyph';
-import FaceText from './FaceText';
+import Glyph from '../../common/Glyph';
+import { FaceBox, FaceText } from './faceElements';
 import { MARKER_SIZE } from '../markers';
 
 const MOST_SHOWN = 999;
@@ -19,29 +18,29 @@ const fillOf = ({ colour, grey }, palette) =>
  * `bands` has a `{ kind, count, colour, grey }` for each kind there.
  */
 const GroupFace = ({ bands, palette }) => {
-  const { glyph, figure, line, gap } = SIZES[bands.length - 1];
+  const { glyph, figure, line } = SIZES[bands.length - 1];
+  const drawn = bands.map((band, index) => {
+    const fill = fillOf(band, palette);
+    const ink = inkOn(fill);
+    return (
+      <FaceBox key={band.kind} fill={fill} style={[styles.band, PLACES[bands.length - 1][index]]}>
+        <Glyph name={band.kind} size={glyph} color={ink} />
+        <FaceText size={figure} line={line} colour={ink}>
+          {Math.min(band.count, MOST_SHOWN)}
+        </FaceText>
+      </FaceBox>
+    );
+  });
   return (
-    <View
-      style={[
-        styles.ring,
-        { backgroundColor: fillOf(bands[0], palette) + RING_ALPHA[palette.scheme] },
-      ]}
-    >
-      <View style={styles.disc}>
-        {bands.map((band, index) => {
-          const fill = fillOf(band, palette);
-          const place = PLACES[bands.length - 1][index];
-          return (
-            <View key={band.kind} style={[styles.band, place, { backgroundColor: fill }]}>
-              <FaceGlyph kind={band.kind} size={glyph} colour={inkOn(fill)} />
-              <FaceText size={figure} line={line} colour={inkOn(fill)} style={gap}>
-                {Math.min(band.count, MOST_SHOWN)}
-              </FaceText>
-            </View>
-          );
-        })}
-      </View>
-    </View>
+    <FaceBox fill={fillOf(bands[0], palette) + RING_ALPHA[palette.scheme]} style={styles.ring}>
+      {bands.length === 1 ? (
+        drawn
+      ) : (
+        <FaceBox fill={markerEdge} style={[styles.disc, styles.split]}>
+          {drawn}
+        </FaceBox>
+      )}
+    </FaceBox>
   );
 };
 
@@ -49,28 +48,25 @@ const { markerEdge } = PALETTES.light;
 
 const styles = StyleSheet.create({
   ring: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: CORNER.pill, padding: 3 },
-  disc: {
-    backgroundColor: markerEdge,
-    borderColor: markerEdge,
-    flex: 1,
-    borderRadius: CORNER.pill,
-    borderWidth: 1,
-    overflow: 'hidden',
-    gap: 0.5,
-  },
-  band: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  whole: { flexDirection: 'column' },
-  top: { paddingTop: 3 },
-  bottom: { paddingBottom: 3 },
-  besideGlyph: { marginLeft: 1 },
+  disc: { flexGrow: 1, borderRadius: CORNER.pill, borderWidth: 1, borderColor: markerEdge },
+  split: { flexBasis: 0, overflow: 'hidden', gap: 0.5 },
+  band: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  top: { flexDirection: 'row', gap: 1, paddingTop: 3 },
+  middle: { flexDirection: 'row', gap: 1 },
+  bottom: { flexDirection: 'row', gap: 1, paddingBottom: 3 },
 });
 
-// Both go by the number of bands. The outer ones keep their figures out of the disc's curve.
-const PLACES = [[styles.whole], [styles.top, styles.bottom], [styles.top, null, styles.bottom]];
+// Both go by the number of bands. A lone band is the disc itself, and the outer ones of several keep
+// their figures out of its curve.
+const PLACES = [
+  [styles.disc],
+  [styles.top, styles.bottom],
+  [styles.top, styles.middle, styles.bottom],
+];
 const SIZES = [
   { glyph: 13, figure: 14, line: 15 },
-  { glyph: 10, figure: 11, line: 13, gap: styles.besideGlyph },
-  { glyph: 8, figure: 9, line: 9, gap: styles.besideGlyph },
+  { glyph: 10, figure: 11, line: 13 },
+  { glyph: 8, figure: 9, line: 9 },
 ];
 
 export default GroupFace;

@@ -1,21 +1,22 @@
 import { StyleSheet } from 'react-native';
 import { CORNER } from '../../../theme/metrics';
-import { View } from './faceElements';
-import FaceGlyph from './FaceGlyph';
+import Glyph from '../../common/Glyph';
+import { FaceBox } from './faceElements';
 
 const SIZE = 20;
 
 /** What cannot be used now: small, colourless and with no figure. Several have a second outline. */
 const SpeckFace = ({ kind, grey, several, palette }) => (
-  <View
+  <FaceBox
+    fill={grey ? palette.hairline : palette.card}
     style={[
       styles.speck,
-      { backgroundColor: grey ? palette.hairline : palette.card, borderColor: palette.speckEdge },
+      { borderColor: palette.speckEdge },
       several ? { boxShadow: `3px -2px 0 ${palette.speckEdge}` } : null,
     ]}
   >
-    <FaceGlyph kind={kind} size={12} colour={palette.secondary} />
-  </View>
+    <Glyph name={kind} size={12} color={palette.secondary} />
+  </FaceBox>
 );
 
 const styles = StyleSheet.create({

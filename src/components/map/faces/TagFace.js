@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { CORNER, TYPE } from '../../../theme/metrics';
 import { PALETTES } from '../../../theme/palette';
-import { View } from './faceElements';
-import FaceGlyph from './FaceGlyph';
-import FaceText from './FaceText';
+import Glyph from '../../common/Glyph';
+import { FaceBox, FaceText } from './faceElements';
 import { MARKER_SIZE } from '../markers';
 
 const MOST_MORE = 99;
@@ -40,17 +39,12 @@ const TagFace = (face) => {
   const digits = figure.replace('%', '');
   return (
     <>
-      <View style={[styles.tag, frame, { backgroundColor: head }]}>
-        <FaceText
-          size={isRoomy ? markSize : markSize - 0.5}
-          line={12}
-          colour={onHead}
-          style={styles.mark}
-        >
+      <FaceBox fill={head} style={[styles.tag, frame]}>
+        <FaceText size={isRoomy ? markSize : markSize - 0.5} line={12} colour={onHead}>
           {mark}
         </FaceText>
-        <View style={[styles.plate, { backgroundColor: plate }]}>
-          <FaceGlyph kind={kind} size={sizes.glyph * growth} colour={onPlate} />
+        <FaceBox fill={plate} style={styles.plate}>
+          <Glyph name={kind} size={sizes.glyph * growth} color={onPlate} />
           {figure ? (
             <FaceText size={sizes.figure * growth} line={18} colour={onPlate}>
               {digits}
@@ -61,17 +55,14 @@ const TagFace = (face) => {
               )}
             </FaceText>
           ) : null}
-        </View>
-      </View>
+        </FaceBox>
+      </FaceBox>
       {more > 0 ? (
-        <FaceText
-          size={TYPE.mark}
-          line={12}
-          colour={palette.onChipOn}
-          style={[styles.more, { backgroundColor: palette.chipOn }]}
-        >
-          {`+${Math.min(more, MOST_MORE)}`}
-        </FaceText>
+        <FaceBox fill={palette.chipOn} style={styles.more}>
+          <FaceText size={TYPE.mark} line={12} colour={palette.onChipOn}>
+            {`+${Math.min(more, MOST_MORE)}`}
+          </FaceText>
+        </FaceBox>
       ) : null}
     </>
   );
@@ -80,7 +71,12 @@ const TagFace = (face) => {
 const { accent, markerEdge } = PALETTES.light;
 
 const styles = StyleSheet.create({
-  tag: { borderColor: markerEdge, overflow: 'hidden', boxShadow: '0 1px 2px rgba(0, 0, 0, 0.3)' },
+  tag: {
+    paddingTop: 1,
+    borderColor: markerEdge,
+    overflow: 'hidden',
+    boxShadow: '0 1px 2px rgba(0, 0, 0, 0.3)',
+  },
   small: { width: 40, height: 32, borderRadius: 9, borderWidth: 1 },
   large: { width: MARKER_SIZE, height: 40, flexShrink: 1, borderRadius: 11, borderWidth: 1.5 },
   selected: {
@@ -91,15 +87,8 @@ const styles = StyleSheet.create({
     borderRadius: 12,
     borderWidth: 3,
   },
-  mark: { marginTop: 1 },
   plate: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 1 },
-  more: {
-    flexShrink: 0,
-    marginTop: -4,
-    paddingHorizontal: 4,
-    borderRadius: CORNER.tag / 2,
-    overflow: 'hidden',
-  },
+  more: { marginTop: -4, paddingHorizontal: 4, borderRadius: CORNER.tag / 2 },
 });
 
 export default TagFace;

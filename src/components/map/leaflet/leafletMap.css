@@ -7,10 +7,6 @@
 
 .vehicle-pin {
   position: absolute;
-  top: calc(var(--size) / -2);
-  left: calc(var(--size) / -2);
-  width: var(--size);
-  height: var(--size);
   display: flex;
   flex-direction: column;
   align-items: center;

@@ -8,7 +8,7 @@ const moveTo = (element, point) => L.DomUtil.setPosition(element, point.round())
 /** The props for an element of the marker pane that is `size` square and centred on `place`. */
 export const pinnedAt = (map, place, size) => ({
   className: 'vehicle-pin leaflet-zoom-animated',
-  style: { '--size': `${size}px` },
+  style: { width: size, height: size, top: -size / 2, left: -size / 2 },
   ref: (element) => {
     if (!element) return;
     places.set(element, place);
