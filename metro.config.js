@@ -1,4 +1,5 @@
 const { createHash } = require('node:crypto');
+const fs = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const appConfig = require('./app.config');
@@ -9,6 +10,11 @@ const UNUSED_ICON_FONT = /MaterialCommunityIcons$|material-design-icons$/;
 // zod loads its messages in some sixty languages, and the app shows none of them.
 const isZodLocales = (name, importer) =>
   name.startsWith('../locales/index.') && importer.includes(`${path.sep}zod${path.sep}`);
+
+const domainFiles = () => {
+  const folder = path.join(__dirname, 'src', 'domain');
+  return fs.readdirSync(folder, { recursive: true }).map((name) => path.join(folder, name));
+};
 
 const config = getDefaultConfig(__dirname);
 
@@ -22,8 +28,13 @@ config.cacheVersion = createHash('sha256')
 config.watchFolders = [path.dirname(path.dirname(require.resolve('expo/package.json')))];
 
 // A module runs when it is first used, so the start does not pay for the list or the XML parser.
+// That makes each use of an import a lookup, so the rules that run for every point are left out:
+// without a JIT, it would add a seventh to the densest search, unseen by the benchmark in Node.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: { blockList: Object.fromEntries(domainFiles().map((file) => [file, true])) },
+  },
 });
 
 config.resolver.assetExts.push('woff2');
