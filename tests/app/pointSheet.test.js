@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { HOUR, MINUTE, shiftWallClock } from '../support/clocks';
 import { phone, pressBack, standAt } from '../support/phone';
 import { CITY_HALL, SEJONG, northOf, scooter } from '../support/places';
 import {
@@ -12,6 +13,7 @@ import {
   returnToStaleData,
   tap,
   tapText,
+  wait,
   withServices,
 } from '../support/wholeApp';
 
@@ -45,6 +47,15 @@ test('says when the scooter has gone', async () => {
   rig.standIn.dataset.scooters['12-GBIKE'] = [scooter('G2', northOf(SEJONG, 600), 70)];
   await returnToStaleData();
   expect(sheet().getByText(/This scooter has gone/)).toBeOnTheScreen();
+});
+
+test('adds the day to its time once midnight has passed', async () => {
+  shiftWallClock(12 * HOUR - 10 * MINUTE);
+  await launchAt(CITY_HALL);
+  await tap('marker-socar:SEOUL');
+  expect(sheet().getByText('Updated 23:50')).toBeOnTheScreen();
+  await wait(11 * MINUTE);
+  expect(sheet().getByText('Updated Jan 6, 23:50')).toBeOnTheScreen();
 });
 
 test('leads from an empty station to the nearest usable one', async () => {

@@ -12,8 +12,10 @@ const NOTES = { scooter: 'scooter_note', car: 'garage_note' };
 const PointCaveats = ({ point, grey }) => {
   const { kind, frozen } = point;
   const leftOut = useSelect(selectLeftOut);
+  // Read again as time passes, since after midnight it needs its day.
+  const dataTime = useSelect(() => dataTimeText(point));
   const lines = [
-    dotted(dataTimeText(point), grey && !frozen && t('old_data')),
+    dotted(dataTime, grey && !frozen && t('old_data')),
     NOTES[kind] && t(NOTES[kind]),
     kind === 'car' && leftOut.length > 0 && leftOutText(leftOut),
   ];
