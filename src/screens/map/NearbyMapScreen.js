@@ -13,21 +13,23 @@ import OpenSheet from './sheets/OpenSheet';
 /** A screen reader finishes one layer before the next. `zIndex` puts the map beneath them. */
 const NearbyMapScreen = () => (
   <View style={styles.page}>
-    <BehindSheet style={styles.layer}>
-      <TopRows />
-    </BehindSheet>
-    <BehindSheet givesWay style={styles.layer}>
-      <NearestCards />
-    </BehindSheet>
-    <BehindSheet givesWay style={styles.layer}>
-      <MapHead />
-      <MapFoot />
+    <BehindSheet style={StyleSheet.absoluteFill}>
+      <View collapsable={false} style={styles.layer}>
+        <TopRows />
+      </View>
+      <BehindSheet givesWay style={styles.layer}>
+        <View collapsable={false} style={styles.layer}>
+          <NearestCards />
+        </View>
+        <View collapsable={false} style={styles.layer}>
+          <MapHead />
+          <MapFoot />
+        </View>
+      </BehindSheet>
+      <ResultMap />
+      <TopFade />
     </BehindSheet>
     <OpenSheet />
-    <BehindSheet style={StyleSheet.absoluteFill}>
-      <ResultMap />
-    </BehindSheet>
-    <TopFade />
     <ResultAnnouncer />
   </View>
 );

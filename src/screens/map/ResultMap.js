@@ -17,7 +17,8 @@ const useHeldWhileCovered = (value) => {
 /** A chip, a card or a sheet answers before the markers are redrawn, or the map is mounted. */
 const ResultMap = () => {
   const scene = useHeldWhileCovered(useDeferredValue(useSelect(selectScene)));
-  return useHasIdled() ? <MapScene {...scene} /> : null;
+  const hasIdled = useHasIdled();
+  return hasIdled ? <MapScene {...scene} /> : null;
 };
 
 export default ResultMap;

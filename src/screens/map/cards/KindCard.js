@@ -1,11 +1,12 @@
-import { useSelect } from '../../../state/hooks';
+import { useSelectParts } from '../../../state/hooks';
 import { selectCards } from '../../../state/selectors/rider';
 import CardFrame from './CardFrame';
 import NearestRide from './NearestRide';
 import NoNearestRide from './NoNearestRide';
 
 const KindCard = ({ kind, width, height }) => {
-  const point = useSelect((state) => selectCards(state)[kind]);
+  // Each ranking makes its points anew, and this one is often the same as before.
+  const point = useSelectParts((state) => selectCards(state)[kind]);
   return point ? (
     <CardFrame style={{ width, height }}>
       <NearestRide point={point} />

@@ -19,13 +19,14 @@ const FIRST_ROWS = 4;
 const ChoicesSheet = ({ sheet, frame }) => {
   const found = useResult(({ points }) => points);
   const minimums = useResult(({ query }) => query.filters.minimums);
+  const rowLimit = useDeferredValue(LIST_ROW_LIMIT, FIRST_ROWS);
   const pile = new Set(sheet.pile);
   const points = found.filter(({ id }) => pile.has(id));
   const usable = points.filter((point) => point.usable);
   const unusableText = t('unusable_count', { count: points.length - usable.length });
   const title = contentsText(usable, minimums) || unusableText;
 
-  const shown = points.slice(0, useDeferredValue(LIST_ROW_LIMIT, FIRST_ROWS));
+  const shown = points.slice(0, rowLimit);
   const rowOf = (point) => <ChoiceRow key={point.id} point={point} sheet={sheet} />;
   return (
     <SlideUpSheet

@@ -11,7 +11,8 @@ import SheetFrame from './SheetFrame';
 const OpenSheet = ({ overMap = true }) => {
   const sheet = useSelect(selectSheet);
   const hasCredits = useSelect(({ settings }) => overMap && Boolean(settings.mapbox.token));
-  if (!useIsFocused() || !sheet) return null;
+  const focused = useIsFocused();
+  if (!focused || !sheet) return null;
   return (
     <View style={styles.foot}>
       <View style={styles.above}>
