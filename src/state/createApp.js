@@ -1,10 +1,9 @@
-import { createStore } from 'zustand';
-import { subscribeWithSelector } from 'zustand/middleware';
 import { chooseServices } from '../api/services';
 import { allowsSampleData, buildSettings } from '../device/settings';
 import { DEFAULT_FILTERS, FILTER_FIELDS } from '../domain/filters';
 import { NO_RECENT_PLACES, RECENT_FIELDS } from '../domain/recentPlaces';
 import { DEFAULT_PREFS, PREFS_FIELDS } from '../domain/userPrefs';
+import { combineStores } from './combineStores';
 import { createFeedCache } from './feedCache';
 import { createCamera } from './stores/camera';
 import { createConnection } from './stores/connection';
@@ -21,8 +20,7 @@ import { createToasts } from './stores/toasts';
 import { createTrips } from './stores/trips';
 
 /**
- * The `app` that every act takes first: each store by name, and `read(selector)`. A selector gets
- * the `state`, which has each store's state under the same name, with `settings` and `services`.
+ * The `app` that every act takes first: each store by name, and all that `combineStores` gives.
  * Making an app starts nothing; `useRunning` does that.
  */
 export const createApp = () => {
@@ -48,12 +46,5 @@ export const createApp = () => {
     handOff: createHandOff(),
   };
 
-  const states = Object.entries(stores).map(([name, store]) => [name, store.getState()]);
-  const initial = { settings, services, ...Object.fromEntries(states) };
-  const state = createStore(subscribeWithSelector(() => initial));
-  for (const [name, store] of Object.entries(stores)) {
-    store.subscribe(() => state.setState({ [name]: store.getState() }));
-  }
-
-  return { ...stores, state, read: (selector) => selector(state.getState()) };
+  return { ...stores, ...combineStores(stores, { settings, services }) };
 };

@@ -17,5 +17,5 @@ export const useResult = (pick) => useSelect((state) => pick(selectResult(state)
 /** Returns a function that runs an act, such as `act(toggleKind, 'car')`. */
 export const useAct = () => {
   const app = use(AppContext);
-  return useCallback((act, ...values) => act(app, ...values), [app]);
+  return useCallback((act, ...values) => app.together(() => act(app, ...values)), [app]);
 };

@@ -8,7 +8,7 @@ import { RETURNING_LASTS_MS } from '../domain/filters';
 import { ageAt } from '../domain/freshness';
 import { TAP_WINDOW_MS } from '../domain/reSearch';
 import { after } from '../utils/timing';
-import { FIX_WAIT_MS, isHoldingWork, onFixOverdue, onPosition } from './acts/awaitingFix';
+import { onPosition, timeWait } from './acts/awaitingFix';
 import { launch } from './acts/launching';
 import { closeTapWindow, comeBack } from './acts/locating';
 import { RECOVERY_DELAYS_MS, tryToRecover } from './acts/recovering';
@@ -45,11 +45,8 @@ const usePosition = (app, active) => {
     return watchCurrentPosition((coords) => onPosition(app, coords), { coarse });
   }, [app, active, granted, coarse]);
 
-  const wait = useStore(app.fixWait);
-  useEffect(
-    () => (active && isHoldingWork(wait) ? after(FIX_WAIT_MS, () => onFixOverdue(app)) : undefined),
-    [app, active, wait],
-  );
+  const purpose = useStore(app.fixWait, (wait) => wait.purpose);
+  useEffect(() => (active ? timeWait(app, purpose) : undefined), [app, active, purpose]);
 };
 
 const useTapWindow = (app) => {

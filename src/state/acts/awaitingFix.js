@@ -1,13 +1,20 @@
 // Every wait for the rider's position: how it begins, and each way in which it ends.
 import { LONG_ABSENCE_MS, hasLeftOwnRing, hasMovedOn } from '../../domain/reSearch';
-import { selectFirstSearchHeld, selectFix, selectLocationOff } from '../selectors/basics';
+import { after } from '../../utils/timing';
+import {
+  selectFirstSearchHeld,
+  selectFix,
+  selectLocationOff,
+  selectTouchedSince,
+  selectTouches,
+} from '../selectors/basics';
 import { selectQuery } from '../selectors/query';
 import { selectCards, selectFixAway } from '../selectors/rider';
 import { selectOffer } from '../selectors/sheet';
 import { glance } from './refreshing';
-import { arriveAt, searchMapCentre } from './searching';
+import { moveAndSearch, searchMapCentre } from './searching';
 
-/** How long a wait may hold its work. useRunning.js keeps the timer. */
+/** How long a wait may hold its work. */
 export const FIX_WAIT_MS = 2000;
 
 const always = () => true;
@@ -27,9 +34,6 @@ const PURPOSES = {
 };
 
 const selectWait = ({ fixWait }) => fixWait;
-const selectTouches = ({ camera }) => camera.touches;
-
-export const isHoldingWork = ({ purpose }) => Boolean(PURPOSES[purpose]?.heldWork);
 
 const endWithoutMoving = (app) => {
   const { purpose } = app.read(selectWait);
@@ -68,21 +72,25 @@ export const onPosition = (app, coords) => {
   app.location.takeCoords(coords, app.read(selectShownFromFix));
 
   const fix = app.read(selectFix);
-  const { purpose, touches, leftAt } = app.read(selectWait);
+  const { purpose, leftAt } = app.read(selectWait);
   if (!fix || purpose === null) return;
-  const untouched = touches === app.read(selectTouches);
-  if (untouched && PURPOSES[purpose].movesSearch(app.read(selectQuery), leftAt, fix)) {
-    arriveAt(app, fix, 'gps');
+  const touched = app.read((state) => selectTouchedSince(state, state.fixWait));
+  if (!touched && PURPOSES[purpose].movesSearch(app.read(selectQuery), leftAt, fix)) {
+    moveAndSearch(app, fix, 'gps');
   } else endWithoutMoving(app);
 };
 
 /** The app goes on, and a fix that comes later still counts. */
-export const onFixOverdue = (app) => {
-  const { purpose, touches } = app.read(selectWait);
+const onFixOverdue = (app) => {
+  const { purpose, touchesBefore } = app.read(selectWait);
   PURPOSES[purpose].heldWork(app);
   // That search has ended the wait, and the rider has still to be found.
-  if (purpose === 'firstSearch') app.fixWait.begin('recentre', touches);
+  if (purpose === 'firstSearch') app.fixWait.begin('recentre', touchesBefore);
 };
+
+/** Starts the clock on a wait that holds work, and returns what stops it. */
+export const timeWait = (app, purpose) =>
+  PURPOSES[purpose]?.heldWork && after(FIX_WAIT_MS, () => onFixOverdue(app));
 
 /** Once the permission has been read. A search of the rider's position cannot outlive it. */
 export const onAccessRead = (app) => {

@@ -25,15 +25,21 @@ const showWhatChanged = (app) => {
   if (!hasPanned && !app.read(selectSheet)?.point) app.camera.resumeFraming();
 };
 
+/** Changes the kinds, and brings up to date the feeds of any that this turns on. */
+const changeKinds = (app, enabledKinds) => {
+  const onBefore = app.read(selectQuery).kinds;
+  app.prefs.change(() => ({ enabledKinds }));
+  const turnedOn = enabledKinds.filter((kind) => !onBefore.includes(kind));
+  if (turnedOn.length > 0) refresh(app, OCCASIONS.tap, ({ kind }) => turnedOn.includes(kind));
+};
+
 export const toggleKind = (app, kind) => {
   const enabledKinds = kindsAfterToggle(app.read(selectQuery).kinds, kind);
   if (!enabledKinds) return refuse(app, 'keep_one_kind');
   feelTap();
-  app.prefs.change(() => ({ enabledKinds }));
+  changeKinds(app, enabledKinds);
   showWhatChanged(app);
-  const on = enabledKinds.includes(kind);
-  trackUsage(app, 'filter', { kind, on });
-  if (on) refresh(app, OCCASIONS.tap, (feed) => feed.kind === kind);
+  trackUsage(app, 'filter', { kind, on: enabledKinds.includes(kind) });
 };
 
 /** Changes the stored filters, and brings up to date the feeds of any operator that this turns on. */
@@ -91,9 +97,6 @@ export const clearFiltersOf = (app, kinds) => {
 /** Turns on whatever a place that the rider has picked needs, in order to show. */
 export const admit = (app, { kind, providerId }) => {
   const { kinds, filters } = app.read(selectQuery);
-  if (!kinds.includes(kind)) {
-    app.prefs.change(() => ({ enabledKinds: kindsAfterToggle(kinds, kind) }));
-    refresh(app, OCCASIONS.tap, (feed) => feed.kind === kind);
-  }
+  if (!kinds.includes(kind)) changeKinds(app, kindsAfterToggle(kinds, kind));
   if (!isOperatorOn(filters, providerId)) turnOperatorsOn(app, [providerId]);
 };

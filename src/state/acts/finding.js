@@ -9,7 +9,7 @@ import { selectFilters } from '../selectors/query';
 import { admit } from './filtering';
 import { openSheet } from './picking';
 import { OCCASIONS, glance, refreshFeed } from './refreshing';
-import { arriveAt } from './searching';
+import { moveAndSearch } from './searching';
 import { goToCity } from './travelling';
 
 const hasRecentStation = ({ kind, area, providers }, places) =>
@@ -41,7 +41,7 @@ const remember = (app, place) =>
 
 export const pickPoint = (app, point) => {
   remember(app, recentPoint(point));
-  arriveAt(app, point, 'mapCentre');
+  moveAndSearch(app, point, 'mapCentre');
   admit(app, point);
   openSheet(app, { type: 'point', point: measurePoint(point, point, {}) });
 };

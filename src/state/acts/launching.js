@@ -3,7 +3,7 @@ import { pause, waitAtMost } from '../../utils/timing';
 import { startReactions } from '../reactions';
 import { selectFirstSearchHeld } from '../selectors/basics';
 import { recheckLocation } from './locating';
-import { previewAt } from './searching';
+import { showKeptAt } from './searching';
 
 const STORAGE_WAIT_MS = 1000;
 const FIRST_SEARCH_WAIT_MS = 250;
@@ -25,7 +25,7 @@ export const launch = async (app, signal) => {
   if (signal.aborted) return;
 
   const centre = app.read(({ prefs }) => prefs.lastCentre) ?? SEOUL_CITY_HALL;
-  previewAt(app, centre, 'mapCentre');
+  showKeptAt(app, centre, 'mapCentre');
   app.camera.openAt(centre);
   signal.addEventListener('abort', startReactions(app));
 

@@ -1,13 +1,18 @@
 import { openLocationSettings, promptForLocation } from '../../device/locationAccess';
 import { WALKING_ZOOM } from '../../domain/map/openingView';
-import { selectFix, selectLocationOff } from '../selectors/basics';
+import {
+  selectFix,
+  selectLocationOff,
+  selectTouchedSince,
+  selectTouches,
+} from '../selectors/basics';
 import { selectQuery } from '../selectors/query';
 import { selectReSearchMeaning } from '../selectors/rider';
 import { selectSheet } from '../selectors/sheet';
 import { awaitRecentre, onAccessRead, onReturnToApp } from './awaitingFix';
 import { openSheet } from './picking';
 import { OCCASIONS, refresh } from './refreshing';
-import { arriveAt, searchView } from './searching';
+import { moveAndSearch, searchHere } from './searching';
 
 /** Resolves with whether location is on. */
 export const recheckLocation = async (app) => {
@@ -20,7 +25,7 @@ export const recheckLocation = async (app) => {
 
 const goToRider = (app, occasion = OCCASIONS.tap) => {
   const fix = app.read(selectFix);
-  if (fix) return arriveAt(app, fix, 'gps', occasion);
+  if (fix) return moveAndSearch(app, fix, 'gps', occasion);
   awaitRecentre(app);
   return refresh(app, occasion);
 };
@@ -36,22 +41,19 @@ export const tapSearch = (app, meaning) => {
   if (app.read(({ tapWindow }) => tapWindow.openedAt !== null)) {
     const fix = app.read(selectFix);
     if (meaning === 'myLocation' && fix) app.camera.jumpTo({ centre: fix, zoom: WALKING_ZOOM });
-    app.tapWindow.queue(
-      meaning,
-      app.read(({ camera }) => camera.touches),
-    );
+    app.tapWindow.queue(meaning, app.read(selectTouches));
     return;
   }
   app.tapWindow.open();
   if (meaning === 'myLocation') goToRider(app);
-  else searchView(app);
+  else searchHere(app);
   noticeGrant(app);
 };
 
 const isStillMeant = (state) => {
-  const { meaning, touches } = state.tapWindow.queued;
-  return meaning === 'myLocation'
-    ? touches === state.camera.touches
+  const { queued } = state.tapWindow;
+  return queued.meaning === 'myLocation'
+    ? !selectTouchedSince(state, queued)
     : selectReSearchMeaning(state) === 'searchHere';
 };
 

@@ -1,5 +1,6 @@
 import { feelTap } from '../../device/haptics';
 import { WALKING_ZOOM, cameraToShow } from '../../domain/map/openingView';
+import { selectTouchedSince, selectTouches } from '../selectors/basics';
 import { selectClusterer } from '../selectors/map';
 import { selectSelected, selectSheet, selectSheetFix } from '../selectors/sheet';
 import { glance } from './refreshing';
@@ -8,10 +9,7 @@ import { touchMap } from './steering';
 /** Every sheet opens through here. A point's counts as a touch, so that no late move takes it away. */
 export const openSheet = (app, sheet) => {
   if (sheet.point) touchMap(app);
-  app.sheet.show(
-    sheet,
-    app.read(({ camera }) => camera.touches),
-  );
+  app.sheet.show(sheet, app.read(selectTouches));
   glance(app);
 };
 
@@ -49,7 +47,7 @@ export const pressMarker = (app, key) => {
  * the rider has taken the map since it opened.
  */
 export const revealSheetPoint = (app, { point, withRider }, covers) => {
-  if (!point || app.read(({ sheet, camera }) => sheet.touches !== camera.touches)) return;
+  if (!point || app.read((state) => selectTouchedSince(state, state.sheet))) return;
   const view = app.read(({ camera }) => camera.view);
   const closer = { ...view, zoom: withRider ? Math.max(view.zoom, WALKING_ZOOM) : view.zoom };
   const selected = app.read(selectSelected);

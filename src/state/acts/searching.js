@@ -1,3 +1,4 @@
+// A search is made in one of three ways, which differ in what the map does. Each goes through `searchAt`.
 import { metresBetween } from '../../domain/distance';
 import { garageFeedsRound } from '../../domain/feeds';
 import { isRingTooSmall } from '../../domain/map/openingView';
@@ -8,7 +9,7 @@ import { OCCASIONS, refresh } from './refreshing';
 import { trackUsage } from './usage';
 
 /** Shows what is kept for a spot, and spends no call. */
-export const previewAt = (app, spot, origin) => {
+export const showKeptAt = (app, spot, origin) => {
   const garages = garageFeedsRound(app.read(selectConfig), spot);
   const kept = garages.map((feed) => [feed.key, app.feedCache.keptCopyOf(feed)]);
   app.search.moveTo(spot, origin, Object.fromEntries(kept));
@@ -21,10 +22,10 @@ const closeSheetLeftBehind = (app, spot) => {
   if (isLeft) app.sheet.close();
 };
 
-/** Every search comes through here. It ends any wait for a fix, and leaves the map where it is. */
+/** Ends any wait for a fix, and fetches what is stale. */
 const searchAt = (app, spot, origin, occasion = OCCASIONS.tap) => {
   closeSheetLeftBehind(app, spot);
-  previewAt(app, spot, origin);
+  showKeptAt(app, spot, origin);
   app.fixWait.end();
   app.location.noteSearch();
   const { centre, radiusM, kinds } = app.read(selectQuery);
@@ -34,12 +35,13 @@ const searchAt = (app, spot, origin, occasion = OCCASIONS.tap) => {
 };
 
 /** Searches a spot, and opens the map there on the nearest rides. */
-export const arriveAt = (app, spot, origin, occasion) => {
+export const moveAndSearch = (app, spot, origin, occasion) => {
   const refreshed = searchAt(app, spot, origin, occasion);
   app.camera.openAt(spot);
   return refreshed;
 };
 
+/** Searches where the rider has put the map, and does not move it. */
 export const searchMapCentre = (app) =>
   searchAt(
     app,
@@ -48,10 +50,10 @@ export const searchMapCentre = (app) =>
   );
 
 /** "Search here" keeps the rider's zoom, unless that would show little of what is found. */
-export const searchView = (app) => {
+export const searchHere = (app) => {
   const view = app.read(({ camera }) => camera.view);
   if (isRingTooSmall(view, app.read(selectQuery).radiusM)) {
-    return arriveAt(app, view.centre, 'mapCentre');
+    return moveAndSearch(app, view.centre, 'mapCentre');
   }
   app.camera.adoptView();
   return searchMapCentre(app);

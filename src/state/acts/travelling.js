@@ -7,7 +7,7 @@ import { selectConfig } from '../selectors/basics';
 import { selectQuery } from '../selectors/query';
 import { admit } from './filtering';
 import { OCCASIONS, refreshFeed } from './refreshing';
-import { arriveAt } from './searching';
+import { moveAndSearch } from './searching';
 import { touchMap } from './steering';
 
 const landingIn = (feed, filters) => {
@@ -37,7 +37,7 @@ export const goToCity = async (app, city, onLanding) => {
     if (!spot) return;
     app.trips.end();
     app.sheet.close();
-    arriveAt(app, spot, 'mapCentre');
+    moveAndSearch(app, spot, 'mapCentre');
     admit(app, { kind: feed.kind, providerId: feed.providers[0].id });
     onLanding?.();
   };

@@ -10,6 +10,12 @@ export const selectLocationOff = ({ location: { access } }) =>
 /** Whether a position is to be had, and there is none. */
 export const selectFixless = (state) => !selectFix(state) && !selectLocationOff(state);
 
+export const selectTouches = ({ camera }) => camera.touches;
+
+/** Whether the rider has touched the map since a wait, a tap or a sheet noted its `touchesBefore`. */
+export const selectTouchedSince = (state, { touchesBefore }) =>
+  selectTouches(state) > touchesBefore;
+
 /** While the first fix is awaited, saved points show but no call is spent. */
 export const selectFirstSearchHeld = ({ fixWait }) => fixWait.purpose === 'firstSearch';
 

@@ -26,7 +26,7 @@ export const createLocation = () =>
     },
     takeCoords: (coords, shownBeforeFix) =>
       set({ fix: coords && toFix(coords, get().coarse), shownBeforeFix }),
-    noteSearch: () => get().grantedSinceSearch && set({ grantedSinceSearch: false }),
+    noteSearch: () => set({ grantedSinceSearch: false }),
     leave: () => set({ inForeground: false }),
     comeBack: (absentMs) => {
       const { fix } = get();

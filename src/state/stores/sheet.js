@@ -1,8 +1,14 @@
 import { defineStore } from './defineStore';
 
-/** `shown` is null, or one of the sheets in domain/sheets.js. `touches` is the camera's, as it opened. */
+const INITIAL = {
+  // Null, or one of the sheets in domain/sheets.js.
+  shown: null,
+  // The rider's touches of the map before it opened.
+  touchesBefore: 0,
+};
+
 export const createSheet = () =>
-  defineStore({ shown: null, touches: 0 }, (set, get) => ({
-    show: (shown, touches = get().touches) => set({ shown, touches }),
-    close: () => get().shown && set({ shown: null }),
+  defineStore(INITIAL, (set, get) => ({
+    show: (shown, touchesBefore = get().touchesBefore) => set({ shown, touchesBefore }),
+    close: () => set({ shown: null }),
   }));

@@ -42,7 +42,7 @@ export const createStoredChoices = (key, defaults, fields) =>
       /** `changeOf(values)` gives the fields that change. */
       change: (changeOf) => {
         if (!get().loaded) earlyChanges.push(changeOf);
-        set(changeOf);
+        set(changeOf(get()));
         enqueue(write).catch(() => log.warn(`The ${key} could not be saved.`));
       },
     };

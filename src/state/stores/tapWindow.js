@@ -2,7 +2,7 @@ import { defineStore } from './defineStore';
 
 const CLOSED = {
   openedAt: null,
-  // A tap that waits for the window's end: its `meaning`, and the camera's `touches` at that time.
+  // A tap that waits for the window's end: its `meaning`, and the map's `touchesBefore` it.
   queued: null,
 };
 
@@ -10,6 +10,6 @@ const CLOSED = {
 export const createTapWindow = () =>
   defineStore(CLOSED, (set) => ({
     open: () => set({ openedAt: performance.now() }),
-    queue: (meaning, touches) => set({ queued: { meaning, touches } }),
+    queue: (meaning, touchesBefore) => set({ queued: { meaning, touchesBefore } }),
     close: () => set(CLOSED),
   }));

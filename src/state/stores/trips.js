@@ -13,5 +13,5 @@ export const createTrips = () =>
     end: (deadEnd = null) =>
       set({ goingTo: null, deadEnds: { ...get().deadEnds, [get().goingTo]: deadEnd } }),
     forgetDeadEnds: () => set({ deadEnds: {} }),
-    callOff: () => get().goingTo && set({ goingTo: null }),
+    callOff: () => set({ goingTo: null }),
   }));
