@@ -6,7 +6,7 @@ const { ROOT } = require('./expoCli');
 const { exportWeb } = require('./webBuild');
 
 const PREFIX = '/stand-in';
-const SITE = path.join(ROOT, '.expo', 'sample-site');
+const SAMPLE_SITE = path.join(ROOT, '.expo', 'sample-site');
 
 const OWNERS_SETTING =
   /^(SEOUL_API|DATA_GO_KR|REGION_CONFIG|MAPBOX|ANDROID_MAP|PRIVACY_POLICY)_|^APP_ID$/;
@@ -20,9 +20,9 @@ const sampleEnv = (settings) => ({
   ...settings,
 });
 
-const buildSampleSite = () => exportWeb(SITE, { env: sampleEnv(), quiet: true });
+const buildSampleSite = () => exportWeb(SAMPLE_SITE, { env: sampleEnv(), quiet: true });
 
-const serveSampleSite = (standIn, folder = SITE) =>
+const serveSampleSite = (standIn, folder = SAMPLE_SITE) =>
   listen(mount(PREFIX, standIn.handle, sirv(folder)));
 
 const locatedAt = ({ lat, lng }) => ({
@@ -30,4 +30,4 @@ const locatedAt = ({ lat, lng }) => ({
   geolocation: { latitude: lat, longitude: lng },
 });
 
-module.exports = { PHONE, buildSampleSite, locatedAt, sampleEnv, serveSampleSite };
+module.exports = { PHONE, SAMPLE_SITE, buildSampleSite, locatedAt, sampleEnv, serveSampleSite };
