@@ -75,6 +75,17 @@ test.each([
   },
 );
 
+test('INFO-200 on every page does not wipe a saved Seoul, and is empty without one', async () => {
+  await replyWith(SEOUL, 2740);
+  rig.standIn.tell(SEOUL, { form: 'seoul-json', code: 'INFO-200' });
+  await expect(rig.copyOf(FEEDS[SEOUL])).rejects.toThrow('down from 2740');
+  expect(await savedCount(SEOUL)).toBe(2740);
+
+  await forgetFetchedData();
+  await rig.restart(FEEDS[SEOUL]);
+  expect((await rig.copyOf(FEEDS[SEOUL])).points).toEqual([]);
+});
+
 test.each([
   [7 * DAY_MS - 1, 'shrunk'],
   [7 * DAY_MS, 0],

@@ -22,6 +22,8 @@ test('markers do not render for a GPS tick or an unchanged refresh, and two at m
     return phone.renderedMarkers.size;
   };
   await launchAt(CITY_HALL);
+  const tracking = screen.getAllByTestId(/^marker-/).filter(({ props }) => props.tracksViewChanges);
+  expect(tracking.length).toBe(0);
 
   expect(await rendersFor(() => happen(() => walkTo(northOf(CITY_HALL, 15))))).toBe(0);
   const calls = rig.standIn.dataCalls().length;
