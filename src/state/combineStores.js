@@ -3,8 +3,8 @@ import { subscribeWithSelector } from 'zustand/middleware';
 
 /**
  * The stores as one state, with each under its name beside the `constants`. `read` always gets the
- * latest. Screens and reactions subscribe to `state`, which takes the writes made inside `together`
- * as one change, so that they work once for a tap and never see half of it.
+ * latest. Screens and reactions subscribe to `state`, which changes at each write, or once for all
+ * the writes made inside `together`. `useAct` runs a tap that way, up to its first `await`.
  */
 export const combineStores = (stores, constants) => {
   const states = Object.entries(stores).map(([name, store]) => [name, store.getState()]);

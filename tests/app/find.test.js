@@ -12,6 +12,7 @@ import {
   isShown,
   launch,
   launchAt,
+  mapZoom,
   quit,
   savedFeeds,
   see,
@@ -96,6 +97,15 @@ test('saved names are found from another city, offline, and say how old their co
   expect(isGrey('found-seoulbike:EXIT')).toBe(true);
   await type('garage seoul');
   await see('found-socar:SEOUL');
+});
+
+test('a pick opens at walking scale, however far off the nearest ride of another kind is', async () => {
+  const market = northOf(CITY_HALL, 300);
+  rig.standIn.dataset.garages = [garage('EAST', { ...market, lng: market.lng + 0.0105 })];
+  await launchAt(CITY_HALL);
+  expect(mapZoom()).toBeLessThan(16);
+  await pick('망원시장', 'seoulbike:MARKET');
+  expect([isShown('point-sheet'), mapZoom()]).toEqual([true, expect.closeTo(16)]);
 });
 
 test('a garage that two replies hold is one row', async () => {

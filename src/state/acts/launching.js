@@ -6,9 +6,9 @@ import { recheckLocation } from './locating';
 import { showKeptAt } from './searching';
 
 const STORAGE_WAIT_MS = 1000;
-const FIRST_SEARCH_WAIT_MS = 250;
+const LAUNCH_SCREEN_HOLD_MS = 250;
 
-const firstSearch = (app) =>
+const untilFirstSearch = (app) =>
   new Promise((resolve) => {
     const stop = app.state.subscribe(selectFirstSearchHeld, () => resolve(stop()));
   });
@@ -30,9 +30,9 @@ export const launch = async (app, signal) => {
   signal.addEventListener('abort', startReactions(app));
 
   // The first requests leave before the map screen mounts, so that their replies travel meanwhile.
-  const searched = firstSearch(app);
+  const searched = untilFirstSearch(app);
   recheckLocation(app);
-  await waitAtMost(FIRST_SEARCH_WAIT_MS, searched);
+  await waitAtMost(LAUNCH_SCREEN_HOLD_MS, searched);
   await pause(0);
   app.search.noteStarted();
 };
