@@ -42,10 +42,18 @@ export const rankedPoint = (point, distanceM, measuredFrom, batch) => ({
 export const measurePoint = (point, centre, batch) =>
   rankedPoint(point, roundedMetresBetween(centre, point), centre, batch);
 
-/** Sorted, with each id once: one operator can report a vehicle in two neighbouring regions. */
-export const inRankOrder = (found) => {
+/** Whether one operator has two of the feeds, as it can in neighbouring regions. */
+const shareAnOperator = (batches) => {
+  const operators = batches.flatMap(({ points }) => points[0]?.providerId ?? []);
+  return new Set(operators).size < operators.length;
+};
+
+/** The points `found` in some batches, sorted. A vehicle that two of them report keeps its best rank. */
+export const inRankOrder = (found, batches) => {
+  found.sort(byRank);
+  if (!shareAnOperator(batches)) return found;
   const seen = new Set();
-  return found.sort(byRank).filter(({ id }) => !seen.has(id) && seen.add(id));
+  return found.filter(({ id }) => !seen.has(id) && seen.add(id));
 };
 
 /**
@@ -73,5 +81,5 @@ export const rankPoints = (batches, { centre, radiusM }) => {
       if (distanceM <= radiusM) found.push(rankedPoint(point, distanceM, centre, batch));
     }
   }
-  return inRankOrder(found);
+  return inRankOrder(found, batches);
 };

@@ -13,7 +13,7 @@ const AppText = ({ size = TYPE.body, bold = false, tone = 'text', style, ...rest
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
-      style={[styles.text, bold ? styles.bold : null, type, { color: palette[tone] }, style]}
+      style={[{ color: palette[tone] }, styles.text, bold ? styles.bold : null, type, style]}
       {...rest}
     />
   );

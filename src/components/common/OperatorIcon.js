@@ -13,13 +13,13 @@ const OperatorIcon = ({ provider, grey = false, small = false }) => {
   return (
     <View
       aria-hidden
-      style={[styles.circle, { backgroundColor: fill }, small ? styles.small : null]}
+      style={[{ backgroundColor: fill }, styles.circle, small ? styles.small : null]}
     >
       <Glyph name={look.kind} size={18} color={ink} />
       {small ? null : (
         <Text
           allowFontScaling={false}
-          style={[styles.mark, { fontSize: look.markSize, color: ink }]}
+          style={[{ fontSize: look.markSize, color: ink }, styles.mark]}
         >
           {look.mark}
         </Text>

@@ -24,8 +24,8 @@ const COLUMN_STEPS = Array.from({ length: COLUMNS_IN_WINDOW + 1 }, (_, step) => 
 
 /** The points other than the leads, with their spots, worked out once for all zooms. */
 export const plot = (points, leads) => {
-  const leadIds = new Set(leads.map(({ id }) => id));
-  const rest = points.filter(({ id }) => !leadIds.has(id));
+  const leadIds = leads.map(({ id }) => id);
+  const rest = points.filter(({ id }) => !leadIds.includes(id));
   return { leads, points: rest, spots: rest.map(spotOf) };
 };
 

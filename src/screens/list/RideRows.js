@@ -19,12 +19,14 @@ const idOf = ({ id }) => id;
 
 const RideRows = ({ empty, refreshing, onRefresh, onShow }) => {
   const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const hasIdled = useHasIdled();
   const points = useResult((result) => result.points);
 
   // Left to itself, FlashList draws two rows to a layout pass, and then the rows below the screen
   // before any shows. Each of these saves a third of the wait: 790 ms becomes 440 on a slow CPU.
-  const screenful = Math.floor(useWindowDimensions().height / ROW_HEIGHT);
-  const drawDistance = useHasIdled() ? DRAW_AHEAD : 0;
+  const screenful = Math.floor(height / ROW_HEIGHT);
+  const drawDistance = hasIdled ? DRAW_AHEAD : 0;
 
   return (
     <FlashList
