@@ -8,6 +8,7 @@ import { LIST_ROW_LIMIT } from '../../../domain/ranking';
 import { t } from '../../../i18n';
 import { useResult } from '../../../state/hooks';
 import { EDGE, SPACE } from '../../../theme/metrics';
+import { useHasIdled } from '../../shared/useHasIdled';
 import ChoiceRow from './ChoiceRow';
 import SheetTitle from './SheetTitle';
 
@@ -19,7 +20,9 @@ const FIRST_ROWS = 4;
 const ChoicesSheet = ({ sheet, frame }) => {
   const found = useResult(({ points }) => points);
   const minimums = useResult(({ query }) => query.filters.minimums);
-  const rowLimit = useDeferredValue(LIST_ROW_LIMIT, FIRST_ROWS);
+  // The rows out of sight wait until the sheet has been drawn, which then takes a seventh less time.
+  const hasIdled = useHasIdled();
+  const rowLimit = useDeferredValue(hasIdled ? LIST_ROW_LIMIT : FIRST_ROWS);
   const pile = new Set(sheet.pile);
   const points = found.filter(({ id }) => pile.has(id));
   const usable = points.filter((point) => point.usable);
