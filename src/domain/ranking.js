@@ -44,7 +44,9 @@ export const measurePoint = (point, centre, batch) =>
 
 /** Whether one operator has two of the feeds, as it can in neighbouring regions. */
 const shareAnOperator = (batches) => {
-  const operators = batches.flatMap(({ points }) => points[0]?.providerId ?? []);
+  const operators = batches
+    .filter(({ points }) => points.length > 0)
+    .map(({ points }) => points[0].providerId);
   return new Set(operators).size < operators.length;
 };
 
