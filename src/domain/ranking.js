@@ -50,7 +50,10 @@ const shareAnOperator = (batches) => {
   return new Set(operators).size < operators.length;
 };
 
-/** The points `found` in some batches, sorted. A vehicle that two of them report keeps its best rank. */
+/**
+ * The points `found` in some batches, sorted. A vehicle that two of them report keeps its best rank.
+ * Without a JIT, looking for those adds about 1 ms to the densest search's 7.
+ */
 export const inRankOrder = (found, batches) => {
   found.sort(byRank);
   if (!shareAnOperator(batches)) return found;
