@@ -189,7 +189,8 @@ describe('a tap', () => {
 
   test('on one usable point among unusable ones opens it, with the rest as its pile', () => {
     const pair = [at('bike', 'full', 420), at('bike', 'empty', 400, { availableCount: 0 })];
-    const { point } = tap(pair);
+    const { type, point } = tap(pair);
+    expect([type, point.id]).toEqual(['point', 'full']);
     const pile = clustererOf(rank([lead, ...pair])).markerOf(point, WALKING).points;
     expect([point.id, idsOf(pile)]).toEqual(['full', ['full', 'empty']]);
   });
